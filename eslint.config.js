@@ -1,0 +1,59 @@
+import js from "@eslint/js";
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
+const TEST_SUPPORT_FILES = ["apps/**/testing/**"];
+
+const DEV_IMPORTS = { regex: "^@innlatch/dev|(^|/)dev/", message: "Only tests and dev/ may import from dev/." };
+const APP_IMPORTS = {
+  regex: "^@innlatch/(server|gateway|mobile)|(^|/)apps/|/(server|gateway)/src/|/mobile/lib/",
+  message: "Imports point one way: dev, then apps, then packages. No app imports another app.",
+};
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.expo", "**/expo-env.d.ts", "apps/server/src/database/generated-schema.ts"]),
+  js.configs.recommended,
+  {
+    files: ["apps/mobile/**", "dev/mobile/**"],
+    extends: [expoConfig],
+    // The compiler checks these, and the import plugin would parse every dependency again.
+    rules: {
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [tseslint.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      curly: "error",
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true, allowNullish: false }],
+      "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
+    },
+  },
+  {
+    files: ["apps/**/*.{ts,tsx}", "packages/**/*.ts"],
+    ignores: [...TEST_FILES, ...TEST_SUPPORT_FILES],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, APP_IMPORTS] }],
+      "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass the dependency from an entry point." }],
+    },
+  },
+  {
+    files: TEST_FILES,
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: { "@typescript-eslint/explicit-module-boundary-types": "off" },
+  },
+);

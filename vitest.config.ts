@@ -1,0 +1,23 @@
+import { defineConfig } from "vitest/config";
+
+const INTEGRATION_TIMEOUTS = { testTimeout: 30_000, hookTimeout: 60_000, expect: { poll: { timeout: 15_000 } } };
+
+export default defineConfig({
+  test: {
+    // Each server test file opens its own connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 4,
+    projects: [
+      { test: { name: "unit", include: ["packages/**/*.test.ts"] } },
+      {
+        test: {
+          name: "server",
+          include: ["apps/server/**/*.test.ts", "dev/**/*.test.ts"],
+          exclude: ["**/node_modules", "dev/mobile", "**/*.kannel.test.ts"],
+          ...INTEGRATION_TIMEOUTS,
+        },
+      },
+      { test: { name: "gateway", include: ["apps/gateway/**/*.test.ts"], ...INTEGRATION_TIMEOUTS } },
+      { test: { name: "sms", include: ["apps/server/**/*.kannel.test.ts"], ...INTEGRATION_TIMEOUTS } },
+    ],
+  },
+});
