@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { emailSchema, idSchema } from "./primitives";
+
+export const MAX_PASSWORD_LENGTH = 200;
+
+export const roleSchema = z.enum(["admin", "staff"], "Choose a role.");
+export type Role = z.infer<typeof roleSchema>;
+
+/** One of the signed-in user's own active memberships. */
+export const membershipSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  propertyId: idSchema,
+  propertyName: z.string(),
+  role: roleSchema,
+  name: z.string(),
+  active: z.boolean(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const accountSchema = z.object({
+  user: z.object({ id: idSchema, email: z.string(), name: z.string(), canCreateProperty: z.boolean() }),
+  members: z.array(membershipSchema),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+
+export const signInBodySchema = z.object({
+  email: emailSchema,
+  password: z
+    .string("Enter your password.")
+    .min(1, "Enter your password.")
+    .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
+});
+export type SignInBody = z.infer<typeof signInBodySchema>;
+
+export const signInResponseSchema = accountSchema.extend(tokenPairSchema.shape);
+export type SignInResponse = z.infer<typeof signInResponseSchema>;
+
+export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(200) });

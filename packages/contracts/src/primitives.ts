@@ -1,0 +1,76 @@
+import { z } from "zod";
+
+// Validation messages in this package are user-facing text: forms and the 422 field map show them under a field.
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n]/u;
+/** Zero-width and bidirectional marks, which contact apps and web pages add to copied text. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+function normalizeText(text: string): string {
+  return text.normalize("NFC").replace(INVISIBLE_CHARACTER_PATTERN, "").replace(/\r\n?/g, "\n").trim();
+}
+
+/** Trimmed text that may be empty or contain line breaks. */
+export function createMultilineTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  return z
+    .string(requiredMessage)
+    .overwrite(normalizeText)
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !CONTROL_CHARACTER_PATTERN.test(text), "Remove the hidden control characters.");
+}
+
+/** Trimmed single-line text that may be empty. Runs of whitespace collapse to one space. */
+export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  return createMultilineTextSchema(maxLength, requiredMessage).overwrite((text) => text.replace(/\s+/g, " "));
+}
+
+export function createRequiredTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
+  return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);
+}
+
+export const idSchema = z.guid("Choose one from the list.").toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** Operation ids are 64-bit integers, serialized as decimal strings. */
+export const operationIdSchema = z.string().regex(/^\d{1,18}$/);
+
+export const emailSchema = createRequiredTextSchema(254, "Enter an e-mail address.")
+  .toLowerCase()
+  .regex(/^[^\s@,;:<>()"]+@[^\s@,;:<>()".]+(\.[^\s@,;:<>()".]+)+$/, "Enter an e-mail address like name@example.com.");
+
+export const timeOfDaySchema = z
+  .string("Choose a time.")
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Choose a time like 14:00.");
+
+/** An output instant: ISO 8601 with the property's UTC offset. */
+export const instantSchema = z.string().meta({ format: "date-time" });
+
+/** An input instant: ISO 8601. Without an offset it is the property's local time. */
+export const instantInputSchema = z
+  .string("Choose a date and time.")
+  .trim()
+  .regex(
+    /^2\d{3}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/,
+    "Choose a date and time.",
+  );
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const idempotencyHeadersSchema = z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() });

@@ -1,0 +1,76 @@
+import { STAY_STATUSES } from "@innlatch/domain";
+import { z } from "zod";
+import {
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  pageQuerySchema,
+} from "./primitives";
+
+/** Identifies a stay inside another entity or in error details. */
+export const stayReferenceSchema = z.object({
+  id: idSchema,
+  roomId: idSchema,
+  roomName: z.string(),
+  guestName: z.string(),
+  checkInAt: instantSchema,
+  checkOutAt: instantSchema,
+  status: z.enum(STAY_STATUSES),
+});
+export type StayReference = z.infer<typeof stayReferenceSchema>;
+
+/** The most urgent state among a stay's keycodes. */
+export const stayKeycodeStatusSchema = z.enum(["none", "failed", "pending", "sent", "issued", "removing"]);
+export type StayKeycodeStatus = z.infer<typeof stayKeycodeStatusSchema>;
+
+export const staySchema = stayReferenceSchema.extend({
+  propertyId: idSchema,
+  roomFloor: z.number().nullable(),
+  /** Null only after erasure. */
+  guestPhone: z.string().nullable(),
+  guestEmail: z.string().nullable(),
+  roomChangedAt: instantSchema.nullable(),
+  keycodeStatus: stayKeycodeStatusSchema,
+  /** `requestedTime` of the stay's pending early request. */
+  pendingEarlyRequestTime: instantSchema.nullable(),
+  deletionRequestedAt: instantSchema.nullable(),
+  erasedAt: instantSchema.nullable(),
+});
+export type Stay = z.infer<typeof staySchema>;
+
+export const stayDetailSchema = staySchema.extend({ guestUrl: z.string().nullable() });
+export type StayDetail = z.infer<typeof stayDetailSchema>;
+
+export const stayListQuerySchema = pageQuerySchema.extend({
+  /** `past` matches checked_out and cancelled. */
+  status: z.enum([...STAY_STATUSES, "past"]).optional(),
+  search: createTextSchema(100).optional(),
+});
+export type StayListQuery = z.infer<typeof stayListQuerySchema>;
+
+export const stayPageSchema = createPageSchema(staySchema).extend({
+  counts: z.object({ booked: z.number(), inHouse: z.number() }),
+});
+export type StayPage = z.infer<typeof stayPageSchema>;
+
+export const createStayBodySchema = z.object({
+  roomId: z.guid("Choose a room.").toLowerCase(),
+  guestName: createRequiredTextSchema(120, "Enter the guest's name."),
+  guestPhone: createRequiredTextSchema(40, "Enter the guest's phone number."),
+  guestEmail: z
+    .string()
+    .trim()
+    .transform((text) => (text === "" ? null : text))
+    .pipe(emailSchema.nullable())
+    .nullish(),
+  checkInAt: instantInputSchema,
+  checkOutAt: instantInputSchema,
+});
+export type CreateStayBody = z.infer<typeof createStayBodySchema>;
+
+export const changeStayBodySchema = createStayBodySchema.partial();
+export type ChangeStayBody = z.infer<typeof changeStayBodySchema>;

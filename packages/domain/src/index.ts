@@ -1,0 +1,7 @@
+export * from "./access";
+export * from "./commands";
+export * from "./keycodes";
+export * from "./spaces";
+export * from "./stays";
+export * from "./templates";
+export * from "./thresholds";

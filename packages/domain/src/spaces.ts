@@ -1,0 +1,13 @@
+export const SPACE_KINDS = ["room", "common"] as const;
+export type SpaceKind = (typeof SPACE_KINDS)[number];
+
+const ROOM_NUMBER_PATTERN = /^[a-z]?-?\d\S*$/i;
+
+/** Returns "Room 101" for a room named by number, and any other name ("Garden suite", "Gym") unchanged. */
+export function formatSpaceName(space: { name: string; kind: SpaceKind }): string {
+  return space.kind === "room" ? formatRoomName(space.name) : space.name;
+}
+
+export function formatRoomName(roomName: string): string {
+  return ROOM_NUMBER_PATTERN.test(roomName) ? `Room ${roomName}` : roomName;
+}
