@@ -17,12 +17,13 @@ export class FakeNetworkAgent extends Agent {
     }
   }
 
-  override createConnection({ host, port }: ClientRequestArgs): Socket {
+  override createConnection(
+    { host, port }: ClientRequestArgs,
+    callback?: (error: Error | null, socket: Socket) => void,
+  ): Socket | null {
     if (!this.isNetworkConnected) {
-      const unconnectedSocket = new Socket();
-      // Deferred until the request has attached its error listener.
-      setImmediate(() => unconnectedSocket.destroy(new Error("The simulated network is disconnected")));
-      return unconnectedSocket;
+      callback?.(new Error("The simulated network is disconnected"), new Socket());
+      return null;
     }
     const socket = connect({ host: host ?? undefined, port: Number(port) });
     this.openSockets.add(socket);

@@ -1,4 +1,3 @@
-import type { CommandError } from "@innlatch/contracts";
 import type { CommandMessage } from "@innlatch/contracts/gateway";
 import PQueue from "p-queue";
 import type { GatewayContext } from "../gateway-context";
@@ -16,48 +15,44 @@ export class CommandHandler {
   }
 
   handleCommand(message: CommandMessage): void {
-    const { operationId, gatewayDeviceId, command } = message;
-    const { outbox, logger } = this.context;
+    const { operationId } = message;
     this.runningCommands
-      .add(async () => {
-        const error = await (command.action === "unlock" ? this.executeUnlock(message) : this.executeCommand(message));
-        if (command.action === "lock" && error === null) {
-          this.relocks.cancelRelock(gatewayDeviceId);
-        }
-        outbox.appendEvent({ type: "command_result", operationId, error });
-        logger.info({ operationId, gatewayDeviceId, action: command.action, error }, "Command finished");
-      })
-      .catch((error: unknown) => logger.error({ err: error, operationId }, "Failed to handle a command"));
+      .add(() => this.executeCommand(message))
+      .catch((error: unknown) => this.context.logger.error({ err: error, operationId }, "Failed to handle a command"));
   }
 
   async stop(): Promise<void> {
     await Promise.all([this.relocks.stop(), this.runningCommands.onIdle()]);
   }
 
-  private executeCommand({ gatewayDeviceId, command, expiresAt }: CommandMessage): Promise<CommandError | null> {
-    return executeDeviceCommand(this.context, gatewayDeviceId, command, Date.parse(expiresAt));
-  }
-
-  private async executeUnlock(message: CommandMessage): Promise<CommandError | null> {
-    const { gatewayDeviceId, relockDelayMs } = message;
-    const previousRelock = this.relocks.findRelock(gatewayDeviceId);
-    if (relockDelayMs !== null && previousRelock?.isConditional !== false) {
-      // Stored first, so that the door is relocked even if the process dies or the lock's confirmation is lost.
-      const dueAtMs = this.context.clock.getTimeMs() + relockDelayMs;
-      this.relocks.scheduleRelock(gatewayDeviceId, { dueAtMs, cause: "relock", isConditional: true });
-    }
-    const storedRelock = this.relocks.findRelock(gatewayDeviceId);
-
-    // The flush is faster than the lock's motor, so it runs concurrently instead of delaying the unlock.
-    const [error] = await Promise.all([this.executeCommand(message), this.context.journal.flush()]);
-
-    const isRelockUnchanged = this.relocks.findRelock(gatewayDeviceId) === storedRelock;
-    if (error === null) {
+  private async executeCommand(message: CommandMessage): Promise<void> {
+    const { operationId, gatewayDeviceId, command } = message;
+    const error = await executeDeviceCommand(this.context, {
+      gatewayDeviceId,
+      command,
+      expiresAtMs: Date.parse(message.expiresAt),
+      onStart: () => this.scheduleRelockBeforeUnlock(message),
+    });
+    if (error === null && command.action === "unlock") {
       this.scheduleRelockAfterUnlock(message);
-    } else if (error !== "timeout" && previousRelock === undefined && isRelockUnchanged) {
+    }
+    if (error === null && command.action === "lock") {
       this.relocks.cancelRelock(gatewayDeviceId);
     }
-    return error;
+    this.context.outbox.appendEvent({ type: "command_result", operationId, error });
+    this.context.logger.info({ operationId, gatewayDeviceId, action: command.action, error }, "Command finished");
+  }
+
+  /** Relocks an open door even if the process dies during the unlock or the lock's confirmation is lost. */
+  private scheduleRelockBeforeUnlock({ gatewayDeviceId, relockDelayMs }: CommandMessage): void {
+    const { clock, journal, logger } = this.context;
+    if (relockDelayMs === null || this.relocks.findRelock(gatewayDeviceId)?.isConditional === false) {
+      return;
+    }
+    const dueAtMs = clock.getTimeMs() + relockDelayMs;
+    this.relocks.scheduleRelock(gatewayDeviceId, { dueAtMs, cause: "relock", isConditional: true });
+    // The flush is faster than the lock's motor, so the unlock does not wait for it.
+    journal.flush().catch((error: unknown) => logger.error({ err: error }, "Failed to flush a relock"));
   }
 
   private scheduleRelockAfterUnlock({ gatewayDeviceId, expiresAt, relockDelayMs }: CommandMessage): void {

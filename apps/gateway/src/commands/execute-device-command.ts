@@ -4,12 +4,18 @@ import { isActionSupported } from "@innlatch/domain";
 import { describeDriverFailure } from "../devices/driver-failure";
 import type { GatewayContext } from "../gateway-context";
 
+interface CommandRequest {
+  gatewayDeviceId: string;
+  command: DeviceCommand;
+  expiresAtMs: number;
+  /** Called just before the driver receives the command. From then on, even a failed command may have had an effect. */
+  onStart?: () => void;
+}
+
 /** Returns null on success, which can be after `expiresAtMs` if the driver had already transmitted the command. */
 export async function executeDeviceCommand(
   { clock, devices, reporter, logger }: GatewayContext,
-  gatewayDeviceId: string,
-  command: DeviceCommand,
-  expiresAtMs: number,
+  { gatewayDeviceId, command, expiresAtMs, onStart }: CommandRequest,
 ): Promise<CommandError | null> {
   if (clock.getTimeMs() >= expiresAtMs) {
     return "timeout";
@@ -25,6 +31,7 @@ export async function executeDeviceCommand(
     return "refused";
   }
 
+  onStart?.();
   const abortController = new AbortController();
   const expiryTimer = clock.scheduleAt(expiresAtMs, () => abortController.abort());
   try {

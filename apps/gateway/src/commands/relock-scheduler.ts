@@ -53,16 +53,21 @@ export class RelockScheduler {
   private resetTimer(gatewayDeviceId: string): void {
     this.timers.get(gatewayDeviceId)?.cancel();
     const relock = this.findRelock(gatewayDeviceId);
-    if (relock === undefined || this.isStopped || this.runningAttempts.has(relock)) {
+    if (relock !== undefined && !this.isStopped) {
+      const timer = this.context.clock.scheduleAt(relock.dueAtMs, () => this.startAttempt(gatewayDeviceId, relock));
+      this.timers.set(gatewayDeviceId, timer);
+    }
+  }
+
+  private startAttempt(gatewayDeviceId: string, relock: Relock): void {
+    // The device report that an attempt causes resets the timer, which must not start a second attempt.
+    if (this.runningAttempts.has(relock) || this.findRelock(gatewayDeviceId) !== relock) {
       return;
     }
-    const timer = this.context.clock.scheduleAt(relock.dueAtMs, () => {
-      const attempt = this.attemptRelock(gatewayDeviceId, relock)
-        .catch((error: unknown) => this.context.logger.error({ err: error, gatewayDeviceId }, "Relock failed"))
-        .finally(() => this.runningAttempts.delete(relock));
-      this.runningAttempts.set(relock, attempt);
-    });
-    this.timers.set(gatewayDeviceId, timer);
+    const attempt = this.attemptRelock(gatewayDeviceId, relock)
+      .catch((error: unknown) => this.context.logger.error({ err: error, gatewayDeviceId }, "Relock failed"))
+      .finally(() => this.runningAttempts.delete(relock));
+    this.runningAttempts.set(relock, attempt);
   }
 
   private async attemptRelock(gatewayDeviceId: string, relock: Relock): Promise<void> {
@@ -79,7 +84,11 @@ export class RelockScheduler {
     }
 
     const expiresAtMs = clock.getTimeMs() + COMMAND_TIMEOUT_MS;
-    const error = await executeDeviceCommand(this.context, gatewayDeviceId, { action: "lock" }, expiresAtMs);
+    const error = await executeDeviceCommand(this.context, {
+      gatewayDeviceId,
+      command: { action: "lock" },
+      expiresAtMs,
+    });
     outbox.appendEvent({ type: "automatic_lock", gatewayDeviceId, cause: relock.cause, error });
     logger.info({ gatewayDeviceId, cause: relock.cause, error }, "Automatic lock finished");
 
