@@ -34,6 +34,8 @@ export const staySchema = stayReferenceSchema.extend({
   guestPhone: z.string().nullable(),
   guestEmail: z.string().nullable(),
   roomChangedAt: instantSchema.nullable(),
+  /** The actual time of the check-out or cancellation. */
+  endedAt: instantSchema.nullable(),
   keycodeStatus: stayKeycodeStatusSchema,
   /** `requestedTime` of the stay's pending early request. */
   pendingEarlyRequestTime: instantSchema.nullable(),

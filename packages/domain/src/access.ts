@@ -1,4 +1,4 @@
-import type { DeviceType } from "./commands";
+import type { DeviceType } from "./devices";
 import type { SpaceKind } from "./spaces";
 import { hasStayEnded, type StayStatus } from "./stays";
 

@@ -1,5 +1,4 @@
-export const DEVICE_TYPES = ["lock", "thermostat", "light", "ac", "socket"] as const;
-export type DeviceType = (typeof DEVICE_TYPES)[number];
+import type { DeviceType } from "./devices";
 
 export const COMMAND_ACTIONS = ["lock", "unlock", "turn_on", "turn_off", "set_temperature"] as const;
 export type CommandAction = (typeof COMMAND_ACTIONS)[number];

@@ -1,5 +1,6 @@
 export * from "./access";
 export * from "./commands";
+export * from "./devices";
 export * from "./keycodes";
 export * from "./spaces";
 export * from "./stays";

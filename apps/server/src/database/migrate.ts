@@ -1,0 +1,59 @@
+import { runMigrations } from "graphile-worker";
+import { Migrator, sql, type Migration } from "kysely";
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+import { createWorkerLogger } from "../jobs/worker-logger";
+import { createDatabase } from "./database";
+import { ACCOUNTS_MIGRATION } from "./migrations/001-accounts";
+import { DEVICES_MIGRATION } from "./migrations/002-devices";
+import { STAYS_MIGRATION } from "./migrations/003-stays";
+import { EARLY_REQUESTS_MIGRATION } from "./migrations/004-early-requests";
+import { OPERATIONS_MIGRATION } from "./migrations/005-operations";
+import { KEYCODES_MIGRATION } from "./migrations/006-keycodes";
+import { MESSAGES_MIGRATION } from "./migrations/007-messages";
+
+/** Applied in key order. A released migration is never edited. */
+export const MIGRATION_SCRIPTS: Record<string, string> = {
+  "001-accounts": ACCOUNTS_MIGRATION,
+  "002-devices": DEVICES_MIGRATION,
+  "003-stays": STAYS_MIGRATION,
+  "004-early-requests": EARLY_REQUESTS_MIGRATION,
+  "005-operations": OPERATIONS_MIGRATION,
+  "006-keycodes": KEYCODES_MIGRATION,
+  "007-messages": MESSAGES_MIGRATION,
+};
+
+function createMigration(script: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(script).execute(database);
+    },
+  };
+}
+
+/** Applies the pending migrations of Innlatch and of the job queue. Concurrent calls serialize on an advisory lock. */
+export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, createMigration(script)]),
+  );
+  const migrator = new Migrator({
+    db: createDatabase(pool),
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  });
+
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query("SELECT pg_advisory_lock(hashtext('innlatch_migrations'))");
+    await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
+    const { error, results = [] } = await migrator.migrateToLatest();
+    if (error !== undefined) {
+      throw new Error(`Migration ${results.at(-1)?.migrationName ?? "setup"} failed`, { cause: error });
+    }
+    for (const { migrationName } of results) {
+      logger.info({ migrationName }, "Applied migration");
+    }
+  } finally {
+    // Destroying the connection releases the advisory lock.
+    lockClient.release(true);
+  }
+}
