@@ -1,0 +1,47 @@
+import { createDatabase } from "./database/database";
+import { EventBus } from "./events/event-bus";
+import { createHttpApp } from "./http/create-http-app";
+import type { HttpApp } from "./http/http-app";
+import { BackgroundTasks } from "./jobs/background-tasks";
+import { startJobRunner } from "./jobs/job-runner";
+import { startPeriodicTask } from "./jobs/periodic-task";
+import { JOBS, PERIODIC_TASKS } from "./jobs/registry";
+import type { ServerContext, ServerDependencies } from "./server-context";
+
+export interface Server {
+  /** The caller starts it with `app.listen`. */
+  app: HttpApp;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress. The caller still owns the pool. */
+  stop(): Promise<void>;
+}
+
+/** Starts the event bus and the jobs on a migrated database. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const { pool, logger } = dependencies;
+  const context: ServerContext = {
+    ...dependencies,
+    database: createDatabase(pool),
+    eventBus: new EventBus(pool, logger),
+    backgroundTasks: new BackgroundTasks(logger),
+  };
+
+  const app = await createHttpApp(context);
+  await context.eventBus.start();
+  const jobRunner = await startJobRunner(context, JOBS);
+  const periodicTaskStoppers = PERIODIC_TASKS.map((task) => startPeriodicTask(context, task));
+
+  return {
+    app,
+    context,
+    async stop() {
+      for (const stopPeriodicTask of periodicTaskStoppers) {
+        stopPeriodicTask();
+      }
+      await app.close();
+      await context.eventBus.stop();
+      await jobRunner.stop();
+      await context.backgroundTasks.waitForTasks();
+    },
+  };
+}

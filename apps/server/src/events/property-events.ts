@@ -1,0 +1,36 @@
+import type { EntityName } from "@innlatch/contracts";
+import { chunk } from "es-toolkit";
+import { sql } from "kysely";
+import type { Database } from "../database/database";
+
+export const EVENT_CHANNEL = "innlatch_events";
+/** Keeps each payload under NOTIFY's limit of 8,000 bytes. */
+const MAX_IDS_PER_EVENT = 150;
+
+type IdEventType = "operations_changed" | "commands_created" | "keycode_targets_changed" | "alerts_raised";
+
+/** Delivered to every server process when the publishing transaction commits. */
+export type PropertyEvent = { propertyId: string } & (
+  { type: "entities_changed"; entities: EntityName[] } | { type: IdEventType; ids: string[] }
+);
+
+async function publishEvent(database: Database, event: PropertyEvent): Promise<void> {
+  await sql`SELECT pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+}
+
+/** Tells every open app of the property to refetch the queries that depend on `entities`. */
+export function publishEntityChange(database: Database, propertyId: string, entities: EntityName[]): Promise<void> {
+  return publishEvent(database, { type: "entities_changed", propertyId, entities });
+}
+
+/** Publishes nothing when `ids` is empty. */
+export async function publishIds(
+  database: Database,
+  propertyId: string,
+  type: IdEventType,
+  ids: readonly string[],
+): Promise<void> {
+  for (const idBatch of chunk(ids, MAX_IDS_PER_EVENT)) {
+    await publishEvent(database, { type, propertyId, ids: idBatch });
+  }
+}

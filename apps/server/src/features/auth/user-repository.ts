@@ -1,0 +1,56 @@
+import type { Membership, Role } from "@innlatch/contracts";
+import type { Insertable, NotNull, Selectable } from "kysely";
+import type { Database } from "../../database/database";
+import type { Members, Users } from "../../database/generated-schema";
+import type { PropertyRow } from "../properties/property-repository";
+import type { Session } from "./access-tokens";
+
+export type UserRow = Selectable<Users>;
+
+export function insertUser(database: Database, user: Insertable<Users>): Promise<UserRow> {
+  return database.insertInto("users").values(user).returningAll().executeTakeFirstOrThrow();
+}
+
+export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
+  return database.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+}
+
+export function getUserRow(database: Database, userId: string): Promise<UserRow> {
+  return database.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirstOrThrow();
+}
+
+export function insertMember(database: Database, member: Insertable<Members>): Promise<Selectable<Members>> {
+  return database.insertInto("members").values(member).returningAll().executeTakeFirstOrThrow();
+}
+
+/** The user's accepted memberships, including deactivated ones. */
+export function listMemberships(database: Database, userId: string): Promise<Membership[]> {
+  return database
+    .selectFrom("members")
+    .innerJoin("properties", "properties.id", "members.propertyId")
+    .select(["members.id", "userId", "propertyId", "properties.name as propertyName", "role", "members.name", "active"])
+    .where("userId", "=", userId)
+    .where("joinedAt", "is not", null)
+    .where("properties.deletedAt", "is", null)
+    .orderBy("members.joinedAt")
+    .$narrowType<{ userId: NotNull }>()
+    .execute();
+}
+
+export function findSessionMembership(
+  database: Database,
+  session: Session,
+  propertyId: string,
+): Promise<(PropertyRow & { memberId: string; role: Role; active: boolean }) | undefined> {
+  return database
+    .selectFrom("sessions")
+    .innerJoin("members", "members.userId", "sessions.userId")
+    .innerJoin("properties", "properties.id", "members.propertyId")
+    .selectAll("properties")
+    .select(["members.id as memberId", "members.role", "members.active"])
+    .where("sessions.id", "=", session.id)
+    .where("members.propertyId", "=", propertyId)
+    .where("members.joinedAt", "is not", null)
+    .where("properties.deletedAt", "is", null)
+    .executeTakeFirst();
+}

@@ -1,0 +1,53 @@
+import { sql, type Selectable } from "kysely";
+import type { Database } from "../../database/database";
+import { isAnyOf } from "../../database/expressions";
+import type { DeviceReports } from "../../database/generated-schema";
+
+export type DeviceReportRow = Selectable<DeviceReports>;
+
+export function listDeviceReportRows(
+  database: Database,
+  propertyId: string,
+  gatewayDeviceIds: readonly string[],
+): Promise<DeviceReportRow[]> {
+  return database
+    .selectFrom("deviceReports")
+    .selectAll()
+    .where("propertyId", "=", propertyId)
+    .where(isAnyOf("gatewayDeviceId", gatewayDeviceIds))
+    .execute();
+}
+
+export function listStaleOnlineReportRows(
+  database: Database,
+  propertyId: string,
+  reportedBefore: Date,
+): Promise<DeviceReportRow[]> {
+  return database
+    .selectFrom("deviceReports")
+    .selectAll()
+    .where("propertyId", "=", propertyId)
+    .where("online", "=", true)
+    .where("reportedAt", "<", reportedBefore)
+    .execute();
+}
+
+export async function upsertDeviceReportRows(database: Database, rows: readonly DeviceReportRow[]): Promise<void> {
+  await database
+    .insertInto("deviceReports")
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(["propertyId", "gatewayDeviceId"]).doUpdateSet({
+        type: sql`excluded.type`,
+        online: sql`excluded.online`,
+        state: sql`excluded.state`,
+        batteryPct: sql`excluded.battery_pct`,
+        rssiDbm: sql`excluded.rssi_dbm`,
+        energyKwh: sql`excluded.energy_kwh`,
+        slotCount: sql`excluded.slot_count`,
+        reportedAt: sql`excluded.reported_at`,
+        lastSeenAt: sql`excluded.last_seen_at`,
+      }),
+    )
+    .execute();
+}

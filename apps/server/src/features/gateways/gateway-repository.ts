@@ -1,0 +1,81 @@
+import type { Insertable, NotNull, Selectable, Updateable } from "kysely";
+import type { Database, Transaction } from "../../database/database";
+import type { Gateways, PairingTokens } from "../../database/generated-schema";
+
+export type GatewayRow = Selectable<Gateways>;
+
+/** Identifies one socket of a property's gateway. */
+export interface ConnectionKey {
+  propertyId: string;
+  connectionId: string;
+}
+
+export function findGatewayByProperty(database: Database, propertyId: string): Promise<GatewayRow | undefined> {
+  return database.selectFrom("gateways").selectAll().where("propertyId", "=", propertyId).executeTakeFirst();
+}
+
+export function findGatewayBySecret(database: Database, secretHash: string): Promise<GatewayRow | undefined> {
+  return database.selectFrom("gateways").selectAll().where("secretHash", "=", secretHash).executeTakeFirst();
+}
+
+/** Returns undefined when the connection has been closed or replaced. */
+export function findGatewayByConnection(database: Database, key: ConnectionKey): Promise<GatewayRow | undefined> {
+  return database
+    .selectFrom("gateways")
+    .selectAll()
+    .where("propertyId", "=", key.propertyId)
+    .where("connectionId", "=", key.connectionId)
+    .executeTakeFirst();
+}
+
+export function listSilentConnections(
+  database: Database,
+  lastSeenBefore: Date,
+): Promise<(ConnectionKey & { lastSeenAt: Date })[]> {
+  return database
+    .selectFrom("gateways")
+    .select(["propertyId", "connectionId", "lastSeenAt"])
+    .where("connectionId", "is not", null)
+    .where("lastSeenAt", "<", lastSeenBefore)
+    .$narrowType<{ connectionId: NotNull; lastSeenAt: NotNull }>()
+    .execute();
+}
+
+export function insertGateway(transaction: Transaction, gateway: Insertable<Gateways>): Promise<{ id: string }> {
+  return transaction.insertInto("gateways").values(gateway).returning("id").executeTakeFirstOrThrow();
+}
+
+export async function updateGateway(
+  transaction: Transaction,
+  gatewayId: string,
+  changes: Updateable<Gateways>,
+): Promise<void> {
+  await transaction.updateTable("gateways").set(changes).where("id", "=", gatewayId).execute();
+}
+
+export async function deleteGateway(transaction: Transaction, propertyId: string): Promise<void> {
+  await transaction.deleteFrom("gateways").where("propertyId", "=", propertyId).execute();
+}
+
+export async function insertPairingToken(
+  transaction: Transaction,
+  pairingToken: Insertable<PairingTokens>,
+): Promise<void> {
+  await transaction.insertInto("pairingTokens").values(pairingToken).execute();
+}
+
+export function findUnexpiredPairingToken(
+  database: Database,
+  tokenHash: string,
+): Promise<Selectable<PairingTokens> | undefined> {
+  return database
+    .selectFrom("pairingTokens")
+    .selectAll()
+    .where("tokenHash", "=", tokenHash)
+    .where("expiresAt", ">", new Date())
+    .executeTakeFirst();
+}
+
+export async function deletePairingToken(transaction: Transaction, propertyId: string): Promise<void> {
+  await transaction.deleteFrom("pairingTokens").where("propertyId", "=", propertyId).execute();
+}

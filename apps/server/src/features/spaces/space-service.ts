@@ -1,0 +1,55 @@
+import {
+  createSpaceBodySchema,
+  type CreateSpaceBody,
+  type Page,
+  type Space,
+  type SpaceListQuery,
+} from "@innlatch/contracts";
+import type { Database } from "../../database/database";
+import { runPropertyTransaction } from "../../database/property-transaction";
+import { publishEntityChange } from "../../events/property-events";
+import { createPage, parseCursor } from "../../http/pagination";
+import type { Member } from "../auth/actor";
+import { recordOperation } from "../operations/record-operation";
+import type { PropertyRow } from "../properties/property-repository";
+import { getCurrentStaysByRoom } from "../stays/room-occupancy";
+import { getSpaceRow, insertSpace, listSpaceRows } from "./space-repository";
+
+const spaceCursorSchema = createSpaceBodySchema.pick({ kind: true, name: true });
+
+export async function getSpace(database: Database, property: PropertyRow, spaceId: string): Promise<Space> {
+  const row = await getSpaceRow(database, property.id, spaceId);
+  const currentStays = await getCurrentStaysByRoom(database, property, [spaceId]);
+  return { ...row, currentStay: currentStays.get(spaceId) ?? null };
+}
+
+export async function listSpaces(
+  database: Database,
+  property: PropertyRow,
+  { kind, cursor, limit }: SpaceListQuery,
+): Promise<Page<Space>> {
+  const rows = await listSpaceRows(database, property.id, {
+    kind,
+    cursor: parseCursor(cursor, spaceCursorSchema),
+    rowCount: limit + 1,
+  });
+  const spaceIds = rows.map((row) => row.id);
+  const currentStays = await getCurrentStaysByRoom(database, property, spaceIds);
+  return createPage(rows, limit, {
+    toItem: (row) => ({ ...row, currentStay: currentStays.get(row.id) ?? null }),
+    toCursor: (row) => ({ kind: row.kind, name: row.name }),
+  });
+}
+
+export function createSpace(database: Database, member: Member, body: CreateSpaceBody): Promise<Space> {
+  return runPropertyTransaction(database, member.propertyId, async (transaction) => {
+    const { id } = await insertSpace(transaction, {
+      ...body,
+      propertyId: member.propertyId,
+      isDefaultKeycodeSpace: body.kind === "common" && body.isDefaultKeycodeSpace === true,
+    });
+    await recordOperation(transaction, member, { action: "space_create", spaceId: id });
+    await publishEntityChange(transaction, member.propertyId, ["spaces"]);
+    return getSpace(transaction, member.property, id);
+  });
+}

@@ -1,0 +1,116 @@
+import type { StayKeycodeStatus, StayListQuery, StayPage } from "@innlatch/contracts";
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
+import type { Database } from "../../database/database";
+import { containsSearchTerm, createSearchPattern } from "../../database/expressions";
+import type { DB } from "../../database/generated-schema";
+import { NotFoundError } from "../../http/errors";
+import type { InstantCursor } from "../../http/pagination";
+import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
+import { selectStays, type StayRow } from "./stay-repository";
+
+export type StaySummaryRow = StayRow & { keycodeStatus: StayKeycodeStatus; pendingEarlyRequestTime: Date | null };
+
+const KEYCODE_STATUS = sql<StayKeycodeStatus>`(
+  SELECT CASE
+    WHEN bool_or(${IS_ACTIVE_KEYCODE} AND lock_syncs.status = 'failed') THEN 'failed'
+    WHEN bool_or(${IS_ACTIVE_KEYCODE} AND lock_syncs.status = 'pending') THEN 'pending'
+    WHEN bool_or(${IS_ACTIVE_KEYCODE} AND message_logs.status = 'sent') THEN 'sent'
+    WHEN bool_or(${IS_ACTIVE_KEYCODE}) THEN 'issued'
+    WHEN bool_or(keycodes.status <> 'revoked' AND lock_syncs.status = 'removing') THEN 'removing'
+    ELSE 'none'
+  END
+  FROM keycodes
+  LEFT JOIN lock_syncs ON lock_syncs.keycode_id = keycodes.id
+  LEFT JOIN message_logs ON message_logs.stay_id = stays.id AND message_logs.keycode_id = keycodes.id
+  WHERE keycodes.stay_id = stays.id AND keycodes.is_in_use
+)`;
+
+const PENDING_EARLY_REQUEST_TIME = sql<Date | null>`(
+  SELECT requested_time FROM early_requests WHERE stay_id = stays.id AND early_requests.status = 'pending'
+)`;
+
+interface ListDefinition {
+  condition: RawBuilder<SqlBool>;
+  sortColumn: "checkInAt" | "checkOutAt" | "endedAt";
+  direction: "asc" | "desc";
+}
+
+const LIST_DEFINITIONS: Record<NonNullable<StayListQuery["status"]> | "all", ListDefinition> = {
+  all: { condition: sql`true`, sortColumn: "checkOutAt", direction: "desc" },
+  booked: { condition: sql`status = 'booked'`, sortColumn: "checkInAt", direction: "asc" },
+  in_house: { condition: sql`status = 'in_house'`, sortColumn: "checkOutAt", direction: "asc" },
+  checked_out: { condition: sql`status = 'checked_out'`, sortColumn: "endedAt", direction: "desc" },
+  cancelled: { condition: sql`status = 'cancelled'`, sortColumn: "endedAt", direction: "desc" },
+  past: { condition: sql`status IN ('checked_out', 'cancelled')`, sortColumn: "endedAt", direction: "desc" },
+};
+
+function selectStaySummaries(
+  database: Database,
+  propertyId: string,
+): SelectQueryBuilder<DB, "stays" | "spaces", StaySummaryRow> {
+  return selectStays(database, propertyId).select([
+    KEYCODE_STATUS.as("keycodeStatus"),
+    PENDING_EARLY_REQUEST_TIME.as("pendingEarlyRequestTime"),
+  ]);
+}
+
+export function getStaySummaryRow(database: Database, propertyId: string, stayId: string): Promise<StaySummaryRow> {
+  return selectStaySummaries(database, propertyId)
+    .where("stays.id", "=", stayId)
+    .executeTakeFirstOrThrow(() => new NotFoundError("Stay", stayId));
+}
+
+interface StaySearch {
+  terms: string[];
+  phoneDigits: string | null;
+}
+
+/** Matches the phone number, or every term in either the guest's name or the room's name. */
+function createSearchCondition(propertyId: string, { terms, phoneDigits }: StaySearch): RawBuilder<SqlBool> {
+  const termConditions = terms.map(
+    (term) => sql`(
+      guest_search_name LIKE ${createSearchPattern(term)}
+      OR room_id = ANY(ARRAY(
+        SELECT id FROM spaces AS rooms WHERE property_id = ${propertyId} AND ${containsSearchTerm("rooms.name", term)}
+      ))
+    )`,
+  );
+  const phoneCondition = phoneDigits === null ? sql`false` : sql`guest_phone LIKE ${`%${phoneDigits}%`}`;
+  return sql`(${phoneCondition} OR ${sql.join(termConditions, sql` AND `)})`;
+}
+
+interface StayListOptions {
+  status: StayListQuery["status"];
+  search: StaySearch;
+  cursor: InstantCursor | null;
+  rowCount: number;
+}
+
+export function listStaySummaryRows(
+  database: Database,
+  propertyId: string,
+  { status, search, cursor, rowCount }: StayListOptions,
+): Promise<(StaySummaryRow & { sortInstant: Date })[]> {
+  const { condition, sortColumn, direction } = LIST_DEFINITIONS[status ?? "all"];
+  const sortInstant = sql.ref<Date>(sortColumn);
+  let query = selectStaySummaries(database, propertyId).select(sortInstant.as("sortInstant")).where(condition);
+  if (search.terms.length > 0) {
+    query = query.where(createSearchCondition(propertyId, search));
+  }
+  if (cursor !== null) {
+    const operator = direction === "asc" ? ">" : "<";
+    query = query.where(sql`(${sortInstant}, stays.id)`, operator, sql`(${cursor.instant}, ${cursor.id})`);
+  }
+  return query.orderBy(sortColumn, direction).orderBy("stays.id", direction).limit(rowCount).execute();
+}
+
+export function countOpenStays(database: Database, propertyId: string): Promise<StayPage["counts"]> {
+  const countStays = ({ condition }: ListDefinition): RawBuilder<number> =>
+    sql`(SELECT count(*)::int FROM stays WHERE property_id = ${propertyId} AND ${condition})`;
+  return database
+    .selectNoFrom([
+      countStays(LIST_DEFINITIONS.booked).as("booked"),
+      countStays(LIST_DEFINITIONS.in_house).as("inHouse"),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,40 @@
+import { createTransport } from "nodemailer";
+import { z } from "zod";
+import { DeliveryError } from "./delivery-error";
+import type { Mailer } from "./mailer";
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+const smtpErrorSchema = z.object({ code: z.string().optional(), responseCode: z.number().optional() }).catch({});
+
+/** Drops the server's reply text, which can quote the recipient or the message. */
+function toDeliveryError(error: unknown): DeliveryError {
+  const { code = "unknown", responseCode = 0 } = smtpErrorSchema.parse(error);
+  const isPermanent = responseCode >= 500 && code !== "EAUTH";
+  return new DeliveryError(
+    isPermanent ? "rejected" : "unavailable",
+    `SMTP delivery failed with code ${code} and responseCode ${responseCode}`,
+  );
+}
+
+export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
+  const isLoopback = ["localhost", "127.0.0.1", "[::1]"].includes(new URL(url).hostname);
+  const transport = createTransport({
+    url,
+    // Messages carry keycodes, so they never leave the machine unencrypted.
+    requireTLS: !isLoopback,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async send(email) {
+      try {
+        await transport.sendMail({ from, ...email });
+      } catch (error) {
+        throw toDeliveryError(error);
+      }
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { SESSION_CLEANUP_JOB } from "../features/auth/session-cleanup-job";
+import { failExpiredCommands } from "../features/commands/command-results";
+import { disconnectSilentGateways } from "../features/gateways/gateway-status";
+import { expireKeycodes } from "../features/keycodes/keycode-expiry";
+import { failExpiredMessages, MESSAGE_DELIVERY_JOB } from "../features/messages/message-delivery";
+import type { Job } from "./job";
+import type { PeriodicTask } from "./periodic-task";
+
+// prettier-ignore
+export const JOBS: readonly Job[] = [
+  MESSAGE_DELIVERY_JOB,
+  SESSION_CLEANUP_JOB,
+];
+
+export const PERIODIC_TASKS: readonly PeriodicTask[] = [
+  { name: "fail_expired_commands", intervalMs: 250, run: failExpiredCommands },
+  { name: "expire_keycodes", intervalMs: 1000, run: expireKeycodes },
+  { name: "fail_expired_messages", intervalMs: 2000, run: failExpiredMessages },
+  { name: "disconnect_silent_gateways", intervalMs: 5000, run: disconnectSilentGateways },
+];
