@@ -34,6 +34,8 @@ export default defineConfig(
     rules: {
       curly: "error",
       eqeqeq: "error",
+      // Vitest and Playwright require a destructuring pattern as the first parameter of a fixture.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "no-nested-ternary": "error",
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/explicit-module-boundary-types": "error",

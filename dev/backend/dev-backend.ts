@@ -1,0 +1,95 @@
+import { mkdir } from "node:fs/promises";
+import { idSchema } from "@innlatch/contracts";
+import { createServer, type Server } from "@innlatch/server/create-server";
+import { createPool } from "@innlatch/server/database/database";
+import { migrateDatabase } from "@innlatch/server/database/migrate";
+import { getMember } from "@innlatch/server/http/access-control";
+import type { HttpApp } from "@innlatch/server/http/http-app";
+import { createSmtpMailer } from "@innlatch/server/integrations/smtp-mailer";
+import type { RateLimits, ServerDependencies } from "@innlatch/server/server-context";
+import type { Logger } from "pino";
+import { z } from "zod";
+import { FakeSmsSender } from "../fakes/fake-sms-sender";
+import { startSmtpInbox, type SmtpInbox } from "../fakes/smtp-inbox";
+import { createDevSettings } from "./dev-settings";
+import { FakeGatewayManager } from "./fake-gateway-manager";
+import { allowCrossOriginRequests } from "./preview-cors";
+
+export interface DevBackendOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  publicUrl: string;
+  /** Holds the fake gateways' files. */
+  dataDirectory: string;
+  logger: Logger;
+  /** Set to false to leave new properties without a gateway. */
+  shouldPairGateways?: boolean;
+  rateLimits?: Partial<RateLimits>;
+  senders?: Partial<Pick<ServerDependencies, "smsSender" | "mailer">>;
+}
+
+export interface DevBackend extends Server {
+  url: string;
+  databaseUrl: string;
+  gateways: FakeGatewayManager;
+  smsInbox: FakeSmsSender;
+  emailInbox: SmtpInbox;
+}
+
+const createdPropertySchema = z.object({ id: idSchema });
+
+/** Delays each response until its gateway or device is simulated, so that the client's next request finds it. */
+function simulateCreatedHardware(app: HttpApp, gateways: FakeGatewayManager): void {
+  app.addHook("preSerialization", async (request, reply, payload) => {
+    if (reply.statusCode === 201 && request.routeOptions.url === "/properties") {
+      await gateways.syncProperty(createdPropertySchema.parse(payload).id);
+    } else if (reply.statusCode === 201 && request.routeOptions.url === "/devices") {
+      await gateways.syncProperty(getMember(request).propertyId);
+    }
+    return payload;
+  });
+}
+
+/** The real server with a fake SMS sender, a local SMTP inbox and fake gateways. */
+export async function startDevBackend(options: DevBackendOptions): Promise<DevBackend> {
+  const { databaseUrl, host, port, dataDirectory, logger, shouldPairGateways = true } = options;
+  await mkdir(dataDirectory, { recursive: true });
+  const pool = createPool(databaseUrl, logger);
+  await migrateDatabase(pool, logger);
+
+  const smsInbox = new FakeSmsSender();
+  const emailInbox = await startSmtpInbox();
+  const settings = createDevSettings(options.publicUrl);
+  const server = await createServer({
+    pool,
+    logger,
+    smsSender: smsInbox,
+    mailer: createSmtpMailer({ url: emailInbox.url, from: "Innlatch <no-reply@innlatch.example>" }),
+    ...options.senders,
+    settings: { ...settings, rateLimits: { ...settings.rateLimits, ...options.rateLimits } },
+  });
+
+  const url = `http://127.0.0.1:${port}`;
+  const gateways = new FakeGatewayManager(server.context, { serverUrl: url, dataDirectory });
+  allowCrossOriginRequests(server.app);
+  if (shouldPairGateways) {
+    simulateCreatedHardware(server.app, gateways);
+  }
+  await server.app.listen({ host, port });
+
+  return {
+    ...server,
+    url,
+    databaseUrl,
+    gateways,
+    smsInbox,
+    emailInbox,
+    async stop() {
+      await gateways.stop();
+      await server.stop();
+      await emailInbox.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import path from "node:path";
+import { queryDeviceRows } from "@innlatch/server/features/devices/device-repository";
+import { createPairingToken } from "@innlatch/server/features/gateways/gateway-pairing";
+import { getPropertyRow } from "@innlatch/server/features/properties/property-repository";
+import type { ServerContext } from "@innlatch/server/server-context";
+import { FakeDeviceDriver } from "../fake-gateway/fake-device-driver";
+import { startFakeGateway, type FakeGateway } from "../fake-gateway/fake-gateway";
+import type { GatewayDirectory, PropertyGateway } from "../panel/panel-dependencies";
+
+/** Runs one fake gateway for each property and simulates the property's devices on it. */
+export class FakeGatewayManager implements GatewayDirectory {
+  private readonly gatewaysByPropertyId = new Map<string, Promise<FakeGateway>>();
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly options: { serverUrl: string; dataDirectory: string },
+  ) {}
+
+  /** Starts and pairs the property's gateway if necessary, and adds the devices that it lacks. */
+  async syncProperty(propertyId: string): Promise<PropertyGateway & { gateway: FakeGateway }> {
+    const gatewayStart = this.gatewaysByPropertyId.get(propertyId) ?? this.startGateway(propertyId);
+    this.gatewaysByPropertyId.set(propertyId, gatewayStart);
+    const gateway = await gatewayStart;
+
+    const property = await getPropertyRow(this.context.database, propertyId);
+    const devices = await queryDeviceRows(this.context.database, propertyId, []);
+    for (const { gatewayDeviceId, type } of devices) {
+      gateway.driver.addDevice({ gatewayDeviceId, type });
+    }
+    return { propertyId, propertyName: property.name, gateway, devices };
+  }
+
+  async list(): Promise<PropertyGateway[]> {
+    const properties = await this.context.database
+      .selectFrom("properties")
+      .select("id")
+      .where("deletedAt", "is", null)
+      .orderBy("createdAt")
+      .execute();
+    return Promise.all(properties.map((property) => this.syncProperty(property.id)));
+  }
+
+  async find(propertyId: string): Promise<PropertyGateway | undefined> {
+    return this.gatewaysByPropertyId.has(propertyId) ? this.syncProperty(propertyId) : undefined;
+  }
+
+  async stopGateway(propertyId: string): Promise<void> {
+    const gateway = await this.gatewaysByPropertyId.get(propertyId);
+    this.gatewaysByPropertyId.delete(propertyId);
+    await gateway?.stop();
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([...this.gatewaysByPropertyId.keys()].map((propertyId) => this.stopGateway(propertyId)));
+  }
+
+  private async startGateway(propertyId: string): Promise<FakeGateway> {
+    const { serverUrl, dataDirectory } = this.options;
+    const gateway = await startFakeGateway({
+      serverUrl,
+      dataDirectory: path.join(dataDirectory, propertyId),
+      driver: new FakeDeviceDriver({ hardwareFile: path.join(dataDirectory, `${propertyId}-hardware.json`) }),
+      createPairingToken: () => this.createAdminPairingToken(propertyId),
+      logger: this.context.logger.child({ name: "gateway" }),
+    });
+    await gateway.waitUntilConnected();
+    return gateway;
+  }
+
+  private async createAdminPairingToken(propertyId: string): Promise<string> {
+    const admin = await this.context.database
+      .selectFrom("members")
+      .select("id")
+      .where("propertyId", "=", propertyId)
+      .where("role", "=", "admin")
+      .executeTakeFirstOrThrow();
+    const property = await getPropertyRow(this.context.database, propertyId);
+    const { token } = await createPairingToken(this.context, { id: admin.id, property });
+    return token;
+  }
+}

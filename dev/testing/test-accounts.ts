@@ -1,0 +1,61 @@
+import { randomUUID } from "node:crypto";
+import type { Role, SignInResponse } from "@innlatch/contracts";
+import { hashPassword } from "@innlatch/server/features/auth/passwords";
+import { insertMember, insertUser, type UserRow } from "@innlatch/server/features/auth/user-repository";
+import type { AxiosInstance } from "axios";
+import type { DevBackend } from "../backend/dev-backend";
+import { DEMO_LOGINS, DEMO_PASSWORD } from "../demo/demo-logins";
+import { createApiClient, getResponseData } from "./api-client";
+
+export interface TestMember {
+  id: string;
+  email: string;
+  session: SignInResponse;
+  /** Sends the member's access token and property id. */
+  client: AxiosInstance;
+}
+
+/** Inserts a user whose password is DEMO_PASSWORD. */
+export async function createTestUser(
+  backend: DevBackend,
+  overrides: Partial<Pick<UserRow, "email" | "name" | "canCreateProperty">> = {},
+): Promise<UserRow> {
+  return insertUser(backend.context.database, {
+    email: `${randomUUID().slice(0, 8)}@innlatch.example`,
+    name: DEMO_LOGINS.admin.name,
+    passwordHash: await hashPassword(DEMO_PASSWORD),
+    ...overrides,
+  });
+}
+
+export function signInTestUser(backend: DevBackend, email: string): Promise<SignInResponse> {
+  return getResponseData(
+    createApiClient(backend.url).post<SignInResponse>("/auth/login", { email, password: DEMO_PASSWORD }),
+  );
+}
+
+export async function signInTestMember(backend: DevBackend, email: string, propertyId: string): Promise<TestMember> {
+  const session = await signInTestUser(backend, email);
+  const membership = session.members.find((member) => member.propertyId === propertyId);
+  if (membership === undefined) {
+    throw new Error(`${email} is not an active member of property ${propertyId}`);
+  }
+  const client = createApiClient(backend.url, { accessToken: session.accessToken, propertyId });
+  return { id: membership.id, email, session, client };
+}
+
+/** Adds a new user to the property and signs them in. The default role is staff. */
+export async function createTestMember(
+  { backend, property }: { backend: DevBackend; property: { id: string } },
+  { role = "staff", ...userOverrides }: { role?: Role; name?: string; email?: string } = {},
+): Promise<TestMember> {
+  const user = await createTestUser(backend, { name: DEMO_LOGINS.staff.name, ...userOverrides });
+  await insertMember(backend.context.database, {
+    propertyId: property.id,
+    userId: user.id,
+    name: user.name,
+    role,
+    joinedAt: new Date(),
+  });
+  return signInTestMember(backend, user.email, property.id);
+}
