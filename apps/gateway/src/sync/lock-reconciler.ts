@@ -1,10 +1,7 @@
-import { isDeepStrictEqual } from "node:util";
 import PQueue from "p-queue";
-import { z } from "zod";
 import { describeDriverFailure } from "../devices/driver-failure";
 import type { LockSlotDriver } from "../drivers/device-driver";
 import type { GatewayContext } from "../gateway-context";
-import type { JournalTable } from "../storage/journal";
 import { computeBackoffDelayMs, type BackoffPolicy } from "../time/backoff";
 import type { ClockTimer } from "../time/server-clock";
 import { LockSlots } from "./lock-slots";
@@ -13,19 +10,12 @@ import {
   findNextTransitionMs,
   isInstallationDue,
   listUnsyncedKeycodeIds,
-  syncStateSchema,
   type DesiredCode,
   type SyncFailure,
 } from "./sync-state";
+import { SyncStateReporter } from "./sync-state-reporter";
 
 export const SYNC_RETRY_BACKOFF: BackoffPolicy = { initialDelayMs: 2_000, maxDelayMs: 120_000 };
-
-/** The last `lock_sync` event of a keycode. `gatewayId` makes a newly paired gateway repeat every state once. */
-const reportedStateSchema = syncStateSchema.extend({
-  gatewayId: z.string(),
-  version: z.int(),
-  slotIndex: z.int().nullable(),
-});
 
 interface OnlineLock {
   driver: LockSlotDriver;
@@ -36,7 +26,7 @@ interface OnlineLock {
 export class LockReconciler {
   readonly slots: LockSlots;
   private readonly desiredCodes = new Map<string, DesiredCode>();
-  private readonly reportedStates: JournalTable<z.infer<typeof reportedStateSchema>>;
+  private readonly stateReporter: SyncStateReporter;
   private readonly passQueue = new PQueue({ concurrency: 1 });
   /** The failures of the current or last pass, by keycode id. */
   private readonly failures = new Map<string, SyncFailure>();
@@ -50,7 +40,7 @@ export class LockReconciler {
     private readonly gatewayDeviceId: string,
   ) {
     this.slots = new LockSlots(context.journal, gatewayDeviceId);
-    this.reportedStates = context.journal.openTable(`reportedStates/${gatewayDeviceId}`, reportedStateSchema);
+    this.stateReporter = new SyncStateReporter(context, gatewayDeviceId);
   }
 
   setDesiredCode(desiredCode: DesiredCode, snapshotSlotIndex: number | null): void {
@@ -58,7 +48,7 @@ export class LockReconciler {
     this.desiredCodes.set(keycodeId, desiredCode);
     this.failures.delete(keycodeId);
     // Once this gateway has reported on a keycode, the server's slot index is only a possibly stale copy of its own.
-    if (snapshotSlotIndex !== null && !this.reportedStates.rows.has(keycodeId)) {
+    if (snapshotSlotIndex !== null && !this.stateReporter.hasReportedState(keycodeId)) {
       this.slots.adoptSlot(keycodeId, snapshotSlotIndex);
     }
   }
@@ -66,7 +56,7 @@ export class LockReconciler {
   /** The keycode's slot is still cleared, but without `lock_sync` events. */
   deleteDesiredCode(keycodeId: string): void {
     this.desiredCodes.delete(keycodeId);
-    this.reportedStates.delete(keycodeId);
+    this.stateReporter.deleteReportedState(keycodeId);
   }
 
   /** Resumes the loop, resets its backoff and starts a pass. */
@@ -109,9 +99,11 @@ export class LockReconciler {
       this.reportStates();
       for (let step = this.findNextStep(); step !== null; step = this.findNextStep()) {
         await this.runStep(step.lock, step.keycodeId);
-        this.reportState(step.keycodeId);
+        this.reportStates([step.keycodeId]);
       }
-      this.reportStates();
+      if (this.findOnlineLock() === null) {
+        this.reportStates();
+      }
     } finally {
       this.scheduleNextPass(startedAtMs);
     }
@@ -170,26 +162,17 @@ export class LockReconciler {
     }
   }
 
-  private reportStates(): void {
-    this.desiredCodes.forEach(({ keycodeId }) => this.reportState(keycodeId));
-  }
-
-  private reportState(keycodeId: string): void {
-    const { gatewayId, clock, outbox, logger } = this.context;
-    const desiredCode = this.desiredCodes.get(keycodeId);
-    const slot = this.slots.records.get(keycodeId);
-    const failure = this.failures.get(keycodeId) ?? (this.findOnlineLock() === null ? "unreachable" : undefined);
-    const syncState = desiredCode && computeSyncState(desiredCode, slot, failure, clock.getTimeMs());
-    if (!syncState) {
-      return;
-    }
-    const state = { ...syncState, version: desiredCode.version, slotIndex: slot?.slotIndex ?? null };
-    if (!isDeepStrictEqual({ ...state, gatewayId }, this.reportedStates.rows.get(keycodeId))) {
-      const payload = { keycodeId, gatewayDeviceId: this.gatewayDeviceId, ...state };
-      // The event is journaled first: a crash between the two writes repeats it instead of losing it.
-      outbox.appendEvent({ type: "lock_sync", ...payload });
-      this.reportedStates.set(keycodeId, { ...state, gatewayId });
-      logger.info(payload, "Lock sync state changed");
+  private reportStates(keycodeIds: Iterable<string> = this.desiredCodes.keys()): void {
+    const nowMs = this.context.clock.getTimeMs();
+    const lockFailure = this.findOnlineLock() === null ? "unreachable" : undefined;
+    for (const keycodeId of keycodeIds) {
+      const desiredCode = this.desiredCodes.get(keycodeId);
+      const slot = this.slots.records.get(keycodeId);
+      const failure = this.failures.get(keycodeId) ?? lockFailure;
+      const state = desiredCode && computeSyncState(desiredCode, slot, failure, nowMs);
+      if (state) {
+        this.stateReporter.reportState(desiredCode, state, slot?.slotIndex ?? null);
+      }
     }
   }
 
