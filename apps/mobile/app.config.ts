@@ -1,0 +1,64 @@
+import type { ExpoConfig } from "expo/config";
+import { z } from "zod";
+
+const APP_ID = "com.innlatch.staff";
+const BRAND_COLOR = "#1e40af";
+const FACE_ID_PERMISSION = "Innlatch uses Face ID so that only you can open doors and see guests' details.";
+
+function readApiBaseUrl(): string {
+  const value: unknown = process.env.INNLATCH_API_URL;
+  const result = z.url({ protocol: /^https$/ }).safeParse(value);
+  if (!result.success) {
+    throw new Error(`INNLATCH_API_URL (${String(value)}) must be an https URL, such as https://innlatch.example.com`);
+  }
+  return result.data;
+}
+
+export default function createConfig(): ExpoConfig {
+  return {
+    name: "Innlatch",
+    slug: "innlatch",
+    scheme: "innlatch",
+    version: "1.0.0",
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: "./assets/icon.png",
+    ios: { bundleIdentifier: APP_ID, buildNumber: "1", config: { usesNonExemptEncryption: false } },
+    android: {
+      package: APP_ID,
+      versionCode: 1,
+      // The offline cache holds guests' details, which must stay out of cloud backups.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/adaptive-icon.png",
+        backgroundImage: "./assets/adaptive-icon-background.png",
+      },
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
+    },
+    plugins: [
+      ["expo-router", { sitemap: false }],
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/splash-icon.png",
+          imageWidth: 120,
+          backgroundColor: "#f8f6f3",
+          dark: { backgroundColor: "#0b1220" },
+        },
+      ],
+      ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+      ["expo-secure-store", { faceIDPermission: FACE_ID_PERMISSION }],
+      ["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
+      "expo-background-task",
+      "expo-font",
+      "expo-localization",
+    ],
+    extra: { apiBaseUrl: readApiBaseUrl() },
+  };
+}

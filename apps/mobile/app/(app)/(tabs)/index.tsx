@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { TabScreen } from "@/lib/ui";
+
+export default function DashboardRoute(): ReactElement {
+  return <TabScreen title="Dashboard" />;
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { TabScreen } from "@/lib/ui";
+
+export default function MoreRoute(): ReactElement {
+  return <TabScreen title="More" />;
+}

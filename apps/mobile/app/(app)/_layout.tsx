@@ -1,0 +1,23 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { MODAL_OPTIONS, STACK_OPTIONS } from "@/lib/navigation/screen-options";
+import { useIsAdmin } from "@/lib/session";
+import { PropertyProvider } from "@/lib/session/PropertyProvider";
+
+// A deep link opens on top of the tabs, so that Back has a destination.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function AppLayout(): ReactElement {
+  const isAdmin = useIsAdmin();
+  return (
+    <PropertyProvider>
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="(tabs)" />
+        {/* Modal forms. A pushed screen that every role may open needs no entry. */}
+        <Stack.Protected guard={isAdmin}>
+          {/* Admin-only routes. For staff they do not exist, so that a deep link to one opens the Dashboard. */}
+        </Stack.Protected>
+      </Stack>
+    </PropertyProvider>
+  );
+}

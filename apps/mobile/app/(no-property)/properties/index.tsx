@@ -1,0 +1,1 @@
+export { PropertyPickerScreen as default } from "@/lib/features/properties/PropertyPickerScreen";

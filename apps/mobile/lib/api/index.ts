@@ -1,0 +1,12 @@
+export { ApiError, getErrorDetails, hasErrorCode, isConnectivityError } from "./api-error";
+export { apiClient, getSessionHeaders } from "./client";
+export { useIsOnline } from "./connectivity-store";
+export { getErrorMessage } from "./error-messages";
+export * from "./form-errors";
+export { invalidateDependents } from "./invalidation";
+export { useStreamEvent } from "./live-updates";
+export * from "./query-client";
+export * from "./query-definitions";
+export * from "./use-api-mutation";
+export * from "./use-api-query";
+export * from "./use-idempotent-post";

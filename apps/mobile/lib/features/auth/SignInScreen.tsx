@@ -1,0 +1,76 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { signInBodySchema } from "@innlatch/contracts";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { getErrorMessage, hasErrorCode } from "@/lib/api";
+import { signIn, useSessionStore } from "@/lib/session";
+import { SPACING } from "@/lib/theme";
+import {
+  AppLogo,
+  Button,
+  Column,
+  ErrorNotice,
+  FormTextField,
+  InlineNotice,
+  playHaptic,
+  Screen,
+  ScrollContent,
+  Text,
+} from "@/lib/ui";
+
+export function SignInScreen(): ReactElement {
+  const notice = useSessionStore((state) => state.notice);
+  const form = useForm({ resolver: zodResolver(signInBodySchema), defaultValues: { email: "", password: "" } });
+  const mutation = useMutation({ mutationFn: signIn, onError: () => playHaptic("failure") });
+  const submitForm = form.handleSubmit((body) => mutation.mutate(body));
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <Column gap="gutter" style={styles.brand}>
+          <AppLogo />
+          <Column gap="xs">
+            <Text role="heading" variant="headline" align="center">
+              Innlatch
+            </Text>
+            <Text color="muted" align="center">
+              Keys and rooms, ready for every guest
+            </Text>
+          </Column>
+        </Column>
+        {notice !== null && mutation.isIdle && <InlineNotice tone="warning" message={notice} />}
+        <FormTextField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          icon="mail-outline"
+          placeholder="name@example.com"
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <FormTextField
+          control={form.control}
+          name="password"
+          label="Password"
+          kind="password"
+          icon="lock-closed-outline"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          isInvalid={hasErrorCode(mutation.error, "invalid_credentials")}
+          onSubmitEditing={() => void submitForm()}
+        />
+        <ErrorNotice message={mutation.error && getErrorMessage(mutation.error)} />
+        <Button label="Sign in" isLoading={mutation.isPending} onPress={submitForm} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: 2 * SPACING.xl, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { ROLE_LABELS, selectProperty, signOut, useAccount, useAccountQuery, useSessionStore } from "@/lib/session";
+import { SPACING } from "@/lib/theme";
+import {
+  AppLogo,
+  Button,
+  Column,
+  EmptyState,
+  InlineNotice,
+  MenuRow,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  StatusPill,
+  Text,
+} from "@/lib/ui";
+import { useReturnOnBackPress } from "./use-return-on-back-press";
+
+export function PropertyPickerScreen(): ReactElement {
+  const { user, members } = useAccount();
+  const notice = useSessionStore((state) => state.notice);
+  const previousPropertyId = useSessionStore((state) => state.previousPropertyId);
+  const previousMember = members.find((member) => member.propertyId === previousPropertyId);
+  useAccountQuery();
+  useReturnOnBackPress(previousMember?.propertyId);
+
+  return (
+    <Screen>
+      <ScrollContent isRefreshable>
+        <Column gap="gutter" style={styles.header}>
+          <AppLogo />
+          <Column gap="xs">
+            <Text role="heading" variant="title" align="center">
+              {members.length > 0 ? "Choose a property" : "Welcome to Innlatch"}
+            </Text>
+            <Text color="muted" align="center">
+              Signed in as {user.email}
+            </Text>
+          </Column>
+        </Column>
+        {notice !== null && <InlineNotice tone="warning" message={notice} />}
+        {members.length > 0 ? (
+          <RowGroup>
+            {members.map((member) => (
+              <MenuRow
+                key={member.id}
+                icon="business-outline"
+                title={member.propertyName}
+                subtitle={ROLE_LABELS[member.role]}
+                trailing={member === previousMember && <StatusPill label="Current" tone="primary" />}
+                onPress={() => selectProperty(member.propertyId)}
+              />
+            ))}
+          </RowGroup>
+        ) : (
+          <EmptyState
+            isCompact
+            icon="business-outline"
+            title="No property yet"
+            message={
+              user.canCreateProperty ? "Set up your hotel to get started." : "Ask your hotel's admin to invite you."
+            }
+          />
+        )}
+        <Button variant="text" label="Sign out" onPress={signOut} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 2 * SPACING.xl, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,10 @@
+import { router } from "expo-router";
+
+/** Goes back, or to the first screen when a deep link left no history. */
+export function goBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}

@@ -1,0 +1,12 @@
+export { useProperty } from "./property-context";
+export * from "./role-labels";
+export * from "./session-api";
+export {
+  openPropertyPicker,
+  selectProperty,
+  useAccount,
+  useIsAdmin,
+  useMembership,
+  useSessionStore,
+} from "./session-store";
+export * from "./use-account-query";

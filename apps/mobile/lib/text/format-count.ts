@@ -1,0 +1,4 @@
+/** "1 night", "3 nights" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

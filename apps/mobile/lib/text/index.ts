@@ -1,0 +1,2 @@
+export * from "./format-count";
+export * from "./search-text";

@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, OPACITY, RADIUS, SIZE, SPACING, useTheme, type ColorName, type Tone } from "@/lib/theme";
+import { Icon, type IconName } from "../content/Icon";
+import { Text } from "../content/Text";
+import { playHaptic } from "../feedback/haptics";
+import { Touchable } from "./Touchable";
+import { useIsDisabled, type DisabledProps } from "./use-is-disabled";
+
+interface ChipProps extends DisabledProps {
+  label: string;
+  onPress: () => void;
+  /** "radio" for one choice of several, "checkbox" for any number, "button" for an action or a sheet. */
+  role?: "button" | "radio" | "checkbox";
+  isSelected?: boolean;
+  icon?: IconName;
+  tone?: Tone;
+  accessibleName?: string;
+}
+
+function getChipColors(isSelected: boolean, tone?: Tone): Record<"background" | "border" | "foreground", ColorName> {
+  if (isSelected) {
+    return { background: tone ?? "primary", border: "transparent", foreground: "onPrimary" };
+  }
+  if (tone) {
+    return { background: `${tone}Container`, border: "transparent", foreground: tone };
+  }
+  return { background: "surface", border: "divider", foreground: "text" };
+}
+
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, role = "button", isSelected = false, icon, tone, accessibleName = label } = props;
+  const { colors } = useTheme();
+  const isDisabled = useIsDisabled(props);
+  const { background, border, foreground } = getChipColors(isSelected, tone);
+  const colorStyle = { backgroundColor: colors[background], borderColor: colors[border] };
+
+  function handlePress(): void {
+    playHaptic("selection");
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibleName}
+      aria-checked={role === "button" ? undefined : isSelected}
+      isDisabled={isDisabled}
+      onPress={handlePress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, colorStyle, isDisabled && styles.disabled]}>
+        {icon && <Icon name={icon} size="xs" color={foreground} />}
+        <Text variant="captionMedium" color={foreground} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps {
+  children: ReactNode;
+  /** The accessible name of the group. */
+  label: string;
+  /** Keeps the chips on one line that scrolls to the screen's edges, instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipRow({ children, label, isScrollable }: ChipRowProps): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={[styles.group, isScrollable ? styles.fullBleed : styles.wrapping]}>
+      {isScrollable ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", paddingVertical: SPACING.xs, justifyContent: "center" },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: SIZE.chip,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADIUS.card,
+    borderWidth: SIZE.border,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: OPACITY.disabled },
+  // Cancels the touch area above and below the visible chips.
+  group: { marginVertical: (SIZE.chip - MIN_TOUCH_SIZE) / 2 },
+  wrapping: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  fullBleed: { marginHorizontal: -SPACING.gutter },
+  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+});

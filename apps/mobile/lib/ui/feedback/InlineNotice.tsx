@@ -1,0 +1,83 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
+import { Icon, type IconName } from "../content/Icon";
+import { Text } from "../content/Text";
+import { Button, type ButtonAction } from "../controls/Button";
+import { Touchable } from "../controls/Touchable";
+import { Row } from "../layout/Flex";
+import { useIsNarrow } from "../layout/use-is-narrow";
+
+export const ICON_BY_TONE: Record<Tone, IconName> = {
+  primary: "information-circle",
+  neutral: "information-circle-outline",
+  success: "checkmark-circle",
+  warning: "warning",
+  danger: "alert-circle",
+};
+
+interface InlineNoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** A button at the end, such as Retry. */
+  action?: ButtonAction;
+  /** Makes the whole notice a button with a chevron. Not combined with `action`. */
+  onPress?: () => void;
+}
+
+export function InlineNotice({ message, tone = "neutral", icon, action, onPress }: InlineNoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
+  const noticeStyle = [styles.notice, { backgroundColor: colors[`${tone}Container`] }];
+  const button = action && <Button variant="surface" size="compact" {...action} />;
+  const content = (
+    <Row style={styles.content}>
+      <Icon name={icon ?? ICON_BY_TONE[tone]} size="button" color={tone} />
+      <Text variant="captionMedium" color={tone} style={styles.message}>
+        {message}
+      </Text>
+      {onPress && <Icon name="chevron-forward" size="sm" color={tone} />}
+      {!isNarrow && button}
+    </Row>
+  );
+
+  return (
+    <View role={tone === "danger" ? "alert" : "status"} style={!onPress && noticeStyle}>
+      {onPress ? (
+        <Touchable aria-label={message} onPress={onPress} style={[noticeStyle, styles.pressable]}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+      {isNarrow && button}
+    </View>
+  );
+}
+
+/** The failure of a save or a command, which screen readers announce. Renders nothing without a `message`. */
+export function ErrorNotice({
+  message,
+  ...noticeProps
+}: Pick<InlineNoticeProps, "action" | "onPress"> & { message: string | null | undefined }): ReactElement | null {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+  return message ? <InlineNotice tone="danger" message={message} {...noticeProps} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.sm + SPACING.xxs,
+    borderRadius: RADIUS.input,
+  },
+  pressable: { minHeight: MIN_TOUCH_SIZE },
+  content: { gap: SPACING.sm + SPACING.xxs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "onBlur" | "errorMessage" | "ref"
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={typeof value === "string" ? value : ""}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SPACING } from "@/lib/theme";
+import { Column } from "../layout/Flex";
+import { SheetFrame, type SheetProps } from "./SheetFrame";
+
+interface SheetBodyProps {
+  children: ReactNode;
+  /** Buttons that stay visible under the scrolling content. */
+  footer?: ReactNode;
+}
+
+export function SheetFooter({ children }: { children: ReactNode }): ReactElement {
+  return <Column style={styles.footer}>{children}</Column>;
+}
+
+/** The scrolling content and the footer of a SheetFrame, for a component whose state should reset on each opening. */
+export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <SheetFooter>{footer}</SheetFooter> : null}
+    </>
+  );
+}
+
+export function BottomSheet({ children, footer, ...sheetProps }: SheetProps & SheetBodyProps): ReactElement {
+  return (
+    <SheetFrame {...sheetProps}>
+      <SheetBody footer={footer}>{children}</SheetBody>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.card },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.card },
+});

@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanupAsync, configure } from "@testing-library/react-native";
+import { queryClient } from "@/lib/api";
+import { useConnectivityStore } from "@/lib/api/connectivity-store";
+import { endSession } from "@/lib/session/session-store";
+import { hideToast } from "@/lib/ui/feedback/toast-store";
+import { runAfterSheetsClose } from "@/lib/ui/sheets/sheet-queue";
+import { stopStubServers } from "./stub-server";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A pending garbage collection timer would keep the Jest process alive.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, gcTime: Infinity } });
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await cleanupAsync();
+  await new Promise<void>(runAfterSheetsClose);
+  await endSession();
+  await stopStubServers();
+  await AsyncStorage.clear();
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  hideToast();
+});
