@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     // Each server test file opens its own connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 4,
+    slowTestThreshold: 15_000,
     projects: [
       { test: { name: "unit", include: ["packages/**/*.test.ts"] } },
       {

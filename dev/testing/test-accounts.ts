@@ -1,11 +1,17 @@
 import { randomUUID } from "node:crypto";
 import type { Role, SignInResponse } from "@innlatch/contracts";
 import { hashPassword } from "@innlatch/server/features/auth/passwords";
-import { insertMember, insertUser, type UserRow } from "@innlatch/server/features/auth/user-repository";
+import { startSession } from "@innlatch/server/features/auth/session-service";
+import {
+  findUserByEmail,
+  insertMember,
+  insertUser,
+  type UserRow,
+} from "@innlatch/server/features/auth/user-repository";
 import type { AxiosInstance } from "axios";
 import type { DevBackend } from "../backend/dev-backend";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demo/demo-logins";
-import { createApiClient, getResponseData } from "./api-client";
+import { createApiClient } from "./api-client";
 
 export interface TestMember {
   id: string;
@@ -15,23 +21,28 @@ export interface TestMember {
   client: AxiosInstance;
 }
 
+const DEMO_PASSWORD_HASH = await hashPassword(DEMO_PASSWORD);
+
 /** Inserts a user whose password is DEMO_PASSWORD. */
-export async function createTestUser(
+export function createTestUser(
   backend: DevBackend,
   overrides: Partial<Pick<UserRow, "email" | "name" | "canCreateProperty">> = {},
 ): Promise<UserRow> {
   return insertUser(backend.context.database, {
     email: `${randomUUID().slice(0, 8)}@innlatch.example`,
     name: DEMO_LOGINS.admin.name,
-    passwordHash: await hashPassword(DEMO_PASSWORD),
+    passwordHash: DEMO_PASSWORD_HASH,
     ...overrides,
   });
 }
 
-export function signInTestUser(backend: DevBackend, email: string): Promise<SignInResponse> {
-  return getResponseData(
-    createApiClient(backend.url).post<SignInResponse>("/auth/login", { email, password: DEMO_PASSWORD }),
-  );
+/** Starts a session without the password check, which is slow by design. */
+export async function signInTestUser({ context }: DevBackend, email: string): Promise<SignInResponse> {
+  const user = await findUserByEmail(context.database, email);
+  if (user === undefined) {
+    throw new Error(`No user has the email ${email}`);
+  }
+  return startSession(context, user.id);
 }
 
 export async function signInTestMember(backend: DevBackend, email: string, propertyId: string): Promise<TestMember> {

@@ -33,18 +33,22 @@ async function issueTokenPair(
   return { accessToken: await signAccessToken(session, secrets.accessToken), refreshToken };
 }
 
-export async function signIn({ database, settings }: ServerContext, credentials: SignInBody): Promise<SignInResponse> {
-  const user = await findUserByEmail(database, credentials.email);
+/** The caller has verified the user's identity. */
+export async function startSession({ database, settings }: ServerContext, userId: string): Promise<SignInResponse> {
+  const account = await getAccount(database, userId);
+  return database.transaction().execute(async (transaction) => {
+    const session = await insertSession(transaction, userId, computeSessionExpiry());
+    return { ...account, ...(await issueTokenPair(transaction, settings.secrets, session, null)) };
+  });
+}
+
+export async function signIn(context: ServerContext, credentials: SignInBody): Promise<SignInResponse> {
+  const user = await findUserByEmail(context.database, credentials.email);
   const isPasswordValid = await verifyPassword(credentials.password, user?.passwordHash ?? null);
   if (user === undefined || !isPasswordValid) {
     throw new UnauthorizedError("invalid_credentials", "email and password do not match an account");
   }
-
-  const account = await getAccount(database, user.id);
-  return database.transaction().execute(async (transaction) => {
-    const session = await insertSession(transaction, user.id, computeSessionExpiry());
-    return { ...account, ...(await issueTokenPair(transaction, settings.secrets, session, null)) };
-  });
+  return startSession(context, user.id);
 }
 
 /** `refreshToken` stays valid until a successor is used, so a lost response can be retried. */

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { CONNECTION_IDLE_TIMEOUT_MS, gatewayMessageSchema, type GatewayMessage } from "@innlatch/contracts/gateway";
 import { chunk } from "es-toolkit";
 import PQueue from "p-queue";
-import type { WebSocket } from "ws";
+import type { WebSocket } from "@fastify/websocket";
 import type { Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import type { PropertyEvent } from "../../events/property-events";

@@ -1,6 +1,6 @@
 import { deviceCommandSchema, type CommandMessage, type ServerMessage } from "@innlatch/contracts/gateway";
 import { RELOCK_DELAY_MS } from "@innlatch/domain";
-import type { WebSocket } from "ws";
+import type { WebSocket } from "@fastify/websocket";
 import type { Database } from "../../database/database";
 import { listPendingCommandRows, type PendingCommandRow } from "../commands/command-repository";
 import { listSnapshotKeycodes } from "./snapshot-repository";

@@ -1,0 +1,151 @@
+import { DEMO_PASSWORD } from "@innlatch/dev/demo/demo-logins";
+import { createApiClient, createTestMember, createTestProperty, startTestBackend } from "@innlatch/dev/testing";
+import { it } from "@innlatch/dev/testing/api-test";
+import { SignJWT } from "jose";
+import { describe, expect, onTestFinished } from "vitest";
+import { insertMember } from "./user-repository";
+
+function postLogin(backend, email, password = DEMO_PASSWORD) {
+  return createApiClient(backend.url).post("/auth/login", { email, password });
+}
+
+function postRefresh(backend, refreshToken) {
+  return createApiClient(backend.url).post("/auth/refresh", { refreshToken });
+}
+
+function deactivateMemberRow(backend, member) {
+  return backend.context.database.updateTable("members").set({ active: false }).where("id", "=", member.id).execute();
+}
+
+describe("POST /auth/login", () => {
+  it("returns both tokens and the member list", async ({ backend, hotel }) => {
+    const response = await postLogin(backend, hotel.admin.email);
+
+    expect(response.data).toMatchObject({
+      accessToken: expect.any(String),
+      refreshToken: expect.any(String),
+      members: [{ propertyId: hotel.property.id, propertyName: "Harbour House", role: "admin" }],
+    });
+  });
+
+  it("ignores the case and surrounding spaces of the e-mail address", async ({ backend, hotel }) => {
+    const response = await postLogin(backend, ` ${hotel.admin.email.toUpperCase()} `);
+
+    expect(response.status).toBe(200);
+  });
+
+  it("returns the same 401 for a wrong password and for an unknown address", async ({ backend, hotel }) => {
+    const wrongPassword = await postLogin(backend, hotel.admin.email, "incorrect");
+    const unknownAddress = await postLogin(backend, "unknown@innlatch.example");
+
+    expect(wrongPassword).toMatchObject({ status: 401, data: { code: "invalid_credentials" } });
+    expect(unknownAddress.data).toEqual(wrongPassword.data);
+  });
+
+  it("throttles one account without blocking another on the same IP address", async () => {
+    const backend = await startTestBackend({ rateLimits: { signInPerAccount: 2, signInPerIpAddress: 3 } });
+    onTestFinished(() => backend.stop());
+    await postLogin(backend, "first@innlatch.example");
+    await postLogin(backend, "first@innlatch.example");
+
+    const throttled = await postLogin(backend, "first@innlatch.example");
+    const otherAccount = await postLogin(backend, "second@innlatch.example");
+
+    expect(throttled).toMatchObject({ status: 429, data: { code: "rate_limited" } });
+    expect(otherAccount.status).toBe(401);
+  });
+});
+
+describe("POST /auth/refresh", () => {
+  it("returns an access token that authenticates", async ({ backend, hotel }) => {
+    const { data } = await postRefresh(backend, hotel.admin.session.refreshToken);
+
+    const response = await createApiClient(backend.url, { accessToken: data.accessToken }).get("/me");
+
+    expect(response.data.user.email).toBe(hotel.admin.email);
+  });
+
+  it("accepts a token again while its successor is unused", async ({ backend, hotel }) => {
+    await postRefresh(backend, hotel.admin.session.refreshToken);
+
+    const response = await postRefresh(backend, hotel.admin.session.refreshToken);
+
+    expect(response.status).toBe(200);
+  });
+
+  it("rejects a token once its successor has been used", async ({ backend, hotel }) => {
+    const successor = await postRefresh(backend, hotel.admin.session.refreshToken);
+    await postRefresh(backend, successor.data.refreshToken);
+
+    const response = await postRefresh(backend, hotel.admin.session.refreshToken);
+
+    expect(response).toMatchObject({ status: 401, data: { code: "invalid_token" } });
+  });
+});
+
+describe("POST /auth/logout", () => {
+  it("invalidates both tokens", async ({ backend, hotel }) => {
+    const { refreshToken } = hotel.admin.session;
+
+    await hotel.client.post("/auth/logout", { refreshToken });
+
+    expect((await postRefresh(backend, refreshToken)).status).toBe(401);
+    expect((await hotel.client.get("/stays")).status).toBe(401);
+  });
+});
+
+describe("access control", () => {
+  it("returns 401 token_expired for an expired access token", async ({ backend }) => {
+    const accessToken = await new SignJWT()
+      .setProtectedHeader({ alg: "HS256" })
+      .setExpirationTime("1 minute ago")
+      .sign(Buffer.from(backend.context.settings.secrets.accessToken));
+
+    const response = await createApiClient(backend.url, { accessToken }).get("/me");
+
+    expect(response).toMatchObject({ status: 401, data: { code: "token_expired" } });
+  });
+
+  it("returns 401 deactivated on a deactivated member's next request", async ({ backend, hotel }) => {
+    const member = await createTestMember(hotel);
+    await deactivateMemberRow(backend, member);
+
+    const response = await member.client.get("/stays");
+
+    expect(response).toMatchObject({ status: 401, data: { code: "deactivated" } });
+  });
+
+  it("keeps a user's other property after a deactivation", async ({ backend, hotel }) => {
+    const member = await createTestMember(hotel);
+    const { property } = await createTestProperty(backend);
+    const { id: userId, name } = member.session.user;
+    await insertMember(backend.context.database, {
+      propertyId: property.id,
+      userId,
+      name,
+      role: "staff",
+      joinedAt: new Date(),
+    });
+    await deactivateMemberRow(backend, member);
+
+    const response = await member.client.get("/me");
+
+    expect(response.data.members).toMatchObject([{ propertyId: property.id }]);
+  });
+
+  it("returns 404 for a property of which the user is not a member", async ({ backend, hotel }) => {
+    const { property } = await createTestProperty(backend);
+
+    const response = await hotel.client.get("/stays", { headers: { "X-Property-Id": property.id } });
+
+    expect(response).toMatchObject({ status: 404, data: { code: "not_found" } });
+  });
+
+  it("returns 403 when staff create a property", async ({ hotel }) => {
+    const member = await createTestMember(hotel);
+
+    const response = await member.client.post("/properties", hotel.property);
+
+    expect(response).toMatchObject({ status: 403, data: { code: "forbidden" } });
+  });
+});
