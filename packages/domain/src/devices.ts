@@ -1,3 +1,5 @@
+import { formatSpaceName, type SpaceKind } from "./spaces";
+
 export const DEVICE_TYPES = ["lock", "thermostat", "light", "ac", "socket"] as const;
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 
@@ -8,3 +10,20 @@ export const DEFAULT_DEVICE_NAMES: Record<DeviceType, string> = {
   ac: "Air conditioning",
   socket: "Socket",
 };
+
+/** A capitalized word, as opposed to an acronym such as "TV". */
+const CAPITALIZED_WORD_PATTERN = /^\p{Lu}\p{Ll}+(?= |$)/u;
+
+/** Returns a device's name as it reads after other words: "ceiling light", but "TV socket". */
+export function formatInlineDeviceName(name: string): string {
+  return name.replace(CAPITALIZED_WORD_PATTERN, (word) => word.toLowerCase());
+}
+
+/** Returns "Room 203 door" or "Gym door". A name that already contains the name of its space is unchanged. */
+export function formatDeviceName(device: { name: string; spaceName: string; spaceKind: SpaceKind }): string {
+  const { name, spaceName, spaceKind } = device;
+  if (` ${name} `.toLowerCase().includes(` ${spaceName} `.toLowerCase())) {
+    return name;
+  }
+  return `${formatSpaceName({ name: spaceName, kind: spaceKind })} ${formatInlineDeviceName(name)}`;
+}

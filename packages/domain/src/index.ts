@@ -1,6 +1,7 @@
 export * from "./access";
 export * from "./commands";
 export * from "./devices";
+export * from "./icons";
 export * from "./keycodes";
 export * from "./spaces";
 export * from "./stays";
