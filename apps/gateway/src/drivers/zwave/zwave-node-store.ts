@@ -22,6 +22,8 @@ function findLock(node: ZwaveNode): ZwaveDevice | undefined {
 export class ZwaveNodeStore {
   private readonly nodes = new Map<number, ZwaveNode>();
   private readonly devices = new Map<string, ZwaveDevice>();
+  /** Locks whose first report waits for their slot count. */
+  private readonly initializingLocks = new Set<ZwaveNode>();
   private homeId = 0;
 
   constructor(
@@ -111,11 +113,13 @@ export class ZwaveNodeStore {
 
   private async initializeLock(node: ZwaveNode): Promise<void> {
     node.getOrCreateValue(LOCK_MODE_ID).isUnverified = true;
+    this.initializingLocks.add(node);
     try {
       node.slotCapabilities = await fetchSlotCapabilities(this.client, node.nodeId);
     } catch (error) {
       this.logger.warn({ err: error, nodeId: node.nodeId }, "Failed to read the lock's slot capabilities");
     }
+    this.initializingLocks.delete(node);
     this.reportNode(node);
   }
 
@@ -166,7 +170,7 @@ export class ZwaveNodeStore {
   }
 
   private reportNode(node: ZwaveNode): void {
-    if (!this.isCurrent(node)) {
+    if (!this.isCurrent(node) || this.initializingLocks.has(node)) {
       return;
     }
     for (const device of listNodeDevices(node)) {
