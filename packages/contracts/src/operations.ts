@@ -58,6 +58,7 @@ export const operationActionSchema = z.enum([
   "member_deactivate",
   "member_reactivate",
   "deletion_request",
+  "deletion_request_cancel",
   "member_erase",
   "guest_erase",
   "history_export",
