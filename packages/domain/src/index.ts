@@ -3,6 +3,7 @@ export * from "./commands";
 export * from "./devices";
 export * from "./icons";
 export * from "./keycodes";
+export * from "./room-readiness";
 export * from "./spaces";
 export * from "./stays";
 export * from "./templates";
