@@ -13,11 +13,17 @@ export default defineConfig({
         test: {
           name: "server",
           include: ["apps/server/**/*.test.ts", "dev/**/*.test.ts"],
-          exclude: ["**/node_modules", "dev/mobile", "**/*.kannel.test.ts"],
+          exclude: ["**/node_modules", "dev/mobile", "dev/system-tests/zwave-*.test.ts", "**/*.kannel.test.ts"],
           ...INTEGRATION_TIMEOUTS,
         },
       },
-      { test: { name: "gateway", include: ["apps/gateway/**/*.test.ts"], ...INTEGRATION_TIMEOUTS } },
+      {
+        test: {
+          name: "gateway",
+          include: ["apps/gateway/**/*.test.ts", "dev/system-tests/zwave-*.test.ts"],
+          ...INTEGRATION_TIMEOUTS,
+        },
+      },
       { test: { name: "sms", include: ["apps/server/**/*.kannel.test.ts"], ...INTEGRATION_TIMEOUTS } },
     ],
   },
