@@ -1,5 +1,6 @@
 export * from "./alerts";
 export * from "./auth";
+export * from "./dashboard";
 export * from "./devices";
 export * from "./early-requests";
 export * from "./errors";

@@ -11,6 +11,8 @@ import { EARLY_REQUESTS_MIGRATION } from "./migrations/004-early-requests";
 import { OPERATIONS_MIGRATION } from "./migrations/005-operations";
 import { KEYCODES_MIGRATION } from "./migrations/006-keycodes";
 import { MESSAGES_MIGRATION } from "./migrations/007-messages";
+import { ALERTS_MIGRATION } from "./migrations/009-alerts";
+import { ENERGY_MIGRATION } from "./migrations/010-energy";
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -21,6 +23,8 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "005-operations": OPERATIONS_MIGRATION,
   "006-keycodes": KEYCODES_MIGRATION,
   "007-messages": MESSAGES_MIGRATION,
+  "009-alerts": ALERTS_MIGRATION,
+  "010-energy": ENERGY_MIGRATION,
 };
 
 function createMigration(script: string): Migration {
