@@ -1,4 +1,4 @@
-import { STAY_STATUSES } from "@innlatch/domain";
+import { SPACE_KINDS, STAY_STATUSES } from "@innlatch/domain";
 import { z } from "zod";
 import {
   createPageSchema,
@@ -32,6 +32,8 @@ export const staySchema = stayReferenceSchema.extend({
   roomFloor: z.number().nullable(),
   /** Null only after erasure. */
   guestPhone: z.string().nullable(),
+  /** `guestPhone` grouped for reading, such as "+44 7700 900142". */
+  formattedGuestPhone: z.string().nullable(),
   guestEmail: z.string().nullable(),
   roomChangedAt: instantSchema.nullable(),
   /** The actual time of the check-out or cancellation. */
@@ -76,3 +78,37 @@ export type CreateStayBody = z.infer<typeof createStayBodySchema>;
 
 export const changeStayBodySchema = createStayBodySchema.partial();
 export type ChangeStayBody = z.infer<typeof changeStayBodySchema>;
+
+export const overlappingStaysQuerySchema = z.object({
+  /** Defaults to the current time. */
+  checkInAt: instantInputSchema.optional(),
+  checkOutAt: instantInputSchema,
+  excludedStayId: idSchema.optional(),
+});
+export type OverlappingStaysQuery = z.infer<typeof overlappingStaysQuerySchema>;
+
+/** The first overlapping stay of each room, always in one page. */
+export const overlappingStayPageSchema = createPageSchema(stayReferenceSchema);
+
+/** What staff need to know before they check a stay in or out, and after they change it. */
+export const stayWarningsSchema = z.object({
+  /** Another stay that is in_house in this stay's room. */
+  occupant: stayReferenceSchema.nullable(),
+  /** The next stay whose keycode is suspended on the room's lock until this stay leaves. */
+  waitingStay: stayReferenceSchema.nullable(),
+  /** Keycodes that no longer belong on the room's locks and whose removal is unconfirmed. */
+  residualKeycodes: z.array(z.object({ id: idSchema, last2: z.string(), stayId: idSchema, guestName: z.string() })),
+  /** Active keycodes that were sent to a phone number or address that has since been corrected. */
+  misdirectedKeycodeIds: z.array(idSchema),
+  /** The offline locks that are in the room or may hold one of the stay's keycodes. */
+  offlineLocks: z.array(
+    z.object({
+      name: z.string(),
+      spaceId: idSchema,
+      spaceName: z.string(),
+      spaceKind: z.enum(SPACE_KINDS),
+      mayHoldKeycode: z.boolean(),
+    }),
+  ),
+});
+export type StayWarnings = z.infer<typeof stayWarningsSchema>;

@@ -1,15 +1,17 @@
-import type { StayReference } from "@innlatch/contracts";
+import type { OverlappingStaysQuery, Page, StayReference } from "@innlatch/contracts";
 import type { Database, Transaction } from "../../database/database";
 import { ConflictError } from "../../http/errors";
 import { formatInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import {
   findInHouseStayRow,
+  getStayRow,
   listCurrentStayRows,
   listOverlappingStayRows,
   type RoomInterval,
   type StayRow,
 } from "./stay-repository";
+import { parseCheckInAt, parseCheckOutAt } from "./stay-validation";
 
 export function toStayReference(stay: StayRow, timeZone: string): StayReference {
   return {
@@ -30,6 +32,21 @@ export async function getCurrentStaysByRoom(
 ): Promise<Map<string, StayReference>> {
   const stays = await listCurrentStayRows(database, property.id, roomIds);
   return new Map(stays.map((stay) => [stay.roomId, toStayReference(stay, property.timeZone)]));
+}
+
+export async function listOverlappingStays(
+  database: Database,
+  { id: propertyId, timeZone }: PropertyRow,
+  { checkInAt, checkOutAt, excludedStayId }: OverlappingStaysQuery,
+): Promise<Page<StayReference>> {
+  const excludedStay =
+    excludedStayId === undefined ? undefined : await getStayRow(database, propertyId, excludedStayId);
+  const stays = await listOverlappingStayRows(database, propertyId, {
+    startsAt: checkInAt === undefined ? new Date() : parseCheckInAt(checkInAt, timeZone),
+    endsAt: parseCheckOutAt(checkOutAt, timeZone),
+    excludedStayId: excludedStay?.id,
+  });
+  return { items: stays.map((stay) => toStayReference(stay, timeZone)), nextCursor: null };
 }
 
 /** Throws 409 `stay_overlap` with the first conflicting stay. */

@@ -10,11 +10,14 @@ import { selectStays, type StayRow } from "./stay-repository";
 
 export type StaySummaryRow = StayRow & { keycodeStatus: StayKeycodeStatus; pendingEarlyRequestTime: Date | null };
 
+/** False for a message that went to a phone number or address that has since been corrected. */
+export const IS_CURRENT_RECIPIENT = sql<boolean>`(message_logs.recipient IN (stays.guest_phone, stays.guest_email) IS TRUE)`;
+
 const KEYCODE_STATUS = sql<StayKeycodeStatus>`(
   SELECT CASE
     WHEN bool_or(${IS_ACTIVE_KEYCODE} AND lock_syncs.status = 'failed') THEN 'failed'
     WHEN bool_or(${IS_ACTIVE_KEYCODE} AND lock_syncs.status = 'pending') THEN 'pending'
-    WHEN bool_or(${IS_ACTIVE_KEYCODE} AND message_logs.status = 'sent') THEN 'sent'
+    WHEN bool_or(${IS_ACTIVE_KEYCODE} AND message_logs.status = 'sent' AND ${IS_CURRENT_RECIPIENT}) THEN 'sent'
     WHEN bool_or(${IS_ACTIVE_KEYCODE}) THEN 'issued'
     WHEN bool_or(keycodes.status <> 'revoked' AND lock_syncs.status = 'removing') THEN 'removing'
     ELSE 'none'

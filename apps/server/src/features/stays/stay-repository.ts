@@ -3,6 +3,7 @@ import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { DB, Stays } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
+import { getEarliestDate } from "../../time/date-arithmetic";
 
 export type StayRow = Selectable<Stays> & { roomName: string; roomFloor: number | null };
 
@@ -65,7 +66,7 @@ export interface RoomInterval {
   excludedStayId?: string;
 }
 
-/** Intervals are half-open, so back-to-back stays do not overlap. Ordered by checkInAt. */
+/** The first overlapping stay of each room. Intervals are half-open, so back-to-back stays do not overlap. */
 export function listOverlappingStayRows(
   database: Database,
   propertyId: string,
@@ -73,14 +74,17 @@ export function listOverlappingStayRows(
 ): Promise<StayRow[]> {
   let query = selectStays(database, propertyId)
     .where("status", "!=", sql.lit("cancelled"))
-    .where(sql<SqlBool>`room_interval && tstzrange(${startsAt}, ${endsAt})`);
+    // Implied by the overlap condition, but it lets the index on check_out_at skip past stays.
+    .where("checkOutAt", ">", startsAt)
+    // The remaining interval of an overdue stay starts after it ends. It is treated as empty.
+    .where(sql<SqlBool>`room_interval && tstzrange(${getEarliestDate(startsAt, endsAt)}, ${endsAt})`);
   if (roomId !== undefined) {
     query = query.where("roomId", "=", roomId);
   }
   if (excludedStayId !== undefined) {
     query = query.where("stays.id", "!=", excludedStayId);
   }
-  return query.orderBy("checkInAt").execute();
+  return query.distinctOn("roomId").orderBy("roomId").orderBy("checkOutAt").execute();
 }
 
 export function insertStay(transaction: Transaction, stay: Insertable<Stays>): Promise<{ id: string }> {

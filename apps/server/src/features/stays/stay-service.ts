@@ -5,16 +5,16 @@ import { publishEntityChange } from "../../events/property-events";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { parseSearchTerms } from "../../http/search-terms";
 import type { ServerContext } from "../../server-context";
-import { formatOptionalInstant, parseInstant } from "../../time/hotel-time";
+import { formatOptionalInstant } from "../../time/hotel-time";
 import type { Member } from "../auth/actor";
 import { generateGuestLinkColumns, getGuestUrl } from "../guest-link/guest-link";
 import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
-import { getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
+import { formatPhoneNumber, getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
 import { assertNoOverlap, toStayReference } from "./room-occupancy";
 import { countOpenStays, getStaySummaryRow, listStaySummaryRows, type StaySummaryRow } from "./stay-list-repository";
 import { insertStay } from "./stay-repository";
-import { validateRoomId, validateStayDates } from "./stay-validation";
+import { parseCheckInAt, parseCheckOutAt, validateRoomId, validateStayDates } from "./stay-validation";
 
 function toStay(row: StaySummaryRow, timeZone: string): Stay {
   return {
@@ -22,6 +22,7 @@ function toStay(row: StaySummaryRow, timeZone: string): Stay {
     propertyId: row.propertyId,
     roomFloor: row.roomFloor,
     guestPhone: row.guestPhone,
+    formattedGuestPhone: row.guestPhone === null ? null : formatPhoneNumber(row.guestPhone),
     guestEmail: row.guestEmail,
     keycodeStatus: row.keycodeStatus,
     roomChangedAt: formatOptionalInstant(row.roomChangedAt, timeZone),
@@ -65,8 +66,8 @@ export async function listStays(
 export async function createStay(context: ServerContext, member: Member, body: CreateStayBody): Promise<StayDetail> {
   const { property } = member;
   const guestPhone = normalizePhoneNumber(body.guestPhone, property.countryCode);
-  const checkInAt = parseInstant(body.checkInAt, { timeZone: property.timeZone, field: "checkInAt", edge: "start" });
-  const checkOutAt = parseInstant(body.checkOutAt, { timeZone: property.timeZone, field: "checkOutAt", edge: "end" });
+  const checkInAt = parseCheckInAt(body.checkInAt, property.timeZone);
+  const checkOutAt = parseCheckOutAt(body.checkOutAt, property.timeZone);
   validateStayDates(checkInAt, checkOutAt);
 
   const stayId = await runPropertyTransaction(context.database, property.id, async (transaction) => {

@@ -1,6 +1,7 @@
 import type { StayStatus } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { ConflictError, ValidationError } from "../../http/errors";
+import { parseInstant } from "../../time/hotel-time";
 import { getSpaceRow } from "../spaces/space-repository";
 import type { StayRow } from "./stay-repository";
 
@@ -13,12 +14,29 @@ export function assertStayStatus(stay: StayRow, expectedStatuses: readonly StayS
   }
 }
 
+export function parseCheckInAt(text: string, timeZone: string): Date {
+  return parseInstant(text, { timeZone, field: "checkInAt", edge: "start" });
+}
+
+export function parseCheckOutAt(text: string, timeZone: string): Date {
+  return parseInstant(text, { timeZone, field: "checkOutAt", edge: "end" });
+}
+
 export function validateStayDates(checkInAt: Date, checkOutAt: Date): void {
   if (checkInAt >= checkOutAt) {
     throw new ValidationError(
       `checkInAt (${checkInAt.toISOString()}) must be before checkOutAt (${checkOutAt.toISOString()})`,
       { checkOutAt: "Check-out must be after check-in." },
     );
+  }
+}
+
+/** A later, future checkInAt would take the keycodes of an in_house stay off the locks. */
+export function validateCheckInChange(stay: StayRow, checkInAt: Date): void {
+  if (stay.status === "in_house" && checkInAt > stay.checkInAt && checkInAt > new Date()) {
+    throw new ValidationError(`checkInAt (${checkInAt.toISOString()}) of an in_house stay must not be in the future`, {
+      checkInAt: "The guest has already checked in, so check-in can't be in the future.",
+    });
   }
 }
 

@@ -1,0 +1,25 @@
+import type { OverlappingStaysQuery, Space } from "@innlatch/contracts";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useApiQuery } from "@/lib/api";
+import { useHotelNow } from "@/lib/time";
+import { defineSpacesQuery } from "../spaces/space-queries";
+import { listRoomAvailabilities, type RoomAvailability } from "./room-availability";
+import { defineOverlappingStaysQuery } from "./stay-queries";
+
+interface RoomAvailabilityResult {
+  spacesQuery: UseQueryResult<Space[]>;
+  rooms: RoomAvailability[];
+  /** False while the overlapping stays are loading or have failed to load. */
+  isKnown: boolean;
+}
+
+export function useRoomAvailability(interval: OverlappingStaysQuery): RoomAvailabilityResult {
+  const now = useHotelNow();
+  const spacesQuery = useApiQuery(defineSpacesQuery());
+  const overlappingStays = useApiQuery(defineOverlappingStaysQuery(interval)).data?.items;
+  return {
+    spacesQuery,
+    rooms: listRoomAvailabilities(spacesQuery.data ?? [], overlappingStays ?? [], interval, now),
+    isKnown: overlappingStays !== undefined,
+  };
+}
