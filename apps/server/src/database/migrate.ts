@@ -11,6 +11,7 @@ import { EARLY_REQUESTS_MIGRATION } from "./migrations/004-early-requests";
 import { OPERATIONS_MIGRATION } from "./migrations/005-operations";
 import { KEYCODES_MIGRATION } from "./migrations/006-keycodes";
 import { MESSAGES_MIGRATION } from "./migrations/007-messages";
+import { OPERATION_CHAIN_MIGRATION } from "./migrations/008-operation-chain";
 import { ALERTS_MIGRATION } from "./migrations/009-alerts";
 import { ENERGY_MIGRATION } from "./migrations/010-energy";
 
@@ -23,6 +24,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "005-operations": OPERATIONS_MIGRATION,
   "006-keycodes": KEYCODES_MIGRATION,
   "007-messages": MESSAGES_MIGRATION,
+  "008-operation-chain": OPERATION_CHAIN_MIGRATION,
   "009-alerts": ALERTS_MIGRATION,
   "010-energy": ENERGY_MIGRATION,
 };

@@ -43,7 +43,6 @@ function joinNames(database: Database, query: OperationQuery): Promise<Operation
     .leftJoin("keycodes", "keycodes.id", "operations.keycodeId")
     .selectAll("operations")
     .select([
-      OPERATION_KIND.as("kind"),
       sql<string | null>`CASE operations.actor_type WHEN 'guest' THEN stays.guest_name ELSE actors.name END`.as(
         "actorName",
       ),

@@ -10,7 +10,7 @@ import type { Actor } from "../auth/actor";
 /** The result is `failed` with an `error`, `pending` with `isPending`, and otherwise `done`. */
 export type NewOperation = Omit<
   Insertable<Operations>,
-  "id" | "propertyId" | "actorType" | "actorId" | "result" | "finishedAt"
+  "id" | "propertyId" | "kind" | "actorType" | "actorId" | "result" | "finishedAt"
 > & { isPending?: boolean };
 
 function toOperationRow(actor: Actor, { isPending = false, ...operation }: NewOperation): Insertable<Operations> {
