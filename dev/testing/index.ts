@@ -7,3 +7,4 @@ export * from "./test-accounts";
 export * from "./test-backend";
 export * from "./test-hotel";
 export * from "./wait-until";
+export * from "./early-requests";

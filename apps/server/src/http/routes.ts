@@ -1,6 +1,7 @@
 import { registerAuthRoutes } from "../features/auth/auth-routes";
 import { registerCommandRoutes } from "../features/commands/command-routes";
 import { registerDeviceRoutes } from "../features/devices/device-routes";
+import { registerEarlyRequestRoutes } from "../features/early-requests/early-request-routes";
 import { registerGatewayRoutes } from "../features/gateways/gateway-routes";
 import { registerHealthRoutes } from "../features/health/health-routes";
 import { registerKeycodeRoutes } from "../features/keycodes/keycode-routes";
@@ -22,6 +23,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerCommandRoutes(app, context);
   registerGatewayRoutes(app, context);
   registerStayRoutes(app, context);
+  registerEarlyRequestRoutes(app, context);
   registerKeycodeRoutes(app, context);
   registerMessageRoutes(app, context);
   registerOperationRoutes(app, context);
