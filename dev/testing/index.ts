@@ -1,3 +1,5 @@
+export * from "./access";
+export * from "./account-links";
 export * from "./api-client";
 export * from "./factories";
 export * from "./hardware-controls";

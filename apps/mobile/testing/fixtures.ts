@@ -38,5 +38,14 @@ export const OTHER_MEMBERSHIP: Membership = {
 };
 
 export function createTestAccount(members = [TEST_MEMBERSHIP]): Account {
-  return { user: { id: "user-1", email: "maya@example.com", name: "Maya Chen", canCreateProperty: true }, members };
+  return {
+    user: {
+      id: "user-1",
+      email: "maya@example.com",
+      name: "Maya Chen",
+      canCreateProperty: true,
+      hasDeletionRequest: false,
+    },
+    members,
+  };
 }

@@ -70,13 +70,27 @@ function listCombinationProblems(variables: NodeJS.ProcessEnv): string[] {
 }
 
 /** Throws a ConfigurationError that names every missing or invalid variable. An empty value counts as unset. */
-export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+function parseVariables<Variables>(
+  environment: NodeJS.ProcessEnv,
+  schema: z.ZodType<Variables>,
+  listOtherProblems: (variables: NodeJS.ProcessEnv) => string[] = () => [],
+): Variables {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
-  const result = environmentSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   const schemaProblems = result.error?.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`) ?? [];
-  const problems = [...schemaProblems, ...listCombinationProblems(variables)];
+  const problems = [...schemaProblems, ...listOtherProblems(variables)];
   if (!result.success || problems.length > 0) {
     throw new ConfigurationError(["Invalid configuration:", ...problems].join("\n  "));
   }
   return result.data;
+}
+
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  return parseVariables(environment, environmentSchema, listCombinationProblems);
+}
+
+export function parseCreateAdminConfiguration(
+  environment: NodeJS.ProcessEnv,
+): Pick<Configuration, "DATABASE_URL" | "PUBLIC_URL"> {
+  return parseVariables(environment, environmentSchema.pick({ DATABASE_URL: true, PUBLIC_URL: true }));
 }

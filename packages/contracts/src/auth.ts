@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { emailSchema, idSchema } from "./primitives";
+import { createRequiredTextSchema, emailSchema, idSchema } from "./primitives";
 
+export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_PERSON_NAME_LENGTH = 80;
 
 export const roleSchema = z.enum(["admin", "staff"], "Choose a role.");
 export type Role = z.infer<typeof roleSchema>;
@@ -19,7 +21,14 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const accountSchema = z.object({
-  user: z.object({ id: idSchema, email: z.string(), name: z.string(), canCreateProperty: z.boolean() }),
+  user: z.object({
+    id: idSchema,
+    email: z.string(),
+    name: z.string(),
+    canCreateProperty: z.boolean(),
+    /** Whether a data deletion request awaits an admin's confirmation at any property. */
+    hasDeletionRequest: z.boolean(),
+  }),
   members: z.array(membershipSchema),
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -40,3 +49,22 @@ export const signInResponseSchema = accountSchema.extend(tokenPairSchema.shape);
 export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
 export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const forgotPasswordBodySchema = z.object({ email: emailSchema });
+export type ForgotPasswordBody = z.infer<typeof forgotPasswordBodySchema>;
+
+export const newPasswordSchema = z
+  .string("Enter a password.")
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const changePasswordBodySchema = z.object({
+  currentPassword: signInBodySchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+export type ChangePasswordBody = z.infer<typeof changePasswordBodySchema>;
+
+export const updateProfileBodySchema = z.object({
+  name: createRequiredTextSchema(MAX_PERSON_NAME_LENGTH, "Enter your name."),
+});
+export type UpdateProfileBody = z.infer<typeof updateProfileBodySchema>;

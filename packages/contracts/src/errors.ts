@@ -45,6 +45,8 @@ export const errorDetailsSchema = z.object({
   names: z.array(z.string()).optional(),
   stayCount: z.number().optional(),
   keycodeCount: z.number().optional(),
+  /** Revoked or expired keycodes that a lock may still hold, for `property_in_use`. */
+  unremovedKeycodeCount: z.number().optional(),
 });
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 

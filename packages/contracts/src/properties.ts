@@ -1,5 +1,6 @@
+import { MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from "@innlatch/domain";
 import { z } from "zod";
-import { createRequiredTextSchema, idSchema, instantSchema, timeOfDaySchema } from "./primitives";
+import { createPageSchema, createRequiredTextSchema, idSchema, instantSchema, timeOfDaySchema } from "./primitives";
 
 export const propertySchema = z.object({
   id: idSchema,
@@ -21,6 +22,8 @@ export const propertySchema = z.object({
 });
 export type Property = z.infer<typeof propertySchema>;
 
+export const propertyPageSchema = createPageSchema(propertySchema);
+
 export const createPropertyBodySchema = z.object({
   name: createRequiredTextSchema(80, "Enter the property's name."),
   timeZone: createRequiredTextSchema(64, "Choose a time zone."),
@@ -34,6 +37,47 @@ export const createPropertyBodySchema = z.object({
     .nullish(),
 });
 export type CreatePropertyBody = z.infer<typeof createPropertyBodySchema>;
+
+export const MAX_EARLY_WINDOW_MINUTES = 1440;
+const MAX_DAILY_BASELINE_KWH = 1_000_000;
+
+const guestTemperatureSchema = z
+  .number(`Choose ${MIN_TEMPERATURE_C} to ${MAX_TEMPERATURE_C} °C.`)
+  .min(MIN_TEMPERATURE_C)
+  .max(MAX_TEMPERATURE_C);
+
+export const propertySettingsSchema = createPropertyBodySchema.extend({
+  earlyWindowMinutes: z.int(`Choose 0 to ${MAX_EARLY_WINDOW_MINUTES} minutes.`).min(0).max(MAX_EARLY_WINDOW_MINUTES),
+  guestMinTemperatureC: guestTemperatureSchema,
+  guestMaxTemperatureC: guestTemperatureSchema,
+  dailyBaselineKwh: z
+    .number("Enter a number like 120 or 84.5.")
+    .positive("Enter more than 0, or leave this empty.")
+    .max(MAX_DAILY_BASELINE_KWH, `Enter at most ${MAX_DAILY_BASELINE_KWH} kWh.`)
+    .nullable(),
+});
+
+export const updatePropertyBodySchema = propertySettingsSchema.partial();
+export type UpdatePropertyBody = z.infer<typeof updatePropertyBodySchema>;
+
+const timeZoneSchema = z.object({
+  /** The IANA name. */
+  name: z.string(),
+  /** Every IANA name with the same country and rules, including `name` and outdated spellings. */
+  aliases: z.array(z.string()),
+  countryCode: z.string(),
+  countryName: z.string(),
+  mainCities: z.array(z.string()),
+  utcOffsetMinutes: z.number(),
+});
+export type TimeZone = z.infer<typeof timeZoneSchema>;
+
+export const timeZonePageSchema = createPageSchema(timeZoneSchema);
+
+const countrySchema = z.object({ code: z.string(), name: z.string(), callingCode: z.string() });
+export type Country = z.infer<typeof countrySchema>;
+
+export const countryPageSchema = createPageSchema(countrySchema);
 
 export const pairingTokenSchema = z.object({ token: z.string(), serverUrl: z.string(), expiresAt: instantSchema });
 export type PairingToken = z.infer<typeof pairingTokenSchema>;

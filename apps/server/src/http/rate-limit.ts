@@ -3,7 +3,7 @@ import { MINUTE_MS } from "../time/date-arithmetic";
 import { HttpError } from "./errors";
 import type { HttpApp } from "./http-app";
 
-type RateLimitHook = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+export type RateLimitHook = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 /** Creates a hook with its own counters, so several limits can apply to one route. The default key is the IP address. */
 export function createRateLimitHook(

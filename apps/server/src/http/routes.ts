@@ -1,10 +1,17 @@
 import { registerAuthRoutes } from "../features/auth/auth-routes";
+import { registerPasswordPageRoutes } from "../features/auth/password-page-routes";
 import { registerCommandRoutes } from "../features/commands/command-routes";
+import { registerDataDeletionRoutes } from "../features/data-deletion/data-deletion-routes";
 import { registerDeviceRoutes } from "../features/devices/device-routes";
 import { registerEarlyRequestRoutes } from "../features/early-requests/early-request-routes";
 import { registerGatewayRoutes } from "../features/gateways/gateway-routes";
+import { registerGrantRoutes } from "../features/grants/grant-routes";
+import { registerGuestLinkRoutes } from "../features/guest-link/guest-link-routes";
+import { registerGuestPageRoutes } from "../features/guest-page/guest-page-routes";
 import { registerHealthRoutes } from "../features/health/health-routes";
 import { registerKeycodeRoutes } from "../features/keycodes/keycode-routes";
+import { registerInvitationPageRoutes } from "../features/members/invitation-page-routes";
+import { registerMemberRoutes } from "../features/members/member-routes";
 import { registerMessageRoutes } from "../features/messages/message-routes";
 import { registerOperationRoutes } from "../features/operations/operation-routes";
 import { registerPropertyRoutes } from "../features/properties/property-routes";
@@ -12,12 +19,17 @@ import { registerSpaceRoutes } from "../features/spaces/space-routes";
 import { registerStayRoutes } from "../features/stays/stay-routes";
 import { registerStreamRoutes } from "../features/stream/stream-routes";
 import type { ServerContext } from "../server-context";
+import { registerLayoutAssetRoutes } from "../web-pages/assets";
 import type { HttpApp } from "./http-app";
 
 export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerHealthRoutes(app, context);
   registerAuthRoutes(app, context);
+  registerPasswordPageRoutes(app, context);
   registerPropertyRoutes(app, context);
+  registerMemberRoutes(app, context);
+  registerInvitationPageRoutes(app, context);
+  registerDataDeletionRoutes(app, context);
   registerSpaceRoutes(app, context);
   registerDeviceRoutes(app, context);
   registerCommandRoutes(app, context);
@@ -25,7 +37,11 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerStayRoutes(app, context);
   registerEarlyRequestRoutes(app, context);
   registerKeycodeRoutes(app, context);
+  registerGrantRoutes(app, context);
+  registerGuestLinkRoutes(app, context);
   registerMessageRoutes(app, context);
   registerOperationRoutes(app, context);
   registerStreamRoutes(app, context);
+  registerLayoutAssetRoutes(app);
+  registerGuestPageRoutes(app, context);
 }

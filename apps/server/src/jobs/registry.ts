@@ -1,14 +1,18 @@
+import { PASSWORD_RESET_JOB } from "../features/auth/password-reset-job";
 import { SESSION_CLEANUP_JOB } from "../features/auth/session-cleanup-job";
 import { failExpiredCommands } from "../features/commands/command-results";
 import { disconnectSilentGateways } from "../features/gateways/gateway-status";
 import { expireKeycodes } from "../features/keycodes/keycode-expiry";
+import { INVITATION_JOB } from "../features/members/invitation-job";
 import { failExpiredMessages, MESSAGE_DELIVERY_JOB } from "../features/messages/message-delivery";
 import type { Job } from "./job";
 import type { PeriodicTask } from "./periodic-task";
 
 // prettier-ignore
 export const JOBS: readonly Job[] = [
+  INVITATION_JOB,
   MESSAGE_DELIVERY_JOB,
+  PASSWORD_RESET_JOB,
   SESSION_CLEANUP_JOB,
 ];
 

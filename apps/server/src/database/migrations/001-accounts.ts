@@ -51,11 +51,12 @@ CREATE TABLE properties (
 );
 
 CREATE TYPE member_role AS ENUM ('admin', 'staff');
+CREATE TYPE invitation_delivery AS ENUM ('queued', 'sent', 'not_configured', 'rejected', 'unavailable');
 
 CREATE TABLE members (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   property_id uuid NOT NULL REFERENCES properties,
-  -- Null after erasure.
+  -- Null until the invitation is accepted, and after erasure.
   user_id uuid REFERENCES users,
   role member_role NOT NULL,
   name text NOT NULL,
@@ -63,20 +64,24 @@ CREATE TABLE members (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   -- Null until the invitation is accepted.
   joined_at timestamptz(3),
+  -- These three are set only while the invitation is open.
+  invited_email text,
+  invited_at timestamptz(3),
+  invitation_delivery invitation_delivery,
   deletion_requested_at timestamptz(3),
   erased_at timestamptz(3),
   CONSTRAINT members_user_unique UNIQUE (user_id, property_id)
 );
-CREATE INDEX ON members (property_id);
+CREATE UNIQUE INDEX ON members (property_id, invited_email);
 
-CREATE TYPE account_link_purpose AS ENUM ('invitation', 'password_reset');
-
+-- A single-use link that either sets a user's password or accepts a member's invitation.
 CREATE TABLE account_links (
   token_hash text PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  member_id uuid REFERENCES members ON DELETE CASCADE,
-  purpose account_link_purpose NOT NULL,
-  expires_at timestamptz(3) NOT NULL
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  member_id uuid REFERENCES members,
+  expires_at timestamptz(3) NOT NULL,
+  CHECK (num_nonnulls(user_id, member_id) = 1)
 );
 CREATE INDEX ON account_links (user_id);
+CREATE INDEX ON account_links (member_id);
 `;

@@ -25,3 +25,7 @@ export function createSystemActor(propertyId: string): Actor {
 export function createGuestActor(stay: { id: string; propertyId: string }): Actor {
   return { type: "guest", id: stay.id, propertyId: stay.propertyId };
 }
+
+export function createMemberActor(member: { id: string; propertyId: string }): Actor {
+  return { type: "member", id: member.id, propertyId: member.propertyId };
+}

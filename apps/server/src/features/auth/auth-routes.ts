@@ -1,17 +1,36 @@
 import {
   accountSchema,
+  changePasswordBodySchema,
+  forgotPasswordBodySchema,
   refreshTokenBodySchema,
   signInBodySchema,
   signInResponseSchema,
   tokenPairSchema,
+  updateProfileBodySchema,
 } from "@innlatch/contracts";
 import { z } from "zod";
 import { getSession } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
-import { createRateLimitHook } from "../../http/rate-limit";
-import type { ServerContext } from "../../server-context";
+import { createRateLimitHook, type RateLimitHook } from "../../http/rate-limit";
+import type { RateLimits, ServerContext } from "../../server-context";
 import { getAccount } from "./authentication";
+import { requestPasswordReset } from "./password-reset-job";
+import { changePassword } from "./password-service";
+import { renameUser } from "./profile-service";
 import { refreshSession, signIn, signOut } from "./session-service";
+
+/** For a route whose body has an `email`. */
+function createEmailRateLimitHooks(app: HttpApp, rateLimits: RateLimits): RateLimitHook[] {
+  // The account limit runs first, so the attempts that it refuses do not use up the limit of a shared IP address.
+  return [
+    createRateLimitHook(
+      app,
+      rateLimits.signInPerAccount,
+      (request) => `${request.ip} ${forgotPasswordBodySchema.parse(request.body).email}`,
+    ),
+    createRateLimitHook(app, rateLimits.signInPerIpAddress),
+  ];
+}
 
 export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
   const { rateLimits } = context.settings;
@@ -21,17 +40,22 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
     {
       config: { access: "public" },
       schema: { body: signInBodySchema, response: { 200: signInResponseSchema } },
-      // The account limit runs first, so the attempts that it refuses do not use up the limit of a shared IP address.
-      preHandler: [
-        createRateLimitHook(
-          app,
-          rateLimits.signInPerAccount,
-          (request) => `${request.ip} ${signInBodySchema.parse(request.body).email}`,
-        ),
-        createRateLimitHook(app, rateLimits.signInPerIpAddress),
-      ],
+      preHandler: createEmailRateLimitHooks(app, rateLimits),
     },
     (request) => signIn(context, request.body),
+  );
+
+  app.post(
+    "/auth/forgot",
+    {
+      config: { access: "public" },
+      schema: { body: forgotPasswordBodySchema, response: { 200: z.object({}) } },
+      preHandler: createEmailRateLimitHooks(app, rateLimits),
+    },
+    async (request) => {
+      await requestPasswordReset(context.database, request.body.email);
+      return {};
+    },
   );
 
   app.post(
@@ -51,5 +75,28 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
 
   app.get("/me", { config: { access: "user" }, schema: { response: { 200: accountSchema } } }, (request) =>
     getAccount(context.database, getSession(request).userId),
+  );
+
+  app.patch(
+    "/me",
+    { config: { access: "user" }, schema: { body: updateProfileBodySchema, response: { 200: accountSchema } } },
+    async (request) => {
+      const { userId } = getSession(request);
+      await renameUser(context.database, userId, request.body.name);
+      return getAccount(context.database, userId);
+    },
+  );
+
+  app.post(
+    "/me/password",
+    {
+      config: { access: "user" },
+      schema: { body: changePasswordBodySchema, response: { 200: z.object({}) } },
+      preHandler: createRateLimitHook(app, rateLimits.signInPerAccount, (request) => getSession(request).userId),
+    },
+    async (request) => {
+      await changePassword(context.database, getSession(request), request.body);
+      return {};
+    },
   );
 }

@@ -15,7 +15,8 @@ export async function getAccount(database: Database, userId: string): Promise<Ac
     throw new UnauthorizedError("deactivated", `User ${userId} is deactivated at every property`);
   }
   const canCreateProperty = user.canCreateProperty || members.some((member) => member.role === "admin");
-  return { user: { id: user.id, email: user.email, name: user.name, canCreateProperty }, members };
+  const hasDeletionRequest = memberships.some((membership) => membership.deletionRequestedAt !== null);
+  return { user: { id: user.id, email: user.email, name: user.name, canCreateProperty, hasDeletionRequest }, members };
 }
 
 export async function verifySession(database: Database, session: Session): Promise<void> {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Job } from "../../jobs/job";
+import { deleteExpiredAccountLinks } from "./account-link-repository";
 import { deleteExpiredSessions } from "./session-repository";
 
 export const SESSION_CLEANUP_JOB: Job = {
@@ -7,5 +8,8 @@ export const SESSION_CLEANUP_JOB: Job = {
   payloadSchema: z.unknown(),
   maxAttempts: 3,
   schedule: "30 4 * * *",
-  run: ({ database }) => deleteExpiredSessions(database),
+  async run({ database }) {
+    await deleteExpiredSessions(database);
+    await deleteExpiredAccountLinks(database);
+  },
 };

@@ -41,6 +41,18 @@ export async function deleteSessionByRefreshToken(database: Database, tokenHash:
     .execute();
 }
 
+export async function deleteUserSessions(
+  transaction: Transaction,
+  userId: string,
+  keptSessionId: string | null,
+): Promise<void> {
+  await transaction
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("id", "is distinct from", keptSessionId)
+    .execute();
+}
+
 export async function deleteExpiredSessions(database: Database): Promise<void> {
   await database.deleteFrom("sessions").where("expiresAt", "<", new Date()).execute();
 }

@@ -14,7 +14,7 @@ import {
   insertRefreshToken,
   insertSession,
 } from "./session-repository";
-import { findUserByEmail } from "./user-repository";
+import { findUserByEmail, lockUserRow } from "./user-repository";
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 
@@ -33,22 +33,35 @@ async function issueTokenPair(
   return { accessToken: await signAccessToken(session, secrets.accessToken), refreshToken };
 }
 
-/** The caller has verified the user's identity. */
-export async function startSession({ database, settings }: ServerContext, userId: string): Promise<SignInResponse> {
-  const account = await getAccount(database, userId);
-  return database.transaction().execute(async (transaction) => {
-    const session = await insertSession(transaction, userId, computeSessionExpiry());
-    return { ...account, ...(await issueTokenPair(transaction, settings.secrets, session, null)) };
-  });
+async function createSession(
+  transaction: Transaction,
+  secrets: ServerSecrets,
+  userId: string,
+): Promise<SignInResponse> {
+  const account = await getAccount(transaction, userId);
+  const session = await insertSession(transaction, userId, computeSessionExpiry());
+  return { ...account, ...(await issueTokenPair(transaction, secrets, session, null)) };
 }
 
-export async function signIn(context: ServerContext, credentials: SignInBody): Promise<SignInResponse> {
-  const user = await findUserByEmail(context.database, credentials.email);
+/** The caller has verified the user's identity. */
+export function startSession({ database, settings }: ServerContext, userId: string): Promise<SignInResponse> {
+  return database.transaction().execute((transaction) => createSession(transaction, settings.secrets, userId));
+}
+
+export async function signIn({ database, settings }: ServerContext, credentials: SignInBody): Promise<SignInResponse> {
+  const user = await findUserByEmail(database, credentials.email);
   const isPasswordValid = await verifyPassword(credentials.password, user?.passwordHash ?? null);
   if (user === undefined || !isPasswordValid) {
     throw new UnauthorizedError("invalid_credentials", "email and password do not match an account");
   }
-  return startSession(context, user.id);
+  return database.transaction().execute(async (transaction) => {
+    // A reset that commits during the password check must not leave a session from the old password.
+    const lockedUser = await lockUserRow(transaction, user.id);
+    if (lockedUser?.passwordHash !== user.passwordHash) {
+      throw new UnauthorizedError("invalid_credentials", "The password changed during the sign-in");
+    }
+    return createSession(transaction, settings.secrets, user.id);
+  });
 }
 
 /** `refreshToken` stays valid until a successor is used, so a lost response can be retried. */

@@ -1,16 +1,29 @@
-import type { CreatePropertyBody, Property } from "@innlatch/contracts";
-import { isSupportedCountry } from "libphonenumber-js";
-import { IANAZone } from "luxon";
+import {
+  ENTITY_NAMES,
+  updatePropertyBodySchema,
+  type CreatePropertyBody,
+  type Property,
+  type UpdatePropertyBody,
+} from "@innlatch/contracts";
 import type { Database } from "../../database/database";
+import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { ForbiddenError, ValidationError } from "../../http/errors";
 import { formatInstant, formatOptionalInstant, toHotelTime } from "../../time/hotel-time";
+import { createMemberActor, type Member } from "../auth/actor";
 import { getAccount } from "../auth/authentication";
 import { insertMember } from "../auth/user-repository";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
 import { recordOperation } from "../operations/record-operation";
 import { insertDefaultTemplates } from "../templates/template-repository";
-import { insertProperty, type PropertyRow } from "./property-repository";
+import { validateLocation } from "./locations";
+import {
+  getPropertyRow,
+  insertProperty,
+  listUserPropertyRows,
+  updatePropertyRow,
+  type PropertyRow,
+} from "./property-repository";
 
 export async function getProperty(database: Database, property: PropertyRow): Promise<Property> {
   const gateway = await findGatewayByProperty(database, property.id);
@@ -24,20 +37,9 @@ export async function getProperty(database: Database, property: PropertyRow): Pr
   };
 }
 
-function validateLocation({
-  timeZone,
-  countryCode = null,
-}: Pick<CreatePropertyBody, "timeZone" | "countryCode">): void {
-  if (!IANAZone.isValidZone(timeZone)) {
-    throw new ValidationError(`timeZone (${timeZone}) is not an IANA time zone`, {
-      timeZone: "Choose a time zone from the list.",
-    });
-  }
-  if (countryCode !== null && !isSupportedCountry(countryCode)) {
-    throw new ValidationError(`countryCode (${countryCode}) is not an ISO 3166-1 alpha-2 code`, {
-      countryCode: "Choose a country from the list.",
-    });
-  }
+export async function listUserProperties(database: Database, userId: string): Promise<Property[]> {
+  const rows = await listUserPropertyRows(database, userId);
+  return Promise.all(rows.map((row) => getProperty(database, row)));
 }
 
 export async function createProperty(database: Database, userId: string, body: CreatePropertyBody): Promise<Property> {
@@ -57,8 +59,38 @@ export async function createProperty(database: Database, userId: string, body: C
       joinedAt: new Date(),
     });
     await insertDefaultTemplates(transaction, property.id);
-    await recordOperation(transaction, { ...member, type: "member" }, { action: "property_create" });
+    await recordOperation(transaction, createMemberActor(member), { action: "property_create" });
     await publishEntityChange(transaction, property.id, ["property"]);
     return getProperty(transaction, property);
+  });
+}
+
+function validateGuestTemperatureRange({ guestMinTemperatureC, guestMaxTemperatureC }: PropertyRow): void {
+  if (guestMinTemperatureC > guestMaxTemperatureC) {
+    throw new ValidationError(
+      `guestMinTemperatureC (${guestMinTemperatureC}) must not exceed guestMaxTemperatureC (${guestMaxTemperatureC})`,
+      { guestMinTemperatureC: "The lowest temperature can't be above the highest." },
+    );
+  }
+}
+
+/** Existing stays and keycodes keep their instants, also when the time zone changes. */
+export function updateProperty(database: Database, admin: Member, body: UpdatePropertyBody): Promise<Property> {
+  validateLocation(body);
+  return runPropertyTransaction(database, admin.propertyId, async (transaction) => {
+    const property = await getPropertyRow(transaction, admin.propertyId);
+    const changedFields = updatePropertyBodySchema
+      .keyof()
+      .options.filter((field) => body[field] !== undefined && body[field] !== property[field]);
+    if (changedFields.length === 0) {
+      return getProperty(transaction, property);
+    }
+    validateGuestTemperatureRange({ ...property, ...body });
+
+    const updatedProperty = await updatePropertyRow(transaction, property.id, body);
+    await recordOperation(transaction, admin, { action: "property_update", params: { changedFields } });
+    // Every response can depend on the settings, since each instant carries the time zone's offset.
+    await publishEntityChange(transaction, property.id, [...ENTITY_NAMES]);
+    return getProperty(transaction, updatedProperty);
   });
 }

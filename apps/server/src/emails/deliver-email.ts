@@ -1,0 +1,31 @@
+import { DeliveryError } from "../integrations/delivery-error";
+import type { ServerContext } from "../server-context";
+import { renderEmailHtml, renderEmailText, type EmailContent } from "./email-layout";
+
+export type EmailDeliveryResult = "sent" | "not_configured" | DeliveryError["code"];
+
+export interface AddressedEmail extends EmailContent {
+  to: string;
+  subject: string;
+}
+
+/** Sends the content as HTML and as plain text. Only `unavailable` is worth a retry. */
+export async function deliverEmail(
+  { mailer, logger }: ServerContext,
+  { to, subject, ...content }: AddressedEmail,
+): Promise<EmailDeliveryResult> {
+  if (mailer === null) {
+    logger.warn("An e-mail was not sent because SMTP_URL is not set");
+    return "not_configured";
+  }
+  try {
+    await mailer.send({ to, subject, text: renderEmailText(content), html: renderEmailHtml(content) });
+    return "sent";
+  } catch (error) {
+    if (!(error instanceof DeliveryError)) {
+      throw error;
+    }
+    logger.warn(error.message);
+    return error.code;
+  }
+}
