@@ -1,5 +1,13 @@
 import type { Logger } from "pino";
 
+/** A host name with several addresses, such as localhost, fails with an AggregateError whose message is empty. */
+function describeError(error: unknown): string {
+  if (error instanceof AggregateError) {
+    return error.errors.map(describeError).join("; ");
+  }
+  return error instanceof Error ? error.message : String(error);
+}
+
 /** Logs a driver's connection state. Each cause is logged once per outage instead of on every attempt. */
 export class OutageLogger {
   private lastCause: string | null = null;
@@ -14,14 +22,18 @@ export class OutageLogger {
     this.logger.info(`Connected to ${this.peerName}`);
   }
 
-  logFailure(cause: string): void {
+  logFailure(error: unknown): void {
+    this.logCause(describeError(error));
+  }
+
+  logDisconnect(): void {
+    this.logCause(this.lastCause ?? "The connection closed");
+  }
+
+  private logCause(cause: string): void {
     if (cause !== this.lastCause) {
       this.lastCause = cause;
       this.logger.warn({ cause }, `Not connected to ${this.peerName}; retrying`);
     }
-  }
-
-  logDisconnect(): void {
-    this.logFailure(this.lastCause ?? "The connection closed");
   }
 }

@@ -63,10 +63,10 @@ export class ShellyClient {
     this.mqttClient = mqttClient;
 
     mqttClient.on("connect", () => {
-      this.discoverDevices(mqttClient).catch((error: unknown) => this.outageLogger.logFailure(String(error)));
+      this.discoverDevices(mqttClient).catch((error: unknown) => this.outageLogger.logFailure(error));
     });
     mqttClient.on("message", (topic, payload) => this.handleMessage(topic, payload.toString(), listener));
-    mqttClient.on("error", (error) => this.outageLogger.logFailure(error.message));
+    mqttClient.on("error", (error) => this.outageLogger.logFailure(error));
     mqttClient.on("close", () => {
       this.pendingRequests.handleConnectionLoss();
       if (!mqttClient.disconnecting) {

@@ -17,6 +17,9 @@ import {
 } from "./zwave-messages";
 import type { ZwaveTimings } from "./zwave-timings";
 
+/** The state dump lists every slot of every lock, which in a large hotel exceeds the default of 100 MiB. */
+const MAX_MESSAGE_BYTES = 500 * 1024 * 1024;
+
 /** Keyed by the server's error code or the name of a ZWaveErrorCodes member. Any other error is a refusal. */
 const COMMAND_ERRORS: Record<string, CommandError> = {
   node_not_found: "unknown_device",
@@ -58,13 +61,17 @@ export class ZwaveClient {
 
   connect(listener: ZwaveClientListener): void {
     const { url, timings } = this.options;
-    // One message per tick, so that the state dump is applied before the events that follow it.
-    const socket = new WebSocket(url, { allowSynchronousEvents: false, handshakeTimeout: timings.heartbeatIntervalMs });
+    const socket = new WebSocket(url, {
+      // One message per tick, so that the state dump is applied before the events that follow it.
+      allowSynchronousEvents: false,
+      handshakeTimeout: timings.heartbeatIntervalMs,
+      maxPayload: MAX_MESSAGE_BYTES,
+    });
     this.socket = socket;
 
     socket.on("open", () => this.startHeartbeat(socket));
     socket.on("message", (data: Buffer) => this.handleMessage(socket, data.toString(), listener));
-    socket.on("error", (error) => this.outageLogger.logFailure(error.message));
+    socket.on("error", (error) => this.outageLogger.logFailure(error));
     socket.on("close", () => {
       this.pendingRequests.handleConnectionLoss();
       if (this.isStopped) {
@@ -102,7 +109,7 @@ export class ZwaveClient {
 
     if (message.type === "version") {
       this.startListening(message.maxSchemaVersion, listener).catch((error: unknown) => {
-        this.outageLogger.logFailure(String(error));
+        this.outageLogger.logFailure(error);
         socket.terminate();
       });
     } else if (message.type === "result") {
