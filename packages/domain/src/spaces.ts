@@ -11,3 +11,7 @@ export function formatSpaceName(space: { name: string; kind: SpaceKind }): strin
 export function formatRoomName(roomName: string): string {
   return ROOM_NUMBER_PATTERN.test(roomName) ? `Room ${roomName}` : roomName;
 }
+
+export function formatFloorName(floor: number): string {
+  return floor === 0 ? "Ground floor" : `Floor ${floor}`;
+}

@@ -31,3 +31,17 @@ export function createPage<Row, Item>(
     nextCursor: lastRow === undefined ? null : Buffer.from(JSON.stringify(toCursor(lastRow))).toString("base64url"),
   };
 }
+
+const offsetCursorSchema = z.object({ offset: z.int().min(0) });
+
+/** Pages a bounded list that is computed in memory. */
+export function createOffsetPage<Item>(
+  items: readonly Item[],
+  { cursor, limit }: { cursor?: string; limit: number },
+): Page<Item> {
+  const offset = parseCursor(cursor, offsetCursorSchema)?.offset ?? 0;
+  return createPage(items.slice(offset), limit, {
+    toItem: (item) => item,
+    toCursor: () => ({ offset: offset + limit }),
+  });
+}

@@ -13,6 +13,7 @@ import { registerKeycodeRoutes } from "../features/keycodes/keycode-routes";
 import { registerInvitationPageRoutes } from "../features/members/invitation-page-routes";
 import { registerMemberRoutes } from "../features/members/member-routes";
 import { registerMessageRoutes } from "../features/messages/message-routes";
+import { registerVerificationRoutes } from "../features/operation-chain/verification-routes";
 import { registerOperationRoutes } from "../features/operations/operation-routes";
 import { registerPropertyRoutes } from "../features/properties/property-routes";
 import { registerSpaceRoutes } from "../features/spaces/space-routes";
@@ -41,6 +42,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerGuestLinkRoutes(app, context);
   registerMessageRoutes(app, context);
   registerOperationRoutes(app, context);
+  registerVerificationRoutes(app, context);
   registerStreamRoutes(app, context);
   registerLayoutAssetRoutes(app);
   registerGuestPageRoutes(app, context);

@@ -25,6 +25,19 @@ export function getStayRow(database: Database, propertyId: string, stayId: strin
     .executeTakeFirstOrThrow(() => new NotFoundError("Stay", stayId));
 }
 
+/** Ordered by room name. */
+export function listStayRowsById(
+  database: Database,
+  propertyId: string,
+  stayIds: readonly string[],
+): Promise<StayRow[]> {
+  return selectStays(database, propertyId)
+    .where(isAnyOf("stays.id", stayIds))
+    .orderBy("spaces.name")
+    .orderBy("checkInAt")
+    .execute();
+}
+
 export function findInHouseStayRow(
   database: Database,
   propertyId: string,

@@ -1,0 +1,17 @@
+import type { DeviceGuestPage, Grant } from "@innlatch/contracts";
+import { defineAllItemsQuery, definePagedQuery, type PagedQueryDefinition, type QueryDefinition } from "@/lib/api";
+
+export function defineGrantsQuery(stayId: string): QueryDefinition<Grant[]> {
+  return defineAllItemsQuery({
+    path: "/grants",
+    params: { stayId },
+    dependsOn: ["grants", "keycodes", "stays", "devices", "spaces"],
+  });
+}
+
+export function defineDeviceGuestsQuery(deviceId: string): PagedQueryDefinition<DeviceGuestPage> {
+  return definePagedQuery({
+    path: `/devices/${deviceId}/guests`,
+    dependsOn: ["grants", "keycodes", "stays", "devices"],
+  });
+}

@@ -1,0 +1,40 @@
+import type { OperationCause, StayDetail } from "@innlatch/contracts";
+import type { Transaction } from "../../database/database";
+import { runPropertyTransaction } from "../../database/property-transaction";
+import { publishEntityChange } from "../../events/property-events";
+import { ConflictError } from "../../http/errors";
+import type { ServerContext, ServerSettings } from "../../server-context";
+import type { Member } from "../auth/actor";
+import { recordOperation } from "../operations/record-operation";
+import { getStayRow, updateStay, type StayRow } from "../stays/stay-repository";
+import { getStayDetail } from "../stays/stay-service";
+import { generateGuestLinkColumns } from "./guest-link";
+
+/** Gives the stay a new link. The previous one is invalid from the commit on. */
+export async function replaceGuestLink(
+  transaction: Transaction,
+  settings: ServerSettings,
+  member: Member,
+  stay: StayRow,
+  cause?: OperationCause,
+): Promise<void> {
+  if (stay.erasedAt !== null) {
+    throw new ConflictError("invalid_status", `Stay ${stay.id} is erased and cannot have a guest link`);
+  }
+  await updateStay(transaction, stay.id, generateGuestLinkColumns(settings));
+  await recordOperation(transaction, member, {
+    action: "access_link_reset",
+    params: { cause },
+    stayId: stay.id,
+    spaceId: stay.roomId,
+  });
+  await publishEntityChange(transaction, stay.propertyId, ["stays"]);
+}
+
+export async function resetGuestLink(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
+  await runPropertyTransaction(context.database, member.propertyId, async (transaction) => {
+    const stay = await getStayRow(transaction, member.propertyId, stayId);
+    await replaceGuestLink(transaction, context.settings, member, stay);
+  });
+  return getStayDetail(context, member.property, stayId);
+}
