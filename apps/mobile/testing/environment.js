@@ -9,7 +9,15 @@ module.exports = class XhrEnvironment extends TestEnvironment {
     await super.setup();
     // The default console would log each network error that a test causes on purpose.
     this.dom = new JSDOM("", { virtualConsole: new VirtualConsole() });
-    this.global.XMLHttpRequest = this.dom.window.XMLHttpRequest;
+    this.global.XMLHttpRequest = class extends this.dom.window.XMLHttpRequest {
+      constructor() {
+        super();
+        // jsdom leaves the timeout timer running after a network error, which would keep the process alive.
+        this.addEventListener("error", () => {
+          this.timeout = 0;
+        });
+      }
+    };
   }
 
   async teardown() {

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import type * as PersisterModule from "@tanstack/query-async-storage-persister";
 import { cleanupAsync, configure } from "@testing-library/react-native";
 import { queryClient } from "@/lib/api";
 import { useConnectivityStore } from "@/lib/api/connectivity-store";
@@ -6,6 +7,14 @@ import { endSession } from "@/lib/session/session-store";
 import { hideToast } from "@/lib/ui/feedback/toast-store";
 import { runAfterSheetsClose } from "@/lib/ui/sheets/sheet-queue";
 import { stopStubServers } from "./stub-server";
+
+// A throttled write would outlive its test and restore that test's cache into the next one.
+jest.mock("@tanstack/query-async-storage-persister", (): typeof PersisterModule => {
+  const actual = jest.requireActual<typeof PersisterModule>("@tanstack/query-async-storage-persister");
+  return {
+    createAsyncStoragePersister: (options) => actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 

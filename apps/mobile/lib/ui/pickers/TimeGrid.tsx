@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/lib/theme";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { MIN_TOUCH_SIZE, RADIUS, useTheme } from "@/lib/theme";
 import { Text } from "../content/Text";
 import { Touchable } from "../controls/Touchable";
 import { playHaptic } from "../feedback/haptics";
 import { Column } from "../layout/Flex";
 import { SectionHeader } from "../layout/SectionHeader";
 
-const COLUMN_COUNT = 6;
+const DEFAULT_COLUMN_COUNT = 6;
 const CELL_PADDING = 3;
 
 function createTwoDigitValues(count: number, step: number): string[] {
@@ -22,10 +22,15 @@ interface ValueGridProps {
   values: string[];
   selectedValue: string;
   onSelect: (value: string) => void;
+  columnCount?: number;
 }
 
-function ValueGrid({ label, values, selectedValue, onSelect }: ValueGridProps): ReactElement {
+/** One choice among short values, as a grid of tiles under an overline. */
+export function ValueGrid(props: ValueGridProps): ReactElement {
+  const { label, values, selectedValue, onSelect, columnCount = DEFAULT_COLUMN_COUNT } = props;
   const { colors } = useTheme();
+  // The basis is rounded down so that rounding never wraps the last column.
+  const cellSize: ViewStyle = { flexBasis: `${Math.floor(99 / columnCount)}%`, maxWidth: `${100 / columnCount}%` };
 
   function selectValue(value: string): void {
     playHaptic("selection");
@@ -45,7 +50,7 @@ function ValueGrid({ label, values, selectedValue, onSelect }: ValueGridProps): 
               aria-label={`${label} ${value}`}
               aria-checked={isSelected}
               onPress={() => selectValue(value)}
-              style={styles.cell}
+              style={[styles.cell, cellSize]}
             >
               <View style={[styles.value, { backgroundColor: isSelected ? colors.primary : colors.subtleFill }]}>
                 <Text
@@ -83,7 +88,6 @@ export function TimeGrid({ value, onChange }: { value: string; onChange: (value:
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING },
-  // The basis is rounded down so that rounding never wraps the last column.
-  cell: { flexGrow: 1, flexBasis: `${Math.floor(100 / COLUMN_COUNT)}%`, padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
   value: { minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.badge },
 });
