@@ -14,6 +14,7 @@ export default function AppLayout(): ReactElement {
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         {/* Modal forms. A pushed screen that every role may open needs no entry. */}
+        <Stack.Screen name="stays/new" options={MODAL_OPTIONS} />
         <Stack.Protected guard={isAdmin}>
           {/* Admin-only routes. For staff they do not exist, so that a deep link to one opens the Dashboard. */}
         </Stack.Protected>

@@ -1,4 +1,4 @@
-import type { ErrorDetails } from "@innlatch/contracts";
+import type { ErrorDetails, StayReference } from "@innlatch/contracts";
 import { formatRoomName, MAX_ACTIVE_KEYCODES_PER_STAY } from "@innlatch/domain";
 import { formatCount } from "@/lib/text";
 import { formatDateRange, formatDateTime } from "@/lib/time";
@@ -44,26 +44,24 @@ function formatUsageMessage(subject: string, { stayCount = 0, keycodeCount = 0 }
   return usages.length > 0 ? `${subject} still has ${usages.join(" and ")}.` : undefined;
 }
 
-function formatBookingMessage({ stay }: ErrorDetails): string | undefined {
-  if (stay === undefined) {
-    return undefined;
-  }
+export function formatBookingMessage(stay: StayReference): string {
   const dateRange = formatDateRange(stay.checkInAt, stay.checkOutAt);
   return `${formatRoomName(stay.roomName)} is booked for ${stay.guestName}, ${dateRange}.`;
+}
+
+export function formatOccupantMessage(stay: StayReference): string {
+  return `${stay.guestName} is still in ${formatRoomName(stay.roomName)}, due out ${formatDateTime(stay.checkOutAt)}.`;
 }
 
 function formatDetailedMessage({ code, details, fields }: ApiError): string | undefined {
   const { stay, names } = details;
   switch (code) {
     case "stay_overlap":
-      return formatBookingMessage(details);
+      return stay && formatBookingMessage(stay);
     case "room_occupied":
-      return (
-        stay &&
-        `${stay.guestName} is still in ${formatRoomName(stay.roomName)}, due out ${formatDateTime(stay.checkOutAt)}.`
-      );
+      return stay && formatOccupantMessage(stay);
     case "space_in_use":
-      return formatBookingMessage(details) ?? formatUsageMessage("This room or area", details);
+      return stay ? formatBookingMessage(stay) : formatUsageMessage("This room or area", details);
     case "property_in_use":
       return formatUsageMessage("This property", details);
     case "space_name_taken":

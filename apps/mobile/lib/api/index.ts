@@ -1,7 +1,7 @@
 export { ApiError, getErrorDetails, hasErrorCode, isConnectivityError } from "./api-error";
 export { apiClient, getSessionHeaders } from "./client";
 export { useIsOnline } from "./connectivity-store";
-export { getErrorMessage } from "./error-messages";
+export { formatBookingMessage, formatOccupantMessage, getErrorMessage } from "./error-messages";
 export * from "./form-errors";
 export { invalidateDependents } from "./invalidation";
 export { useStreamEvent } from "./live-updates";

@@ -1,4 +1,9 @@
+import { queryClient } from "@/lib/api";
+import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
+
 /** Each runs when a property opens, so that every tab shows at once and is available offline. */
 export const TAB_PREFETCHES: (() => Promise<void>)[] = [
-  // One entry for each tab's list.
+  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "booked" })),
+  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "in_house" })),
+  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "past" })),
 ];

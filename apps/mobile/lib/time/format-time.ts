@@ -1,5 +1,5 @@
 import { formatCount } from "@/lib/text";
-import { countCalendarDays, countElapsedMinutes, parseLocalTime } from "./hotel-time";
+import { countCalendarDays, countElapsedMinutes, countNights, parseLocalTime } from "./hotel-time";
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -64,9 +64,9 @@ export function formatDateRange(startValue: string, endValue: string): string {
   return `${start.format(format)} – ${end.format(format)}`;
 }
 
-/** "1 night", "3 nights", or "Day use" when the stay ends on its arrival day. */
+/** "1 night", "3 nights", or "Day use" when the stay includes no night. */
 export function formatNightCount(checkInAt: string, checkOutAt: string): string {
-  const nightCount = countCalendarDays(checkInAt, checkOutAt);
+  const nightCount = countNights(checkInAt, checkOutAt);
   return nightCount === 0 ? "Day use" : formatCount(nightCount, "night");
 }
 

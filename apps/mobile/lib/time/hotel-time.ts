@@ -1,3 +1,4 @@
+import { NIGHT_END_HOUR } from "@innlatch/domain";
 import dayjs, { type Dayjs } from "dayjs";
 import updateLocale from "dayjs/plugin/updateLocale";
 import utc from "dayjs/plugin/utc";
@@ -47,9 +48,18 @@ export function addLocalTime(value: string, amount: number, unit: "minute" | "ho
   return parseLocalTime(value).add(amount, unit).format(LOCAL_DATE_TIME_FORMAT);
 }
 
-/** Counts the midnights from `start` to `end`, which for a stay is its nights. Negative when `end` is earlier. */
+/** Counts the midnights from `start` to `end`. Negative when `end` is earlier. */
 export function countCalendarDays(start: string, end: string): number {
   return parseLocalTime(end).startOf("day").diff(parseLocalTime(start).startOf("day"), "day");
+}
+
+/** The local date of the night that an arrival at `value` is for. Before NIGHT_END_HOUR, that is the previous day. */
+export function getArrivalNightDate(value: string): string {
+  return toLocalDate(addLocalTime(value, -NIGHT_END_HOUR, "hour"));
+}
+
+export function countNights(checkInAt: string, checkOutAt: string): number {
+  return countCalendarDays(getArrivalNightDate(checkInAt), checkOutAt);
 }
 
 /** Counts elapsed minutes. Both values must be instants with an offset. */

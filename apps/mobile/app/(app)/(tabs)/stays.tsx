@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/lib/ui";
-
-export default function StaysRoute(): ReactElement {
-  return <TabScreen title="Stays" />;
-}
+export { StaysScreen as default } from "@/lib/features/stays/StaysScreen";

@@ -30,7 +30,12 @@ export const STAY_WRITE_DEPENDENCIES: readonly QueryDependency[] = [
 ];
 
 export function defineStaysQuery(params: Partial<StayListQuery>): PagedQueryDefinition<StayPage> {
-  return definePagedQuery({ path: "/stays", params, dependsOn: ["stays", "keycodes", "messages", "early_requests"] });
+  return definePagedQuery({
+    path: "/stays",
+    params,
+    dependsOn: ["stays", "keycodes", "messages", "early_requests"],
+    isPersisted: !params.search,
+  });
 }
 
 export function defineStayQuery(stayId: string): QueryDefinition<StayDetail> {

@@ -1,5 +1,5 @@
 import type { OverlappingStaysQuery, Space } from "@innlatch/contracts";
-import type { UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { useApiQuery } from "@/lib/api";
 import { useHotelNow } from "@/lib/time";
 import { defineSpacesQuery } from "../spaces/space-queries";
@@ -9,14 +9,15 @@ import { defineOverlappingStaysQuery } from "./stay-queries";
 interface RoomAvailabilityResult {
   spacesQuery: UseQueryResult<Space[]>;
   rooms: RoomAvailability[];
-  /** False while the overlapping stays are loading or have failed to load. */
+  /** False until the overlapping stays first load, and when they fail to load. */
   isKnown: boolean;
 }
 
 export function useRoomAvailability(interval: OverlappingStaysQuery): RoomAvailabilityResult {
   const now = useHotelNow();
   const spacesQuery = useApiQuery(defineSpacesQuery());
-  const overlappingStays = useApiQuery(defineOverlappingStaysQuery(interval)).data?.items;
+  const overlapQuery = useApiQuery({ ...defineOverlappingStaysQuery(interval), placeholderData: keepPreviousData });
+  const overlappingStays = overlapQuery.data?.items;
   return {
     spacesQuery,
     rooms: listRoomAvailabilities(spacesQuery.data ?? [], overlappingStays ?? [], interval, now),

@@ -1,0 +1,1 @@
+export { NewStayScreen as default } from "@/lib/features/stays/NewStayScreen";

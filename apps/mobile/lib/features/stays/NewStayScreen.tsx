@@ -1,0 +1,93 @@
+import type { StayDetail } from "@innlatch/contracts";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { apiClient, useApiQuery } from "@/lib/api";
+import { useIsAdmin, useProperty } from "@/lib/session";
+import { toLocalDateTime, useHotelNow } from "@/lib/time";
+import { EmptyState, FormScreen, ScrollContent, StackScreen } from "@/lib/ui";
+import { defineSpacesQuery } from "../spaces/space-queries";
+import { GuestFields } from "./GuestFields";
+import { RoomConflictNotice } from "./RoomConflictNotice";
+import { RoomField } from "./RoomField";
+import { getDefaultStayDates } from "./stay-dates";
+import { StayDateFields } from "./StayDateFields";
+import { useStayForm } from "./use-stay-form";
+
+const TITLE = "New stay";
+
+function NewStayForm(): ReactElement {
+  const property = useProperty();
+  const [openedAt] = useState(useHotelNow());
+  // A walk-in starts at the instant of the save. The start of that minute could precede the room's last check-out.
+  const isWalkIn = (checkInAt: string): boolean => checkInAt === toLocalDateTime(openedAt);
+
+  const { form, mutation } = useStayForm({
+    defaultValues: {
+      guestName: "",
+      guestPhone: "",
+      guestEmail: "",
+      roomId: "",
+      ...getDefaultStayDates(openedAt, property),
+    },
+    sendRequest: (body) =>
+      apiClient.post<StayDetail>(
+        "/stays",
+        isWalkIn(body.checkInAt) ? { ...body, checkInAt: new Date().toISOString() } : body,
+      ),
+    successMessage: "Stay created",
+    onSaved: (stay) => router.replace(`/stays/${stay.id}?isNew=true`),
+  });
+  const [checkInAt, checkOutAt, roomId] = useWatch({
+    control: form.control,
+    name: ["checkInAt", "checkOutAt", "roomId"],
+  });
+  const interval = { checkInAt: isWalkIn(checkInAt) ? undefined : checkInAt, checkOutAt };
+
+  return (
+    <FormScreen
+      title={TITLE}
+      mutation={mutation}
+      isDirty={form.formState.isDirty}
+      errorMessage={form.formState.errors.root?.message}
+      footer={
+        <RoomConflictNotice interval={interval} roomId={mutation.isSuccess ? "" : roomId} error={mutation.error} />
+      }
+      submit={{ label: "Create stay", onPress: form.handleSubmit((body) => mutation.mutate(body)) }}
+    >
+      <GuestFields form={form} />
+      <StayDateFields form={form} onChange={mutation.reset} />
+      <RoomField form={form} interval={interval} onChange={mutation.reset} />
+    </FormScreen>
+  );
+}
+
+export function NewStayScreen(): ReactElement {
+  const isAdmin = useIsAdmin();
+  const { data: spaces } = useApiQuery(defineSpacesQuery());
+  if (spaces === undefined || spaces.some((space) => space.kind === "room")) {
+    return <NewStayForm />;
+  }
+  const addAction = {
+    label: "Add room",
+    icon: "add",
+    isWrite: true,
+    onPress: () => router.push("/spaces/new"),
+  } as const;
+  return (
+    <StackScreen isModal title={TITLE}>
+      <ScrollContent isRefreshable>
+        <EmptyState
+          icon="bed-outline"
+          title="No rooms yet"
+          message={
+            isAdmin
+              ? "A stay needs a room. Add one, or a whole floor at once."
+              : "A stay needs a room. Ask an admin to add the rooms."
+          }
+          action={isAdmin ? addAction : undefined}
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

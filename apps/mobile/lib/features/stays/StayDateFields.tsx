@@ -1,0 +1,98 @@
+import type { StayStatus } from "@innlatch/domain";
+import { useState, type ReactElement } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { useProperty } from "@/lib/session";
+import { addLocalTime, formatNightCount, formatRelativeDateTime, toLocalDate, useHotelNow } from "@/lib/time";
+import { Chip, ChipRow, DateTimeField, FieldError, SectionHeader, TileRow, ValueTile } from "@/lib/ui";
+import { moveCheckIn, type StayDates } from "./stay-dates";
+import type { StayForm } from "./use-stay-form";
+
+interface StayDateFieldsProps {
+  form: StayForm;
+  /** Absent for a new stay. */
+  status?: StayStatus;
+  onChange: () => void;
+}
+
+export function StayDateFields({ form, status, onChange }: StayDateFieldsProps): ReactElement {
+  const now = useHotelNow();
+  const { standardCheckIn } = useProperty();
+  const [checkInAt, checkOutAt] = useWatch({ control: form.control, name: ["checkInAt", "checkOutAt"] });
+  const { errors, dirtyFields } = useFormState({ control: form.control });
+  const isNewStay = status === undefined;
+  const [isCheckOutChosen, setIsCheckOutChosen] = useState(!isNewStay);
+  const nightCountSuffix = checkInAt < checkOutAt ? ` · ${formatNightCount(checkInAt, checkOutAt)}` : "";
+
+  function setDates(dates: StayDates): void {
+    form.setValue("checkInAt", dates.checkInAt, { shouldDirty: true });
+    form.setValue("checkOutAt", dates.checkOutAt, { shouldDirty: true });
+    form.clearErrors(["checkInAt", "checkOutAt"]);
+    onChange();
+  }
+
+  function pickCheckIn(value: string): void {
+    const defaultTimeOfDay = isNewStay && !dirtyFields.checkInAt ? standardCheckIn : undefined;
+    setDates(moveCheckIn({ checkInAt, checkOutAt }, value, { defaultTimeOfDay, isCheckOutChosen }));
+  }
+
+  function pickCheckOut(value: string): void {
+    setIsCheckOutChosen(true);
+    setDates({ checkInAt, checkOutAt: value });
+  }
+
+  function shiftCheckOut(amount: number, unit: "hour" | "day"): void {
+    setDates({ checkInAt, checkOutAt: addLocalTime(checkOutAt, amount, unit) });
+  }
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={`Dates · hotel time${nightCountSuffix}`} />
+      <TileRow>
+        {status === "in_house" ? (
+          <ValueTile label="Check-in" value={formatRelativeDateTime(checkInAt, now)} />
+        ) : (
+          <DateTimeField
+            label="Check-in"
+            value={checkInAt}
+            onChange={pickCheckIn}
+            isInvalid={errors.checkInAt !== undefined}
+          />
+        )}
+        <DateTimeField
+          label="Check-out"
+          value={checkOutAt}
+          onChange={pickCheckOut}
+          minDate={toLocalDate(checkInAt)}
+          isInvalid={errors.checkOutAt !== undefined || checkOutAt <= checkInAt}
+        />
+      </TileRow>
+      <FieldError message={errors.checkInAt?.message ?? errors.checkOutAt?.message} />
+      <ChipRow label="Adjust check-out">
+        <Chip
+          icon="remove"
+          label="1 night"
+          accessibleName="Remove 1 night"
+          tone="primary"
+          isDisabled={addLocalTime(checkOutAt, -1, "day") <= checkInAt}
+          onPress={() => shiftCheckOut(-1, "day")}
+        />
+        <Chip
+          icon="add"
+          label="1 night"
+          accessibleName="Add 1 night"
+          tone="primary"
+          onPress={() => shiftCheckOut(1, "day")}
+        />
+        {!isNewStay && (
+          <Chip
+            icon="add"
+            label="1 hour"
+            accessibleName="Add 1 hour"
+            tone="primary"
+            onPress={() => shiftCheckOut(1, "hour")}
+          />
+        )}
+      </ChipRow>
+    </>
+  );
+}

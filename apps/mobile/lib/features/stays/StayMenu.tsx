@@ -1,0 +1,52 @@
+import type { Stay } from "@innlatch/contracts";
+import { hasStayEnded } from "@innlatch/domain";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { Linking } from "react-native";
+import { ActionSheet, IconButton, showToast } from "@/lib/ui";
+import { EndStaySheet } from "./EndStaySheet";
+
+function openExternalApp(url: string): Promise<void> {
+  return Linking.openURL(url).catch(() => showToast("This phone has no app for that.", "danger"));
+}
+
+/** The header's overflow button and its actions. */
+export function StayMenu({ stay }: { stay: Stay }): ReactElement {
+  const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | null>(null);
+  const { guestPhone, formattedGuestPhone, guestEmail } = stay;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheet("menu")} />
+      <ActionSheet
+        isOpen={openSheet === "menu"}
+        onClose={closeSheet}
+        title={stay.guestName}
+        actions={[
+          guestPhone !== null && {
+            label: "Call guest",
+            description: formattedGuestPhone ?? guestPhone,
+            icon: "call-outline",
+            onPress: () => openExternalApp(`tel:${guestPhone}`),
+          },
+          guestEmail !== null && {
+            label: "E-mail guest",
+            description: guestEmail,
+            icon: "mail-outline",
+            onPress: () => openExternalApp(`mailto:${guestEmail.split("@").map(encodeURIComponent).join("@")}`),
+          },
+          { label: "View history", icon: "time-outline", onPress: () => router.push(`/operations?stayId=${stay.id}`) },
+          !hasStayEnded(stay.status) && {
+            label: "Cancel stay",
+            icon: "close-circle-outline",
+            isDestructive: true,
+            isWrite: true,
+            onPress: () => setOpenSheet("cancel"),
+          },
+        ]}
+      />
+      <EndStaySheet stay={stay} transition="cancel" isOpen={openSheet === "cancel"} onClose={closeSheet} />
+    </>
+  );
+}

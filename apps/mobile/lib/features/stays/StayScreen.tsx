@@ -1,0 +1,71 @@
+import type { Stay } from "@innlatch/contracts";
+import { hasStayEnded } from "@innlatch/domain";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useHotelNow } from "@/lib/time";
+import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
+import { useStay } from "./stay-queries";
+import { hasActiveKeycode, isPastCheckOut } from "./stay-state";
+import { StayHero } from "./StayHero";
+import { StayMenu } from "./StayMenu";
+import { StayStatusNotice } from "./StayStatusNotice";
+
+/** The scroll offset at which the guest's name in the hero card leaves the screen. */
+const NAME_SCROLL_OFFSET = 80;
+
+const SKELETON = (
+  <>
+    <SkeletonShape shape="hero" />
+    <SkeletonRows rowCount={2} hasHeader />
+    <SkeletonRows rowCount={3} hasHeader />
+  </>
+);
+
+function StaySections({ stay }: { stay: Stay }): ReactElement {
+  return (
+    <>
+      <StayHero stay={stay} />
+      <StayStatusNotice stay={stay} />
+    </>
+  );
+}
+
+export function StayScreen(): ReactElement {
+  const { id, isNew } = useLocalSearchParams<{ id: string; isNew?: string }>();
+  const now = useHotelNow();
+  const query = useStay(id);
+  const stay = query.data;
+  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
+  const shouldOfferKeycode =
+    isNew === "true" &&
+    stay !== undefined &&
+    !hasStayEnded(stay.status) &&
+    !hasActiveKeycode(stay) &&
+    !isPastCheckOut(stay, now);
+
+  return (
+    <StackScreen
+      title={stay && isNameScrolledAway ? stay.guestName : "Stay"}
+      actions={stay && <StayMenu stay={stay} />}
+      footer={
+        shouldOfferKeycode && (
+          <Button
+            label="Continue to keycode"
+            icon="key"
+            isWrite
+            onPress={() => router.push(`/keycodes/new?stayId=${id}`)}
+          />
+        )
+      }
+    >
+      <ScrollContent
+        isRefreshable
+        onScroll={({ nativeEvent }) => setIsNameScrolledAway(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+      >
+        <QueryContent query={query} skeleton={SKELETON}>
+          {(data) => <StaySections stay={data} />}
+        </QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ChangeStayBody, Keycode, Stay } from "@innlatch/contracts";
+import { computeChangedKeycodeWindow, formatMaskedKeycode, type TimeInterval } from "@innlatch/domain";
+import { formatDateTime, parseLocalTime, toHotelInstant, toLocalDateTime } from "@/lib/time";
+import type { Notice } from "./stay-transition-text";
+import type { StayFormValues } from "./use-stay-form";
+
+export function toStayFormValues(stay: Stay): StayFormValues {
+  return {
+    guestName: stay.guestName,
+    guestPhone: stay.formattedGuestPhone ?? "",
+    guestEmail: stay.guestEmail ?? "",
+    roomId: stay.roomId,
+    checkInAt: toLocalDateTime(stay.checkInAt),
+    checkOutAt: toLocalDateTime(stay.checkOutAt),
+  };
+}
+
+/**
+ * The edited fields only. Sending the others would truncate the stay's times to the minute, lose the offset of a time
+ * that occurs twice, and overwrite a colleague's simultaneous change.
+ */
+export function getStayChanges(stay: Stay, values: StayFormValues): ChangeStayBody {
+  const initialValues = toStayFormValues(stay);
+  const changes: ChangeStayBody = {};
+  for (const field of ["guestName", "guestPhone", "guestEmail", "roomId", "checkInAt", "checkOutAt"] as const) {
+    const value = values[field] ?? "";
+    if (value !== initialValues[field]) {
+      changes[field] = value;
+    }
+  }
+  return changes;
+}
+
+/** Wall-clock milliseconds, because a picked time has no offset. */
+function toLocalInterval(start: string, end: string): TimeInterval {
+  return { startMs: parseLocalTime(start).valueOf(), endMs: parseLocalTime(end).valueOf() };
+}
+
+function formatLocalMs(localMs: number): string {
+  return formatDateTime(toHotelInstant(localMs, 0));
+}
+
+interface PendingStayChange {
+  stay: Stay;
+  changes: ChangeStayBody;
+  earlyWindowMinutes: number;
+  now: string;
+}
+
+export interface KeycodeEffect extends Notice {
+  keycodeId: string;
+  isRevocation: boolean;
+}
+
+/** What saving a change of dates or room will do to an active keycode. */
+export function getKeycodeEffect(
+  keycode: Keycode,
+  { stay, changes, earlyWindowMinutes, now }: PendingStayChange,
+): KeycodeEffect {
+  const name = `Keycode ${formatMaskedKeycode(keycode.last2)}`;
+  const nowMs = parseLocalTime(now).valueOf();
+  const nextStay = toLocalInterval(changes.checkInAt ?? stay.checkInAt, changes.checkOutAt ?? stay.checkOutAt);
+  const window = computeChangedKeycodeWindow(toLocalInterval(keycode.validFrom, keycode.validTo), {
+    previousStay: toLocalInterval(stay.checkInAt, stay.checkOutAt),
+    nextStay,
+    earlyWindowMinutes,
+    nowMs,
+  });
+  const effect = { keycodeId: keycode.id, isRevocation: window === null };
+
+  if (window === null) {
+    return { ...effect, tone: "warning", message: `${name} has no time left in the new dates and will be revoked.` };
+  }
+  if (window.startMs > Math.max(nextStay.startMs, nowMs) || window.endMs < nextStay.endMs) {
+    const range = `from ${formatLocalMs(window.startMs)} until ${formatLocalMs(window.endMs)}`;
+    return { ...effect, tone: "warning", message: `${name} has its own times and will work only ${range}.` };
+  }
+  const isMoving = changes.roomId !== undefined && keycode.spaceIds.includes(stay.roomId);
+  const outcome = isMoving ? "open the new room" : "work";
+  return {
+    ...effect,
+    tone: "success",
+    message: `${name} keeps its digits and will ${outcome} until ${formatLocalMs(window.endMs)}.`,
+  };
+}

@@ -1,0 +1,42 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { createStayBodySchema, type CreateStayBody, type StayDetail } from "@innlatch/contracts";
+import type { UseMutationResult } from "@tanstack/react-query";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
+import { getErrorDetails, setFormErrors, useApiMutation } from "@/lib/api";
+import { cacheStay, STAY_WRITE_DEPENDENCIES } from "./stay-queries";
+
+export type StayFormValues = z.input<typeof createStayBodySchema>;
+export type StayForm = UseFormReturn<StayFormValues, unknown, CreateStayBody>;
+
+interface StayFormOptions {
+  defaultValues: StayFormValues;
+  sendRequest: (body: CreateStayBody) => Promise<{ data: StayDetail }>;
+  successMessage: string;
+  onSaved: (stay: StayDetail) => void;
+}
+
+/** The form and the save of New stay and Change stay. */
+export function useStayForm({ defaultValues, sendRequest, successMessage, onSaved }: StayFormOptions): {
+  form: StayForm;
+  mutation: UseMutationResult<StayDetail, Error, CreateStayBody>;
+} {
+  const form = useForm({ resolver: zodResolver(createStayBodySchema), defaultValues });
+  const mutation = useApiMutation({
+    sendRequest,
+    successMessage,
+    invalidates: STAY_WRITE_DEPENDENCIES,
+    hasInlineError: true,
+    onSuccess(stay) {
+      cacheStay(stay);
+      onSaved(stay);
+    },
+    onError(error) {
+      // RoomConflictNotice shows an error that names another stay, with a link to it.
+      if (getErrorDetails(error).stay === undefined) {
+        setFormErrors(form, error);
+      }
+    },
+  });
+  return { form, mutation };
+}
