@@ -18,7 +18,7 @@ export * from "./controls/Touchable";
 export * from "./controls/use-is-disabled";
 export * from "./feedback/EmptyState";
 export * from "./feedback/haptics";
-export { ErrorNotice, InlineNotice } from "./feedback/InlineNotice";
+export { ErrorNotice, ICON_BY_TONE, InlineNotice } from "./feedback/InlineNotice";
 export * from "./feedback/QueryContent";
 export * from "./feedback/Skeleton";
 export * from "./feedback/Spinner";

@@ -1,0 +1,1 @@
+export { EarlyRequestsScreen as default } from "@/lib/features/early-requests/EarlyRequestsScreen";
