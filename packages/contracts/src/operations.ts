@@ -14,7 +14,7 @@ import {
 export const DOOR_EVENT_ACTIONS = ["keypad_entry", "wrong_code", "manual_unlock", "manual_lock", "jam"] as const;
 export type DoorEventAction = (typeof DOOR_EVENT_ACTIONS)[number];
 
-/** The SQL function get_operation_kind maps each action to its kind. */
+/** The SQL function get_operation_kind maps each action to its kind, and operation-titles.ts to its sentence. */
 export const operationActionSchema = z.enum([
   ...COMMAND_ACTIONS,
   ...DOOR_EVENT_ACTIONS,
@@ -132,11 +132,16 @@ export const operationParamsSchema = z.object({
   startsAt: instantSchema.optional(),
   endsAt: instantSchema.optional(),
   outageDurationMs: z.number().optional(),
+  /** The filters of an export, except its date range, which is `startsAt` and `endsAt`. */
+  exportFilter: z.record(z.string(), z.string()).optional(),
 });
 export type OperationParams = z.infer<typeof operationParamsSchema>;
 
 export const actorTypeSchema = z.enum(["member", "guest", "system"]);
+export type ActorType = z.infer<typeof actorTypeSchema>;
+
 export const operationResultSchema = z.enum(["pending", "done", "failed"]);
+export type OperationResult = z.infer<typeof operationResultSchema>;
 
 export const operationSchema = z.object({
   id: operationIdSchema,
@@ -164,13 +169,17 @@ export const operationSchema = z.object({
   keycodeLast2: z.string().nullable(),
   /** The name for `params.memberId`. */
   memberName: z.string().nullable(),
+  /** The name for `params.previousSpaceId`. */
+  previousSpaceName: z.string().nullable(),
 });
 export type Operation = z.infer<typeof operationSchema>;
 
+/** Inclusive. A date without a time means that whole hotel day. */
+const rangeBoundSchema = z.union([z.iso.date("Choose a date."), instantInputSchema], "Choose a date.");
+
 export const operationFilterSchema = z.object({
-  /** A date without a time means that whole hotel day. */
-  from: z.union([z.iso.date(), instantInputSchema], "Choose a date.").optional(),
-  to: z.union([z.iso.date(), instantInputSchema], "Choose a date.").optional(),
+  from: rangeBoundSchema.optional(),
+  to: rangeBoundSchema.optional(),
   actorType: actorTypeSchema.optional(),
   actorId: idSchema.optional(),
   deviceId: idSchema.optional(),
@@ -185,3 +194,39 @@ export const operationListQuerySchema = operationFilterSchema.extend(pageQuerySc
 export type OperationListQuery = z.infer<typeof operationListQuerySchema>;
 
 export const operationPageSchema = createPageSchema(operationSchema);
+
+export const operationExportQuerySchema = operationFilterSchema.extend({
+  /** Adds the start and end of each outage that GET /operations/outages lists for the same filter. */
+  includeOutages: z.stringbool().default(false),
+});
+export type OperationExportQuery = z.infer<typeof operationExportQuerySchema>;
+
+export const operationCountSchema = z.object({ count: z.number() });
+export type OperationCount = z.infer<typeof operationCountSchema>;
+
+/** A current or former member, as every member may see them. */
+export const operationActorSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema, active: z.boolean() });
+export type OperationActor = z.infer<typeof operationActorSchema>;
+
+export const operationActorPageSchema = createPageSchema(operationActorSchema);
+
+export const outageFilterSchema = operationFilterSchema.pick({ from: true, to: true, deviceId: true, spaceId: true });
+export type OutageFilter = z.infer<typeof outageFilterSchema>;
+
+export const outageSchema = z.object({
+  startOperationId: operationIdSchema,
+  /** Null for the gateway. */
+  deviceName: z.string().nullable(),
+  startedAt: instantSchema,
+  /** Null while the outage lasts. */
+  endedAt: instantSchema.nullable(),
+});
+export type Outage = z.infer<typeof outageSchema>;
+
+export const outageSummarySchema = z.object({
+  /** The newest outages. The counts cover all of them. */
+  items: z.array(outageSchema),
+  gatewayOutageCount: z.number(),
+  deviceOutageCount: z.number(),
+});
+export type OutageSummary = z.infer<typeof outageSummarySchema>;

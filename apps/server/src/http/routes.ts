@@ -1,7 +1,9 @@
+import { registerAlertRoutes } from "../features/alerts/alert-routes";
 import { registerAuthRoutes } from "../features/auth/auth-routes";
 import { registerPasswordPageRoutes } from "../features/auth/password-page-routes";
 import { registerCommandRoutes } from "../features/commands/command-routes";
 import { registerDataDeletionRoutes } from "../features/data-deletion/data-deletion-routes";
+import { registerDashboardRoutes } from "../features/dashboard/dashboard-routes";
 import { registerDeviceRoutes } from "../features/devices/device-routes";
 import { registerEarlyRequestRoutes } from "../features/early-requests/early-request-routes";
 import { registerGatewayRoutes } from "../features/gateways/gateway-routes";
@@ -43,6 +45,8 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerMessageRoutes(app, context);
   registerOperationRoutes(app, context);
   registerVerificationRoutes(app, context);
+  registerDashboardRoutes(app, context);
+  registerAlertRoutes(app, context);
   registerStreamRoutes(app, context);
   registerLayoutAssetRoutes(app);
   registerGuestPageRoutes(app, context);

@@ -1,61 +1,73 @@
-import type { Operation, OperationFilter, OperationKind } from "@innlatch/contracts";
-import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
+import type { DescribedOperation, Operation, OperationActor } from "@innlatch/contracts";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
-import type { DB, Operations } from "../../database/generated-schema";
+import type { DB } from "../../database/generated-schema";
+import {
+  selectOperationRange,
+  selectOperationsById,
+  type OperationCriteria,
+  type OperationQuery,
+  type OperationRange,
+} from "./operation-selection";
 
 export type OperationRow = Omit<Operation, "at" | "finishedAt"> & { at: Date; finishedAt: Date | null };
 
-/** `from` and `to` are inclusive. */
-export type OperationCriteria = Omit<OperationFilter, "from" | "to"> & { from?: Date; to?: Date };
+export type DescribedOperationRow = DescribedOperation & Pick<OperationRow, "id" | "at">;
 
-type OperationQuery = SelectQueryBuilder<DB, "operations", Selectable<Operations>>;
+export type DescribedOperationQuery = SelectQueryBuilder<DB, "operations", DescribedOperationRow>;
 
-const OPERATION_KIND = sql<OperationKind>`get_operation_kind(operations.action)`;
-
-function selectOperations(database: Database, propertyId: string, criteria: OperationCriteria = {}): OperationQuery {
-  const { from, to, kind, ...columnValues } = criteria;
-  let query = database
-    .selectFrom("operations")
-    .selectAll()
-    .where((expressionBuilder) => expressionBuilder.and({ ...columnValues, propertyId }));
-  if (from !== undefined) {
-    query = query.where("at", ">=", from);
-  }
-  if (to !== undefined) {
-    query = query.where("at", "<=", to);
-  }
-  if (kind !== undefined) {
-    query = query.where(OPERATION_KIND, "=", kind);
-  }
-  return query;
+function selectParamName(
+  table: "members" | "spaces",
+  param: "memberId" | "previousSpaceId",
+): RawBuilder<string | null> {
+  const id = sql`(operations.params ->> ${sql.lit(param)})::uuid`;
+  return sql`CASE WHEN ${id} IS NOT NULL THEN (SELECT name FROM ${sql.table(table)} WHERE id = ${id}) END`;
 }
 
-/** Joins after `query` has applied its limit, so the cost depends on the page size alone. */
-function joinNames(database: Database, query: OperationQuery): Promise<OperationRow[]> {
+/** Joins after `query` has applied its limit, so the cost depends on the page size alone. Newest first. */
+export function joinNames(database: Database, query: OperationQuery): DescribedOperationQuery {
   return database
-    .selectFrom(query.as("operations"))
-    .leftJoin("members as actors", "actors.id", "operations.actorId")
-    .leftJoin("members", (join) => join.on("members.id", "=", sql<string>`(operations.params ->> 'memberId')::uuid`))
+    .with("operations", () => query)
+    .selectFrom("operations")
+    .leftJoin("members", "members.id", "operations.actorId")
     .leftJoin("devices", "devices.id", "operations.deviceId")
     .leftJoin("spaces", "spaces.id", "operations.spaceId")
     .leftJoin("stays", "stays.id", "operations.stayId")
     .leftJoin("keycodes", "keycodes.id", "operations.keycodeId")
-    .selectAll("operations")
     .select([
-      sql<string | null>`CASE operations.actor_type WHEN 'guest' THEN stays.guest_name ELSE actors.name END`.as(
-        "actorName",
-      ),
-      "members.name as memberName",
+      "operations.id",
+      "operations.at",
+      "operations.action",
+      "operations.params",
+      "operations.result",
+      "operations.error",
+      "operations.actorType",
+      sql<string | null>`CASE actor_type WHEN 'guest' THEN stays.guest_name ELSE members.name END`.as("actorName"),
+      selectParamName("members", "memberId").as("memberName"),
       "devices.name as deviceName",
-      "devices.type as deviceType",
       "spaces.name as spaceName",
       "spaces.kind as spaceKind",
       "stays.guestName",
       "keycodes.last2 as keycodeLast2",
     ])
     .orderBy("operations.at", "desc")
-    .orderBy("operations.id", "desc")
+    .orderBy("operations.id", "desc");
+}
+
+function queryOperationRows(database: Database, query: OperationQuery): Promise<OperationRow[]> {
+  return joinNames(database, query)
+    .select([
+      "operations.propertyId",
+      "operations.kind",
+      "operations.finishedAt",
+      "operations.actorId",
+      "operations.deviceId",
+      "operations.spaceId",
+      "operations.stayId",
+      "operations.keycodeId",
+      sql<Operation["deviceType"]>`devices.type`.as("deviceType"),
+      selectParamName("spaces", "previousSpaceId").as("previousSpaceName"),
+    ])
     .execute();
 }
 
@@ -63,13 +75,9 @@ export function listOperationRows(
   database: Database,
   propertyId: string,
   criteria: OperationCriteria,
-  { cursor, rowCount }: { cursor: { at: string; id: string } | null; rowCount: number },
+  range: OperationRange,
 ): Promise<OperationRow[]> {
-  let query = selectOperations(database, propertyId, criteria);
-  if (cursor !== null) {
-    query = query.where(sql<SqlBool>`(at, id) < (${cursor.at}, ${cursor.id})`);
-  }
-  return joinNames(database, query.orderBy("at", "desc").orderBy("id", "desc").limit(rowCount));
+  return queryOperationRows(database, selectOperationRange(database, propertyId, criteria, range));
 }
 
 export function listOperationRowsById(
@@ -77,5 +85,33 @@ export function listOperationRowsById(
   propertyId: string,
   operationIds: readonly string[],
 ): Promise<OperationRow[]> {
-  return joinNames(database, selectOperations(database, propertyId).where(isAnyOf("id", operationIds)));
+  return queryOperationRows(database, selectOperationsById(database, propertyId, operationIds));
+}
+
+/** Active members first. Someone who never accepted their invitation has no operations. */
+export function listActorRows(database: Database, propertyId: string): Promise<OperationActor[]> {
+  return database
+    .selectFrom("members")
+    .select(["id", "name", "role", "active"])
+    .where("propertyId", "=", propertyId)
+    .where("joinedAt", "is not", null)
+    .orderBy("active", "desc")
+    .orderBy("name", (order) => order.collate("natural_order"))
+    .execute();
+}
+
+/** Includes soft-deleted rows, because their history remains. */
+export async function hasPropertyRow(
+  database: Database,
+  propertyId: string,
+  table: "members" | "stays" | "devices" | "spaces",
+  id: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom(table)
+    .select("id")
+    .where("id", "=", id)
+    .where("propertyId", "=", propertyId)
+    .executeTakeFirst();
+  return row !== undefined;
 }

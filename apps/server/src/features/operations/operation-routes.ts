@@ -1,11 +1,28 @@
-import { operationIdSchema, operationListQuerySchema, operationPageSchema, operationSchema } from "@innlatch/contracts";
+import {
+  operationActorPageSchema,
+  operationCountSchema,
+  operationExportQuerySchema,
+  operationIdSchema,
+  operationListQuerySchema,
+  operationPageSchema,
+  operationSchema,
+  outageFilterSchema,
+  outageSummarySchema,
+} from "@innlatch/contracts";
 import { z } from "zod";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
-import { getOperation, listOperations } from "./operation-service";
+import { MINUTE_MS } from "../../time/date-arithmetic";
+import { toHotelTime } from "../../time/hotel-time";
+import { OperationExporter } from "./operation-exporter";
+import { getOperation, getOutageSummary, listOperationActors, listOperations } from "./operation-service";
+
+const EXPORT_IDLE_TIMEOUT_MS = MINUTE_MS;
 
 export function registerOperationRoutes(app: HttpApp, { database }: ServerContext): void {
+  const exporter = new OperationExporter(database);
+
   app.get(
     "/operations",
     {
@@ -13,6 +30,47 @@ export function registerOperationRoutes(app: HttpApp, { database }: ServerContex
       schema: { querystring: operationListQuerySchema, response: { 200: operationPageSchema } },
     },
     (request) => listOperations(database, getMember(request).property, request.query),
+  );
+
+  app.get(
+    "/operations.csv",
+    // A HEAD request would record an export that never happened.
+    { config: { access: "staff" }, schema: { querystring: operationExportQuerySchema }, exposeHeadRoute: false },
+    async (request, reply) => {
+      const member = getMember(request);
+      const date = toHotelTime(new Date(), member.property.timeZone).toISODate();
+      const csvStream = await exporter.openExport(member, request.query);
+      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return reply
+        .type("text/csv; charset=utf-8")
+        .header("Content-Disposition", `attachment; filename="history-${date}.csv"`)
+        .header("Cache-Control", "no-store")
+        .send(csvStream);
+    },
+  );
+
+  app.get(
+    "/operations/count",
+    {
+      config: { access: "staff" },
+      schema: { querystring: operationExportQuerySchema, response: { 200: operationCountSchema } },
+    },
+    async (request) => ({ count: await exporter.countRows(getMember(request).property, request.query) }),
+  );
+
+  app.get(
+    "/operations/actors",
+    { config: { access: "staff" }, schema: { response: { 200: operationActorPageSchema } } },
+    (request) => listOperationActors(database, getMember(request).propertyId),
+  );
+
+  app.get(
+    "/operations/outages",
+    {
+      config: { access: "staff" },
+      schema: { querystring: outageFilterSchema, response: { 200: outageSummarySchema } },
+    },
+    (request) => getOutageSummary(database, getMember(request).property, request.query),
   );
 
   app.get(

@@ -1,0 +1,112 @@
+import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
+import type { OperationExportQuery } from "@innlatch/contracts";
+import PQueue from "p-queue";
+import type { Database } from "../../database/database";
+import { runPropertyTransaction } from "../../database/property-transaction";
+import { HttpError } from "../../http/errors";
+import { createInstantFormatter } from "../../time/instant-formatter";
+import type { Member } from "../auth/actor";
+import type { PropertyRow } from "../properties/property-repository";
+import { countExportRows, selectExportBatch, type ExportSelection } from "./export-repository";
+import { CSV_HEADER, formatCsvRows } from "./operation-csv";
+import { resolveOperationFilter } from "./operation-filter";
+import type { DescribedOperationRow } from "./operation-repository";
+import type { OperationCriteria, OperationCursor } from "./operation-selection";
+import { listOutageRows } from "./outage-repository";
+import { recordOperation } from "./record-operation";
+
+export const EXPORT_BATCH_SIZE = 1000;
+export const MAX_OPEN_EXPORTS_PER_MEMBER = 3;
+/** All exports of a server process share this many database connections. */
+const MAX_CONCURRENT_QUERY_COUNT = 2;
+
+/** Streams the history as CSV. Each batch is its own query, so no connection is held while a client reads. */
+export class OperationExporter {
+  private readonly queryQueue = new PQueue({ concurrency: MAX_CONCURRENT_QUERY_COUNT });
+  private readonly openExports = new Set<{ memberId: string }>();
+
+  constructor(private readonly database: Database) {}
+
+  async countRows(property: PropertyRow, query: OperationExportQuery): Promise<number> {
+    const selection = await this.resolveSelection(property, query);
+    return this.queryQueue.add(() => countExportRows(this.database, selection));
+  }
+
+  /** Records the export and returns its text. The caller must read the stream to its end or destroy it. */
+  async openExport(member: Member, query: OperationExportQuery): Promise<Readable> {
+    const releaseSlot = this.acquireSlot(member.id);
+    try {
+      const selection = await this.resolveSelection(member.property, query);
+      const exportOperationId = await this.recordExport(member, selection.criteria);
+      const chunks = this.generateChunks(selection, exportOperationId, member.property.timeZone);
+      return Readable.from(chunks, { objectMode: false }).once("close", releaseSlot);
+    } catch (error) {
+      releaseSlot();
+      throw error;
+    }
+  }
+
+  /** Returns the function that releases the slot. */
+  private acquireSlot(memberId: string): () => void {
+    const openCount = [...this.openExports].filter((openExport) => openExport.memberId === memberId).length;
+    if (openCount >= MAX_OPEN_EXPORTS_PER_MEMBER) {
+      throw new HttpError(429, "rate_limited", `Member ${memberId} already has ${openCount} exports in progress`);
+    }
+    const openExport = { memberId };
+    this.openExports.add(openExport);
+    return () => this.openExports.delete(openExport);
+  }
+
+  private async resolveSelection(
+    property: PropertyRow,
+    { includeOutages, ...filter }: OperationExportQuery,
+  ): Promise<ExportSelection> {
+    const criteria = await resolveOperationFilter(this.database, property, filter);
+    const outages = includeOutages ? await listOutageRows(this.database, property.id, criteria) : [];
+    const outageOperationIds = outages.flatMap((outage) => [outage.startOperationId, outage.endOperationId]);
+    return { propertyId: property.id, criteria, additionalIds: outageOperationIds.filter((id) => id !== null) };
+  }
+
+  private recordExport(member: Member, { from, to, ...exportFilter }: OperationCriteria): Promise<string> {
+    return runPropertyTransaction(this.database, member.propertyId, (transaction) =>
+      recordOperation(transaction, member, {
+        action: "history_export",
+        params: { startsAt: from?.toISOString(), endsAt: to?.toISOString(), exportFilter },
+      }),
+    );
+  }
+
+  private fetchBatch(selection: ExportSelection, cursor: OperationCursor | null): Promise<DescribedOperationRow[]> {
+    return this.queryQueue.add(() =>
+      selectExportBatch(this.database, selection, { cursor, rowCount: EXPORT_BATCH_SIZE }).execute(),
+    );
+  }
+
+  private async *generateChunks(
+    selection: ExportSelection,
+    exportOperationId: string,
+    timeZone: string,
+  ): AsyncGenerator<string> {
+    const formatInstant = createInstantFormatter(timeZone);
+
+    async function formatBatch(batch: DescribedOperationRow[]): Promise<string> {
+      // Lets the next query reach PostgreSQL first, so that it runs during the formatting.
+      await setImmediate();
+      const rows = batch.filter((row) => row.id !== exportOperationId);
+      return formatCsvRows(rows, formatInstant);
+    }
+
+    let batch = await this.fetchBatch(selection, null);
+    yield CSV_HEADER;
+    while (batch.length > 0) {
+      const cursor = batch[EXPORT_BATCH_SIZE - 1];
+      const [nextBatch, text] = await Promise.all([
+        cursor ? this.fetchBatch(selection, cursor) : [],
+        formatBatch(batch),
+      ]);
+      batch = nextBatch;
+      yield text;
+    }
+  }
+}

@@ -1,0 +1,104 @@
+import { COMMAND_TIMEOUT_MS, type UnlockReason } from "@innlatch/domain";
+import type { DescribedOperation } from "./operation-titles";
+import type { OperationAction, OperationCause, OperationError, OperationKind, OperationResult } from "./operations";
+
+export const OPERATION_KIND_LABELS: Record<OperationKind, string> = {
+  door_event: "Door events",
+  command: "Commands",
+  keycode: "Keycodes",
+  access: "Access",
+  stay: "Stays",
+  outage: "Outages",
+  administration: "Administration",
+};
+
+export const OPERATION_RESULT_LABELS: Record<OperationResult, string> = {
+  done: "Done",
+  failed: "Failed",
+  pending: "Pending",
+};
+
+const UNLOCK_REASON_PHRASES: Record<UnlockReason, string> = {
+  guest_locked_out: "guest locked out",
+  housekeeping: "housekeeping",
+  maintenance: "maintenance",
+  emergency: "emergency",
+};
+
+const CAUSE_PHRASES: Record<OperationCause, string> = {
+  issue: "new keycode",
+  resend: "keycode resent",
+  revocation: "keycode revoked",
+  expiry: "keycode expired",
+  schedule: "as scheduled",
+  recovery: "after an earlier failure",
+  check_in: "check-in",
+  check_out: "check-out",
+  cancellation: "stay cancelled",
+  stay_change: "stay changed",
+  early_approval: "early check-in",
+  grant: "access changed",
+  device_change: "lock added, moved or deleted",
+  keypad_entry: "first use at the door",
+  relock: "after a remote unlock",
+  late_unlock: "after an unlock arrived late",
+  late_result: "happened after the timeout",
+};
+
+const ERROR_PHRASES: Record<OperationError, string> = {
+  timeout: `no answer in ${COMMAND_TIMEOUT_MS / 1000} seconds`,
+  refused: "the device refused",
+  device_offline: "the device was offline",
+  unknown_device: "the gateway didn't know the device",
+  no_free_slot: "the lock had no room for another code",
+  code_missing: "the gateway no longer had the code",
+  gateway_offline: "the gateway was offline",
+  superseded: "overtaken by a later change",
+  device_deleted: "the lock was deleted before it confirmed",
+  access_denied: "the guest had no access",
+  out_of_range: "outside the range allowed for guests",
+};
+
+/** A lock reports what was used, never who used it. */
+const ANONYMOUS_ACTOR_LABELS: Partial<Record<OperationAction, string>> = {
+  keypad_entry: "Keypad",
+  wrong_code: "Keypad",
+  manual_unlock: "Key or inside handle",
+  manual_lock: "Key or inside handle",
+  jam: "Reported by the lock",
+};
+
+/** For a guest this names the credential, such as "Elena Rossi's keycode", because anyone may have held it. */
+export function formatOperationActor({ action, params, actorType, actorName }: DescribedOperation): string {
+  switch (actorType) {
+    case "member":
+      return actorName ?? "A staff member";
+    case "guest": {
+      const isKeycodeUse = action === "keypad_entry" || params.cause === "keypad_entry";
+      return `${actorName ?? "A guest"}'s ${isKeycodeUse ? "keycode" : "guest page"}`;
+    }
+    case "system":
+      return ANONYMOUS_ACTOR_LABELS[action] ?? "System";
+  }
+}
+
+/** Why the operation happened, as a lower-case phrase. */
+export function formatOperationReason({ action, params: { reason, cause } }: DescribedOperation): string | null {
+  if (action === "keycode_suspend") {
+    return "room still occupied";
+  }
+  const phrases = [reason && UNLOCK_REASON_PHRASES[reason], cause && CAUSE_PHRASES[cause]];
+  return phrases.filter((phrase) => phrase !== undefined).join(", ") || null;
+}
+
+/** Why the operation failed, as a lower-case phrase. */
+export function formatOperationError({ action, error }: DescribedOperation): string | null {
+  switch (action) {
+    case "wrong_code":
+      return "the lock refused it";
+    case "jam":
+      return "the bolt couldn't move";
+    default:
+      return error && ERROR_PHRASES[error];
+  }
+}
