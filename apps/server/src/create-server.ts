@@ -1,5 +1,6 @@
 import { createDatabase } from "./database/database";
 import { EventBus } from "./events/event-bus";
+import { startAlertMonitor } from "./features/alerts/alert-monitor";
 import { createHttpApp } from "./http/create-http-app";
 import type { HttpApp } from "./http/http-app";
 import { BackgroundTasks } from "./jobs/background-tasks";
@@ -30,6 +31,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   await context.eventBus.start();
   const jobRunner = await startJobRunner(context, JOBS);
   const periodicTaskStoppers = PERIODIC_TASKS.map((task) => startPeriodicTask(context, task));
+  const stopAlertMonitor = startAlertMonitor(context);
 
   return {
     app,
@@ -38,6 +40,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
       for (const stopPeriodicTask of periodicTaskStoppers) {
         stopPeriodicTask();
       }
+      stopAlertMonitor();
       await app.close();
       await context.eventBus.stop();
       await jobRunner.stop();

@@ -1,4 +1,5 @@
 export * from "./access";
+export * from "./alert-text";
 export * from "./alerts";
 export * from "./commands";
 export * from "./devices";

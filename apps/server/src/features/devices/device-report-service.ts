@@ -4,6 +4,7 @@ import type { Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import { publishEntityChange } from "../../events/property-events";
 import { createSystemActor } from "../auth/actor";
+import { recordEnergyConsumption } from "../energy/energy-recording";
 import { recordOperations, type NewOperation } from "../operations/record-operation";
 import {
   listDeviceReportRows,
@@ -90,6 +91,7 @@ export async function storeDeviceReports(
   const currentRows = changes.map((change) => change.current);
   await upsertDeviceReportRows(transaction, currentRows);
   await recordDeviceOutages(transaction, propertyId, changes);
+  await recordEnergyConsumption(transaction, propertyId, changes);
   if (changes.some(isDisplayedChange)) {
     await publishEntityChange(transaction, propertyId, ["devices"]);
   }

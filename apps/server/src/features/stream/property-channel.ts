@@ -1,8 +1,9 @@
-import { operationSchema, type StreamEventData } from "@innlatch/contracts";
+import { alertSchema, operationSchema, type StreamEventData } from "@innlatch/contracts";
 import PQueue from "p-queue";
 import type { PropertyEvent } from "../../events/property-events";
 import { HttpError } from "../../http/errors";
 import type { ServerContext } from "../../server-context";
+import { listAlertsById } from "../alerts/alert-service";
 import { authenticateMember } from "../auth/authentication";
 import { listOperationsById } from "../operations/operation-service";
 import type { PropertyRow } from "../properties/property-repository";
@@ -51,6 +52,11 @@ export class PropertyChannel {
       const operations = await listOperationsById(this.context.database, this.property, event.ids);
       for (const operation of operations.toReversed()) {
         this.broadcastEvent("operation", operationSchema.parse(operation));
+      }
+    } else if (event.type === "alerts_raised") {
+      const alerts = await listAlertsById(this.context.database, this.property, event.ids);
+      for (const alert of alerts.toReversed()) {
+        this.broadcastEvent("alert", alertSchema.parse(alert));
       }
     } else if (event.type === "entities_changed") {
       if (event.entities.includes("members") || event.entities.includes("property")) {

@@ -1,0 +1,27 @@
+import { sql, type SqlBool } from "kysely";
+import type { Database } from "../../database/database";
+import { MINUTE_MS } from "../../time/date-arithmetic";
+
+/** A shorter outage, such as a server restart, raises no alert and leaves no gap in the energy readings. */
+export const MIN_OUTAGE_DURATION_MS = 5 * MINUTE_MS;
+
+/** When the gateway last reconnected after an outage of MIN_OUTAGE_DURATION_MS or more, if that was after `since`. */
+export async function findGatewayRecoveryTime(
+  database: Database,
+  propertyId: string,
+  since: Date,
+): Promise<Date | null> {
+  const operation = await database
+    .selectFrom("operations")
+    .select("at")
+    .where("propertyId", "=", propertyId)
+    // Selects the index on the operation's kind.
+    .where(sql<SqlBool>`get_operation_kind(action) = 'outage'`)
+    .where("action", "=", "gateway_online")
+    .where(sql<SqlBool>`(params->>'outageDurationMs')::numeric >= ${MIN_OUTAGE_DURATION_MS}`)
+    .where("at", ">", since)
+    .orderBy("at", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return operation?.at ?? null;
+}
