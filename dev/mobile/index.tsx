@@ -1,14 +1,24 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { AppRoot } from "@/lib/AppRoot";
+import { deviceBiometrics } from "@/lib/platform/device-biometrics";
 import type { PlatformServices } from "@/lib/platform/platform-services";
+import { shareLink } from "@/lib/platform/share-link";
 import { getApiBaseUrl } from "./api-base-url";
+import { browserBiometrics } from "./browser-biometrics";
+import { copyLink } from "./copy-link";
+import { fakeNotificationPermission, fakePushService } from "./fake-push-service";
 import { unencryptedTokenStorage } from "./unencrypted-token-storage";
 
 const services: PlatformServices = {
   apiBaseUrl: getApiBaseUrl(),
+  biometrics: Platform.OS === "web" ? browserBiometrics : deviceBiometrics,
   tokenStorage: unencryptedTokenStorage,
+  shareLink: Platform.select({ web: copyLink, default: shareLink }),
+  pushService: fakePushService,
+  notificationPermission: fakeNotificationPermission,
 };
 
 function DevelopmentApp(): ReactElement {

@@ -1,4 +1,5 @@
 import type { Account } from "@innlatch/contracts";
+import { fakeNotificationPermission, fakePushService } from "@innlatch/dev-mobile/fake-push-service";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { restoreSession, signIn } from "@/lib/session";
 import { createTestAccount, TEST_TOKENS } from "./fixtures";
@@ -19,7 +20,11 @@ function createTestServices(apiBaseUrl: string): PlatformServices {
 
   return {
     apiBaseUrl,
+    biometrics: { getMethodName: () => Promise.resolve("Face ID"), authenticate: () => Promise.resolve(true) },
+    shareLink: jest.fn(() => Promise.resolve()),
     tokenStorage: { read: () => Promise.resolve(storedTokens), write: storeTokens, clear: () => storeTokens(null) },
+    pushService: fakePushService,
+    notificationPermission: fakeNotificationPermission,
   };
 }
 

@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { RoomsSetupRedirect } from "@/lib/features/properties/RoomsSetupRedirect";
+import { AlertListener } from "@/lib/features/alerts/AlertListener";
 import { MODAL_OPTIONS, STACK_OPTIONS } from "@/lib/navigation/screen-options";
 import { useIsAdmin } from "@/lib/session";
 import { PropertyProvider } from "@/lib/session/PropertyProvider";
@@ -15,10 +17,18 @@ export default function AppLayout(): ReactElement {
         <Stack.Screen name="(tabs)" />
         {/* Modal forms. A pushed screen that every role may open needs no entry. */}
         <Stack.Screen name="stays/new" options={MODAL_OPTIONS} />
+        <Stack.Screen name="settings/password" options={MODAL_OPTIONS} />
+        <Stack.Screen name="settings/profile" options={MODAL_OPTIONS} />
         <Stack.Protected guard={isAdmin}>
           {/* Admin-only routes. For staff they do not exist, so that a deep link to one opens the Dashboard. */}
+          <Stack.Screen name="property" />
+          <Stack.Screen name="staff/index" />
+          <Stack.Screen name="staff/[id]" />
+          <Stack.Screen name="staff/new" options={MODAL_OPTIONS} />
         </Stack.Protected>
       </Stack>
+      <AlertListener />
+      <RoomsSetupRedirect />
     </PropertyProvider>
   );
 }

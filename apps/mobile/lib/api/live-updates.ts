@@ -1,8 +1,9 @@
 import { ENTITY_NAMES } from "@innlatch/contracts";
 import { useEffect, useEffectEvent } from "react";
+import { hasErrorCode } from "./api-error";
 import { apiClient } from "./client";
 import { startEventStream, type StreamEvent } from "./event-stream";
-import { createInvalidationThrottle } from "./invalidation";
+import { createInvalidationThrottle, invalidateDependents } from "./invalidation";
 import type { QueryDependency } from "./query-client";
 
 const listeners = new Set<(event: StreamEvent) => void>();
@@ -20,6 +21,18 @@ function getChangedDependencies(event: StreamEvent): readonly QueryDependency[] 
   }
 }
 
+/**
+ * An ordinary request meets the same fault as the stream, and the client's interceptor then refreshes the token, signs
+ * out or reports the app offline.
+ */
+async function diagnoseStreamFailure(propertyId: string): Promise<void> {
+  const [result] = await Promise.allSettled([apiClient.get(`/properties/${propertyId}`)]);
+  // The property was deleted or the membership erased. Refetching the account closes it.
+  if (result.status === "rejected" && hasErrorCode(result.reason, "not_found")) {
+    await invalidateDependents(["members"]);
+  }
+}
+
 /** Applies the property's event stream to the query cache. Returns the function that stops it. */
 export function startLiveUpdates(propertyId: string): () => void {
   const throttle = createInvalidationThrottle();
@@ -28,9 +41,7 @@ export function startLiveUpdates(propertyId: string): () => void {
       throttle.schedule(getChangedDependencies(event));
       listeners.forEach((listener) => listener(event));
     },
-    // An ordinary request meets the same fault, and the client's interceptor then refreshes the token, signs out or
-    // reports the app offline.
-    onFailure: () => void Promise.allSettled([apiClient.get(`/properties/${propertyId}`)]),
+    onFailure: () => void diagnoseStreamFailure(propertyId),
   });
 
   return () => {
@@ -39,14 +50,16 @@ export function startLiveUpdates(propertyId: string): () => void {
   };
 }
 
+/** Returns the function that unsubscribes. */
+export function subscribeToStream(listener: (event: StreamEvent) => void): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
 /** Calls `onEvent` for each stream event while the component is mounted. */
 export function useStreamEvent(onEvent: (event: StreamEvent) => void): void {
   const handleEvent = useEffectEvent(onEvent);
-  useEffect(() => {
-    const listener = (event: StreamEvent): void => handleEvent(event);
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }, []);
+  useEffect(() => subscribeToStream((event) => handleEvent(event)), []);
 }

@@ -9,7 +9,8 @@ function subscribeToCache(onChange: () => void): () => void {
 function getOldestUpdateMs(): number | null {
   const queries = queryClient.getQueryCache().findAll({
     type: "active",
-    predicate: ({ state }) => state.dataUpdatedAt > 0,
+    // Only queries of server data have meta.
+    predicate: ({ state, meta }) => meta !== undefined && state.dataUpdatedAt > 0,
   });
   return queries.length === 0 ? null : Math.min(...queries.map(({ state }) => state.dataUpdatedAt));
 }

@@ -1,8 +1,12 @@
 import { queryClient } from "@/lib/api";
+import { defineAlertsQuery } from "@/lib/features/alerts/alert-queries";
+import { defineDashboardQuery } from "@/lib/features/dashboard/dashboard-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 
 /** Each runs when a property opens, so that every tab shows at once and is available offline. */
 export const TAB_PREFETCHES: (() => Promise<void>)[] = [
+  () => queryClient.prefetchQuery(defineDashboardQuery()),
+  () => queryClient.prefetchInfiniteQuery(defineAlertsQuery()),
   () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "booked" })),
   () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "in_house" })),
   () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "past" })),

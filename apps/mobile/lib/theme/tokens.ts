@@ -34,6 +34,7 @@ export const ICON_SIZE = { xs: 14, sm: 16, button: 18, md: 20, lg: 22, tab: 24, 
 export const SHADOW = {
   card: "0 1px 4px rgba(15, 23, 42, 0.05)",
   raised: "0 1px 3px rgba(15, 23, 42, 0.16)",
+  floating: "0 10px 28px rgba(15, 23, 42, 0.24)",
   hero: "0 6px 16px rgba(30, 64, 175, 0.22)",
 } as const;
 

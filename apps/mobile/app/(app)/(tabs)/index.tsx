@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/lib/ui";
-
-export default function DashboardRoute(): ReactElement {
-  return <TabScreen title="Dashboard" />;
-}
+export { DashboardScreen as default } from "@/lib/features/dashboard/DashboardScreen";

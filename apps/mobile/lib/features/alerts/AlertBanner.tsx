@@ -1,0 +1,61 @@
+import type { Alert } from "@innlatch/contracts";
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DURATION_MS, RADIUS, SHADOW, SIZE, SPACING, useTheme } from "@/lib/theme";
+import { Column, IconButton, ListRow } from "@/lib/ui";
+import { ALERT_APPEARANCES } from "./alert-appearance";
+import { openAlertSubject } from "./alert-navigation";
+import { useAlertText } from "./use-alert-text";
+
+/** A new alert, floating over the top of the current screen. */
+export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { headline, detail } = useAlertText(alert);
+  const themedStyle = { top: insets.top + SPACING.sm, backgroundColor: colors.surface, borderColor: colors.outline };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${headline}. ${detail}`);
+  }, [headline, detail]);
+
+  function openSubject(): void {
+    onClose();
+    openAlertSubject(alert);
+  }
+
+  return (
+    <Animated.View
+      role="status"
+      aria-label="New alert"
+      entering={FadeInUp.duration(DURATION_MS.normal)}
+      exiting={FadeOutUp.duration(DURATION_MS.fast)}
+      style={[styles.banner, themedStyle]}
+    >
+      <ListRow
+        {...ALERT_APPEARANCES[alert.type]}
+        title={headline}
+        subtitle={detail}
+        onPress={openSubject}
+        control={
+          <Column style={styles.dismissButton}>
+            <IconButton icon="close" color="muted" label="Dismiss" onPress={onClose} />
+          </Column>
+        }
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: "absolute",
+    left: SPACING.gap,
+    right: SPACING.gap,
+    borderRadius: RADIUS.card,
+    borderWidth: SIZE.border,
+    boxShadow: SHADOW.floating,
+  },
+  dismissButton: { marginHorizontal: -SPACING.sm },
+});

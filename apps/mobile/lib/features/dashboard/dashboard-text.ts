@@ -1,0 +1,32 @@
+import type { DashboardSummary } from "@innlatch/contracts";
+import { formatCount } from "@/lib/text";
+import { parseLocalTime } from "@/lib/time";
+
+/** "Good morning" from 05:00, "Good afternoon" from 12:00 and "Good evening" from 18:00, in hotel time. */
+export function getGreeting(now: string): string {
+  const hour = parseLocalTime(now).hour();
+  if (hour < 5 || hour >= 18) {
+    return "Good evening";
+  }
+  return hour < 12 ? "Good morning" : "Good afternoon";
+}
+
+/** "94 of 96 devices online", or "96 devices online" when all are. Without the gateway their state is unknown. */
+export function formatDeviceStatus(
+  counts: Pick<DashboardSummary, "deviceCount" | "offlineDeviceCount">,
+  isGatewayConnected: boolean,
+): string {
+  const { deviceCount, offlineDeviceCount } = counts;
+  if (deviceCount === 0) {
+    return "No devices yet";
+  }
+  const devices = formatCount(deviceCount, "device");
+  if (!isGatewayConnected) {
+    return devices;
+  }
+  return offlineDeviceCount === 0 ? `${devices} online` : `${deviceCount - offlineDeviceCount} of ${devices} online`;
+}
+
+export function formatKwh(kwh: number): string {
+  return `${kwh.toFixed(1)} kWh`;
+}
