@@ -2,6 +2,8 @@ import type { Stay } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { AccessSection } from "@/lib/features/access/AccessSection";
+import { GuestLinkSection } from "@/lib/features/access/GuestLinkSection";
 import { useHotelNow } from "@/lib/time";
 import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
 import { useStay } from "./stay-queries";
@@ -26,6 +28,8 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
     <>
       <StayHero stay={stay} />
       <StayStatusNotice stay={stay} />
+      <AccessSection stay={stay} />
+      <GuestLinkSection stay={stay} />
     </>
   );
 }

@@ -14,6 +14,10 @@ interface ListRowProps extends DisabledProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Truncates a subtitle that has no good place to wrap, such as an e-mail address. */
+  subtitleLineCount?: number;
+  /** Muted lines under the subtitle. */
+  details?: readonly string[];
   /** Shown in an IconBadge of `tone`. */
   icon?: IconName;
   tone?: Tone;
@@ -51,10 +55,15 @@ export function ListRow(props: ListRowProps): ReactElement {
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color={subtitleColor}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={props.subtitleLineCount}>
             {subtitle}
           </Text>
         )}
+        {props.details?.map((detail) => (
+          <Text key={detail} variant="caption" color="muted">
+            {detail}
+          </Text>
+        ))}
         {isNarrow && trailing ? <View style={styles.stackedTrailing}>{trailingElement}</View> : null}
       </View>
       {!isNarrow && trailingElement}

@@ -1,0 +1,1 @@
+export { DeviceGuestsScreen as default } from "@/lib/features/access/DeviceGuestsScreen";
