@@ -7,7 +7,7 @@ import { publishEntityChange } from "../../events/property-events";
 import type { ServerContext } from "../../server-context";
 import type { Member } from "../auth/actor";
 import { reconcileEarlyRequest } from "../early-requests/overtaken-requests";
-import { generateGuestLinkColumns } from "../guest-link/guest-link";
+import { replaceGuestLink } from "../guest-link/guest-link-reset";
 import { listActiveKeycodeRows, updateKeycodes } from "../keycodes/keycode-repository";
 import { requestKeycodeRevocation } from "../keycodes/keycode-revocation";
 import { syncRoomKeycodes } from "../lock-sync/lock-sync-service";
@@ -116,19 +116,14 @@ export async function changeStay(
       },
     });
 
+    const changedStay = { ...stay, ...values };
     if (changedFields.includes("checkInAt") || changedFields.includes("checkOutAt")) {
       await updateKeycodeWindows(transaction, member, stay, values);
-      await reconcileEarlyRequest(transaction, property, { ...stay, ...values });
+      await reconcileEarlyRequest(transaction, property, changedStay);
     }
     // A stranger may have received the link.
     if (await hasMessagedRecipient(transaction, stayId, listReplacedRecipients(stay, values))) {
-      await updateStay(transaction, stayId, generateGuestLinkColumns(context.settings));
-      await recordOperation(transaction, member, {
-        action: "access_link_reset",
-        params: { cause: "stay_change" },
-        stayId,
-        spaceId: roomId,
-      });
+      await replaceGuestLink(transaction, context.settings, member, changedStay, "stay_change");
     }
     await syncRoomKeycodes(transaction, member, [stay.roomId, roomId], "stay_change");
     await publishEntityChange(transaction, property.id, ["stays", "keycodes", "grants"]);
