@@ -5,6 +5,7 @@ import { z } from "zod";
 import { AppRoot } from "@/lib/AppRoot";
 import { createLocalPushService } from "@/lib/platform/local-push-service";
 import { deviceBiometrics } from "@/lib/platform/device-biometrics";
+import { nativeFileSharing } from "@/lib/platform/native-file-sharing";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { secureTokenStorage } from "@/lib/platform/secure-token-storage";
 import { shareLink } from "@/lib/platform/share-link";
@@ -15,6 +16,7 @@ const { apiBaseUrl } = z.object({ apiBaseUrl: z.string() }).parse(Constants.expo
 const services: PlatformServices = {
   apiBaseUrl,
   biometrics: deviceBiometrics,
+  fileSharing: nativeFileSharing,
   tokenStorage: secureTokenStorage,
   shareLink,
   pushService: createLocalPushService({ apiBaseUrl, tokenStorage: secureTokenStorage }),

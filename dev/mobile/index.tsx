@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { AppRoot } from "@/lib/AppRoot";
 import { deviceBiometrics } from "@/lib/platform/device-biometrics";
+import { nativeFileSharing } from "@/lib/platform/native-file-sharing";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { shareLink } from "@/lib/platform/share-link";
 import { getApiBaseUrl } from "./api-base-url";
 import { browserBiometrics } from "./browser-biometrics";
+import { browserFileSharing } from "./browser-file-sharing";
 import { copyLink } from "./copy-link";
 import { fakeNotificationPermission, fakePushService } from "./fake-push-service";
 import { unencryptedTokenStorage } from "./unencrypted-token-storage";
@@ -15,6 +17,7 @@ import { unencryptedTokenStorage } from "./unencrypted-token-storage";
 const services: PlatformServices = {
   apiBaseUrl: getApiBaseUrl(),
   biometrics: Platform.OS === "web" ? browserBiometrics : deviceBiometrics,
+  fileSharing: Platform.select({ web: browserFileSharing, default: nativeFileSharing }),
   tokenStorage: unencryptedTokenStorage,
   shareLink: Platform.select({ web: copyLink, default: shareLink }),
   pushService: fakePushService,

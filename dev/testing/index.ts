@@ -1,6 +1,7 @@
 export * from "./access";
 export * from "./account-links";
 export * from "./api-client";
+export * from "./database-search";
 export * from "./dashboard";
 export * from "./factories";
 export * from "./hardware-controls";

@@ -55,12 +55,12 @@ export async function signInTestMember(backend: DevBackend, email: string, prope
   return { id: membership.id, email, session, client };
 }
 
-/** Adds a new user to the property and signs them in. The default role is staff. */
-export async function createTestMember(
+/** Adds an existing user to the property and signs them in. */
+export async function addTestMembership(
   { backend, property }: { backend: DevBackend; property: { id: string } },
-  { role = "staff", ...userOverrides }: { role?: Role; name?: string; email?: string } = {},
+  user: Pick<UserRow, "id" | "name" | "email">,
+  role: Role = "staff",
 ): Promise<TestMember> {
-  const user = await createTestUser(backend, { name: DEMO_LOGINS.staff.name, ...userOverrides });
   await insertMember(backend.context.database, {
     propertyId: property.id,
     userId: user.id,
@@ -69,4 +69,13 @@ export async function createTestMember(
     joinedAt: new Date(),
   });
   return signInTestMember(backend, user.email, property.id);
+}
+
+/** Adds a new user to the property and signs them in. The default role is staff. */
+export async function createTestMember(
+  { backend, property }: { backend: DevBackend; property: { id: string } },
+  { role = "staff", ...userOverrides }: { role?: Role; name?: string; email?: string } = {},
+): Promise<TestMember> {
+  const user = await createTestUser(backend, { name: DEMO_LOGINS.staff.name, ...userOverrides });
+  return addTestMembership({ backend, property }, user, role);
 }

@@ -1,5 +1,6 @@
 import { Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
+import { AppLock } from "@/lib/features/settings/AppLock";
 import { STACK_OPTIONS } from "@/lib/navigation/screen-options";
 import { useSessionStore } from "@/lib/session";
 import { useTheme } from "@/lib/theme";
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      <AppLock />
     </ThemeProvider>
   );
 }

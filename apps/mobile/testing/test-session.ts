@@ -21,6 +21,11 @@ function createTestServices(apiBaseUrl: string): PlatformServices {
   return {
     apiBaseUrl,
     biometrics: { getMethodName: () => Promise.resolve("Face ID"), authenticate: () => Promise.resolve(true) },
+    fileSharing: {
+      downloadFile: ({ fileName }) => Promise.resolve(`file:///cache/${fileName}`),
+      shareFile: jest.fn(() => Promise.resolve()),
+      deleteDownloads: jest.fn(),
+    },
     shareLink: jest.fn(() => Promise.resolve()),
     tokenStorage: { read: () => Promise.resolve(storedTokens), write: storeTokens, clear: () => storeTokens(null) },
     pushService: fakePushService,

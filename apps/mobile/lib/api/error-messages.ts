@@ -44,6 +44,12 @@ function formatUsageMessage(subject: string, { stayCount = 0, keycodeCount = 0 }
   return usages.length > 0 ? `${subject} still has ${usages.join(" and ")}.` : undefined;
 }
 
+function formatUnremovedKeycodeMessage({ unremovedKeycodeCount = 0 }: ErrorDetails): string | undefined {
+  return unremovedKeycodeCount > 0
+    ? `${formatCount(unremovedKeycodeCount, "old keycode")} may still open a door. Get the gateway and locks online, then try again.`
+    : undefined;
+}
+
 export function formatBookingMessage(stay: StayReference): string {
   const dateRange = formatDateRange(stay.checkInAt, stay.checkOutAt);
   return `${formatRoomName(stay.roomName)} is booked for ${stay.guestName}, ${dateRange}.`;
@@ -63,7 +69,7 @@ function formatDetailedMessage({ code, details, fields }: ApiError): string | un
     case "space_in_use":
       return stay ? formatBookingMessage(stay) : formatUsageMessage("This room or area", details);
     case "property_in_use":
-      return formatUsageMessage("This property", details);
+      return formatUsageMessage("This property", details) ?? formatUnremovedKeycodeMessage(details);
     case "space_name_taken":
       return names && `${names.join(", ")} already ${names.length === 1 ? "exists" : "exist"}. Choose another name.`;
     case "validation_failed":

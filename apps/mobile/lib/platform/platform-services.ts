@@ -17,10 +17,34 @@ export interface Biometrics {
   authenticate: () => Promise<boolean>;
 }
 
+export interface FileDownload {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
+}
+
+export interface SharedFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+  /** The uniform type identifier, which iOS uses instead of `mimeType`. */
+  uti: string;
+}
+
+export interface FileSharing {
+  /** Replaces any earlier download and resolves to the file's URI. Rejects for an error status. */
+  downloadFile: (download: FileDownload) => Promise<string>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  deleteDownloads: () => void;
+}
+
 /** The dependencies that an entry point passes to the app. */
 export interface PlatformServices {
   apiBaseUrl: string;
   biometrics: Biometrics;
+  fileSharing: FileSharing;
   tokenStorage: TokenStorage;
   shareLink: (link: SharedLink) => Promise<void>;
   pushService: PushService;

@@ -2,8 +2,10 @@ export { useProperty } from "./property-context";
 export * from "./role-labels";
 export * from "./session-api";
 export {
+  closeDeletedProperty,
   openPropertyPicker,
   selectProperty,
+  setAppLockEnabled,
   useAccount,
   useIsAdmin,
   useMembership,

@@ -15,15 +15,23 @@ interface SessionState {
   previousPropertyId: string | null;
   /** User-facing text on why the session, or the access to a property, ended. */
   notice: string | null;
+  /** Ends with the session, so that the next user of a shared phone is not locked out. */
+  isAppLockEnabled: boolean;
 }
 
-const SIGNED_OUT_STATE: SessionState = { account: null, propertyId: null, previousPropertyId: null, notice: null };
+const SIGNED_OUT_STATE: SessionState = {
+  account: null,
+  propertyId: null,
+  previousPropertyId: null,
+  notice: null,
+  isAppLockEnabled: false,
+};
 
 export const useSessionStore = create<SessionState>()(
   persist(() => SIGNED_OUT_STATE, {
     name: "innlatch.session",
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ account, propertyId }) => ({ account, propertyId }),
+    partialize: ({ account, propertyId, isAppLockEnabled }) => ({ account, propertyId, isAppLockEnabled }),
     skipHydration: true,
   }),
 );
@@ -93,4 +101,17 @@ export function selectProperty(propertyId: string): void {
 /** Closes the current property, which unmounts all its screens and shows the property picker. */
 export function openPropertyPicker(): void {
   useSessionStore.setState(({ propertyId }) => ({ propertyId: null, previousPropertyId: propertyId }));
+}
+
+/** Removes a property that the user has just deleted, without the notice about lost access. */
+export function closeDeletedProperty(propertyId: string): void {
+  const { account } = useSessionStore.getState();
+  if (account !== null) {
+    updateAccount({ ...account, members: account.members.filter((member) => member.propertyId !== propertyId) });
+    useSessionStore.setState({ notice: null });
+  }
+}
+
+export function setAppLockEnabled(isAppLockEnabled: boolean): void {
+  useSessionStore.setState({ isAppLockEnabled });
 }

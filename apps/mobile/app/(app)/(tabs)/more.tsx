@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/lib/ui";
-
-export default function MoreRoute(): ReactElement {
-  return <TabScreen title="More" />;
-}
+export { MoreScreen as default } from "@/lib/features/more/MoreScreen";

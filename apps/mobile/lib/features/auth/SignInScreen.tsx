@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { signInBodySchema } from "@innlatch/contracts";
 import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -66,6 +67,11 @@ export function SignInScreen(): ReactElement {
         />
         <ErrorNotice message={mutation.error && getErrorMessage(mutation.error)} />
         <Button label="Sign in" isLoading={mutation.isPending} onPress={submitForm} />
+        <Button
+          variant="text"
+          label="Forgot password?"
+          onPress={() => router.push({ pathname: "/forgot-password", params: { email: form.getValues("email") } })}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { ROLE_LABELS, selectProperty, signOut, useAccount, useAccountQuery, useSessionStore } from "@/lib/session";
@@ -9,12 +10,14 @@ import {
   EmptyState,
   InlineNotice,
   MenuRow,
+  Row,
   RowGroup,
   Screen,
   ScrollContent,
   StatusPill,
   Text,
 } from "@/lib/ui";
+import { DeleteAccountButton } from "./DeleteAccountButton";
 import { useReturnOnBackPress } from "./use-return-on-back-press";
 
 export function PropertyPickerScreen(): ReactElement {
@@ -25,6 +28,8 @@ export function PropertyPickerScreen(): ReactElement {
   useAccountQuery();
   useReturnOnBackPress(previousMember?.propertyId);
 
+  const hasProperties = members.length > 0;
+
   return (
     <Screen>
       <ScrollContent isRefreshable>
@@ -32,7 +37,7 @@ export function PropertyPickerScreen(): ReactElement {
           <AppLogo />
           <Column gap="xs">
             <Text role="heading" variant="title" align="center">
-              {members.length > 0 ? "Choose a property" : "Welcome to Innlatch"}
+              {hasProperties ? "Choose a property" : "Welcome to Innlatch"}
             </Text>
             <Text color="muted" align="center">
               Signed in as {user.email}
@@ -40,7 +45,7 @@ export function PropertyPickerScreen(): ReactElement {
           </Column>
         </Column>
         {notice !== null && <InlineNotice tone="warning" message={notice} />}
-        {members.length > 0 ? (
+        {hasProperties ? (
           <RowGroup>
             {members.map((member) => (
               <MenuRow
@@ -59,11 +64,27 @@ export function PropertyPickerScreen(): ReactElement {
             icon="business-outline"
             title="No property yet"
             message={
-              user.canCreateProperty ? "Set up your hotel to get started." : "Ask your hotel's admin to invite you."
+              user.canCreateProperty
+                ? "Name your hotel, then add its rooms, gateway and devices."
+                : "Ask your hotel's admin to invite you."
             }
           />
         )}
-        <Button variant="text" label="Sign out" onPress={signOut} />
+        <Column justify="flex-end" style={styles.actions}>
+          {user.canCreateProperty && (
+            <Button
+              variant={hasProperties ? "tonal" : "primary"}
+              icon="add"
+              label={hasProperties ? "Add another property" : "Set up your property"}
+              isWrite
+              onPress={() => router.push("/properties/new")}
+            />
+          )}
+          <Row gap="lg" justify="center" isWrapping>
+            <Button variant="text" label="Sign out" onPress={signOut} />
+            {!hasProperties && <DeleteAccountButton />}
+          </Row>
+        </Column>
       </ScrollContent>
     </Screen>
   );
@@ -71,4 +92,5 @@ export function PropertyPickerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingTop: 2 * SPACING.xl, paddingBottom: SPACING.gap },
+  actions: { flexGrow: 1 },
 });

@@ -1,9 +1,12 @@
 import type { Stay } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { AccessSection } from "@/lib/features/access/AccessSection";
 import { GuestLinkSection } from "@/lib/features/access/GuestLinkSection";
+import { EarlyCheckInSection } from "@/lib/features/early-requests/EarlyCheckInSection";
+import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
+import { GuestDeletionSection } from "@/lib/features/staff/GuestDeletionSection";
 import { useHotelNow } from "@/lib/time";
 import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
 import { useStay } from "./stay-queries";
@@ -28,8 +31,10 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
     <>
       <StayHero stay={stay} />
       <StayStatusNotice stay={stay} />
+      <EarlyCheckInSection stay={stay} />
       <AccessSection stay={stay} />
       <GuestLinkSection stay={stay} />
+      <GuestDeletionSection stay={stay} />
     </>
   );
 }
@@ -53,12 +58,7 @@ export function StayScreen(): ReactElement {
       actions={stay && <StayMenu stay={stay} />}
       footer={
         shouldOfferKeycode && (
-          <Button
-            label="Continue to keycode"
-            icon="key"
-            isWrite
-            onPress={() => router.push(`/keycodes/new?stayId=${id}`)}
-          />
+          <Button label="Continue to keycode" icon="key" isWrite onPress={() => openIssueKeycode(id)} />
         )
       }
     >

@@ -1,0 +1,1 @@
+export { PropertySettingsScreen as default } from "@/lib/features/properties/PropertySettingsScreen";

@@ -1,0 +1,1 @@
+export { CreatePropertyScreen as default } from "@/lib/features/properties/CreatePropertyScreen";

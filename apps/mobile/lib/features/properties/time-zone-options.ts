@@ -1,0 +1,34 @@
+import type { TimeZone } from "@innlatch/contracts";
+import type { Option } from "@/lib/ui";
+
+const MINUTES_PER_HOUR = 60;
+
+/** "UTC", "UTC+5:30" or "UTC−8" */
+function formatUtcOffset(offsetMinutes: number): string {
+  if (offsetMinutes === 0) {
+    return "UTC";
+  }
+  const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR);
+  const minutes = Math.abs(offsetMinutes) % MINUTES_PER_HOUR;
+  return `UTC${offsetMinutes > 0 ? "+" : "−"}${hours}${minutes === 0 ? "" : `:${minutes}`}`;
+}
+
+/** "America/New_York" gives "New York". */
+export function formatTimeZoneCity(timeZoneName: string): string {
+  return timeZoneName.replace(/^.*\//, "").replaceAll("_", " ");
+}
+
+export function findTimeZone(timeZones: readonly TimeZone[], name: string): TimeZone | undefined {
+  return timeZones.find((zone) => zone.name === name) ?? timeZones.find((zone) => zone.aliases.includes(name));
+}
+
+/** The selected zone comes first, also when `selectedName` is one of its aliases. */
+export function listTimeZoneOptions(timeZones: readonly TimeZone[], selectedName: string): Option[] {
+  const selectedZone = findTimeZone(timeZones, selectedName);
+  const otherZones = timeZones.filter((zone) => zone !== selectedZone);
+  return (selectedZone ? [selectedZone, ...otherZones] : otherZones).map((zone) => ({
+    value: zone === selectedZone ? selectedName : zone.name,
+    label: `${formatTimeZoneCity(zone.name)} (${formatUtcOffset(zone.utcOffsetMinutes)})`,
+    description: `${zone.countryName} · ${zone.mainCities.join(", ")}`,
+  }));
+}
