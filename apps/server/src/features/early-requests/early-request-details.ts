@@ -5,15 +5,10 @@ import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
 import { getRecipient } from "../messages/message-delivery";
 import type { PropertyRow } from "../properties/property-repository";
 import { toStayReference } from "../stays/room-occupancy";
-import type { StayRow } from "../stays/stay-repository";
+import { listStayRowsById, type StayRow } from "../stays/stay-repository";
 import { listEventTemplateRows, type TemplateRow } from "../templates/template-repository";
 import type { EarlyRequestRow } from "./early-request-repository";
-import {
-  listDecisionMessageRows,
-  listRoomKeycodeRows,
-  listRoomLockRows,
-  listStayRowsById,
-} from "./request-detail-repository";
+import { listDecisionMessageRows, listRoomKeycodeRows, listRoomLockRows } from "./request-detail-repository";
 import { toRoomAvailability } from "./room-availability";
 import { attachRoomReadiness } from "./room-readiness";
 

@@ -4,15 +4,6 @@ import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
 import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
-import { selectStays, type StayRow } from "../stays/stay-repository";
-
-export function listStayRowsById(
-  database: Database,
-  propertyId: string,
-  stayIds: readonly string[],
-): Promise<StayRow[]> {
-  return selectStays(database, propertyId).where(isAnyOf("stays.id", stayIds)).execute();
-}
 
 /** Every room of the property, in natural name order. */
 export function listRoomRows(
