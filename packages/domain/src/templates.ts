@@ -21,13 +21,27 @@ const TRUNCATABLE_PLACEHOLDERS = ["reason", "guest_name", "property", "room"] as
 /** Three periods, because the ellipsis character is outside the GSM alphabet and would force UCS-2 encoding. */
 const TRUNCATION_SUFFIX = "...";
 
-export function isPlaceholder(name: string): name is Placeholder {
+export function formatPlaceholder(placeholder: Placeholder): string {
+  return `{${placeholder}}`;
+}
+
+/** The value of `{code}` outside `keycode_issued`. Asterisks, because a bullet is outside the GSM alphabet. */
+export function formatMessageMaskedCode(last2 = "**"): string {
+  return `****${last2}`;
+}
+
+function isPlaceholder(name: string): name is Placeholder {
   return PLACEHOLDERS.some((placeholder) => placeholder === name);
 }
 
 /** Substitutes in one pass, so a value that contains a placeholder stays literal text. */
 export function expandPlaceholders(text: string, values: PlaceholderValues): string {
   return text.replace(PLACEHOLDER_PATTERN, (match, name: string) => (isPlaceholder(name) ? values[name] : match));
+}
+
+/** Expands `body` and appends `guestUrl` as the last line. */
+export function expandMessageBody(body: string, values: PlaceholderValues, guestUrl: string): string {
+  return `${expandPlaceholders(body, values)}\n${guestUrl}`;
 }
 
 function truncateText(text: string, maxLength: number): string {
@@ -38,10 +52,7 @@ function truncateText(text: string, maxLength: number): string {
   return characters.slice(0, maxLength - TRUNCATION_SUFFIX.length).join("") + TRUNCATION_SUFFIX;
 }
 
-/**
- * Expands `template.body` and appends `guestUrl` as the last line.
- * For SMS, the longest names and reasons are truncated until the result fits MAX_SMS_LENGTH.
- */
+/** expandMessageBody, which for SMS truncates the longest names and reasons until the result fits MAX_SMS_LENGTH. */
 export function renderMessageBody(
   template: { channel: MessageChannel; body: string },
   values: PlaceholderValues,
@@ -50,7 +61,7 @@ export function renderMessageBody(
   const truncatedValues = { ...values };
   let maxValueLength = Math.max(...TRUNCATABLE_PLACEHOLDERS.map((name) => values[name].length));
   for (;;) {
-    const body = `${expandPlaceholders(template.body, truncatedValues)}\n${guestUrl}`;
+    const body = expandMessageBody(template.body, truncatedValues, guestUrl);
     if (template.channel === "email" || body.length <= MAX_SMS_LENGTH || maxValueLength <= TRUNCATION_SUFFIX.length) {
       return body;
     }

@@ -21,6 +21,7 @@ import { registerPropertyRoutes } from "../features/properties/property-routes";
 import { registerSpaceRoutes } from "../features/spaces/space-routes";
 import { registerStayRoutes } from "../features/stays/stay-routes";
 import { registerStreamRoutes } from "../features/stream/stream-routes";
+import { registerTemplateRoutes } from "../features/templates/template-routes";
 import type { ServerContext } from "../server-context";
 import { registerLayoutAssetRoutes } from "../web-pages/assets";
 import type { HttpApp } from "./http-app";
@@ -43,6 +44,7 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerGrantRoutes(app, context);
   registerGuestLinkRoutes(app, context);
   registerMessageRoutes(app, context);
+  registerTemplateRoutes(app, context);
   registerOperationRoutes(app, context);
   registerVerificationRoutes(app, context);
   registerDashboardRoutes(app, context);

@@ -5,6 +5,7 @@ import { failExpiredCommands } from "../features/commands/command-results";
 import { disconnectSilentGateways } from "../features/gateways/gateway-status";
 import { expireKeycodes } from "../features/keycodes/keycode-expiry";
 import { INVITATION_JOB } from "../features/members/invitation-job";
+import { queueCheckoutReminders } from "../features/messages/checkout-reminders";
 import { failExpiredMessages, MESSAGE_DELIVERY_JOB } from "../features/messages/message-delivery";
 import { signFinishedOperations } from "../features/operation-chain/chain-signing";
 import { NIGHTLY_VERIFICATION_JOB, runRequestedVerifications } from "../features/operation-chain/verification-runner";
@@ -27,5 +28,6 @@ export const PERIODIC_TASKS: readonly PeriodicTask[] = [
   { name: "sign_finished_operations", intervalMs: 1000, run: signFinishedOperations },
   { name: "run_requested_verifications", intervalMs: 2000, run: runRequestedVerifications },
   { name: "fail_expired_messages", intervalMs: 2000, run: failExpiredMessages },
+  { name: "queue_checkout_reminders", intervalMs: 5000, run: queueCheckoutReminders },
   { name: "disconnect_silent_gateways", intervalMs: 5000, run: disconnectSilentGateways },
 ];

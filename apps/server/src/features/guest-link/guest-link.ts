@@ -16,6 +16,11 @@ export function generateGuestLinkColumns(settings: ServerSettings): { guestLinkN
   return { guestLinkNonce, guestLinkHash: hashToken(deriveGuestToken(guestLinkNonce, settings)) };
 }
 
+/** A link that opens no stay and is as long as a real one. */
+export function getSampleGuestUrl(settings: ServerSettings): string {
+  return `${settings.publicUrl}${GUEST_PAGE_PATH}/${deriveGuestToken("sample", settings)}`;
+}
+
 /** Null after the guest's data is erased. */
 export function getGuestUrl(stay: { guestLinkNonce: string | null }, settings: ServerSettings): string | null {
   if (stay.guestLinkNonce === null) {

@@ -4,6 +4,7 @@ import {
   issuedKeycodeSchema,
   issueKeycodeBodySchema,
   keycodeListQuerySchema,
+  keycodeOptionsSchema,
   keycodePageSchema,
   keycodeSchema,
   resendKeycodeBodySchema,
@@ -13,6 +14,7 @@ import type { HttpApp } from "../../http/http-app";
 import { getIdempotencyKeyHash } from "../../http/idempotency";
 import type { ServerContext } from "../../server-context";
 import { issueKeycode, resendKeycode } from "./keycode-issuance";
+import { getKeycodeOptions } from "./keycode-options";
 import { revokeKeycode } from "./keycode-revocation";
 import { getKeycode, listKeycodes } from "./keycode-service";
 
@@ -29,6 +31,12 @@ export function registerKeycodeRoutes(app: HttpApp, context: ServerContext): voi
       schema: { querystring: keycodeListQuerySchema, response: { 200: keycodePageSchema } },
     },
     (request) => listKeycodes(context.database, getMember(request).property, request.query),
+  );
+
+  app.get(
+    "/stays/:id/keycode-options",
+    { config: { access: "staff" }, schema: { params: idParamsSchema, response: { 200: keycodeOptionsSchema } } },
+    (request) => getKeycodeOptions(context, getMember(request).property, request.params.id),
   );
 
   app.post(

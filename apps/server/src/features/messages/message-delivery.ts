@@ -1,5 +1,5 @@
 import { idSchema, type IssuedKeycode, type MessageError } from "@innlatch/contracts";
-import type { MessageChannel } from "@innlatch/domain";
+import { formatMessageMaskedCode, type MessageChannel } from "@innlatch/domain";
 import { z } from "zod";
 import { publishEntityChange } from "../../events/property-events";
 import { DeliveryError } from "../../integrations/delivery-error";
@@ -9,7 +9,7 @@ import { getGuestUrl } from "../guest-link/guest-link";
 import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import { getPropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
-import { renderMessage, type MessageValues } from "./message-rendering";
+import { renderMessage, renderMessageHtml, type MessageValues } from "./message-rendering";
 import {
   findQueuedMessageRow,
   listKeycodeMessageRows,
@@ -40,7 +40,7 @@ async function transmitMessage(
     return "interrupted";
   }
 
-  const { subject, body } = renderMessage(message, {
+  const values: MessageValues = {
     property,
     stay,
     guestUrl,
@@ -48,8 +48,12 @@ async function transmitMessage(
     validTo: stay.checkOutAt,
     reason: message.declineReason ?? "",
     ...codeValues,
-  });
-  const delivery = message.channel === "sms" ? smsSender?.send(to, body) : mailer?.send({ to, subject, text: body });
+  };
+  const { subject, body } = renderMessage(message, values);
+  const delivery =
+    message.channel === "sms"
+      ? smsSender?.send(to, body)
+      : mailer?.send({ to, subject, text: body, html: renderMessageHtml({ subject, body }, values) });
   if (delivery === undefined) {
     return "not_configured";
   }
@@ -104,7 +108,7 @@ export const MESSAGE_DELIVERY_JOB: Job<{ messageId: string }> = {
       id: message.stayId,
       propertyId: message.propertyId,
     });
-    const error = await transmitMessage(context, message, { code: `****${keycode?.last2 ?? "**"}` });
+    const error = await transmitMessage(context, message, { code: formatMessageMaskedCode(keycode?.last2) });
     if (error === "unavailable" && !isLastAttempt) {
       throw new DeliveryError(error, `The ${message.channel} channel is unavailable for message ${messageId}`);
     }

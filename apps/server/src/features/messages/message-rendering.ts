@@ -1,4 +1,5 @@
 import { expandPlaceholders, formatRoomName, renderMessageBody, type PlaceholderValues } from "@innlatch/domain";
+import { renderEmailHtml } from "../../emails/email-layout";
 import { formatDisplayTime } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import type { StayRow } from "../stays/stay-repository";
@@ -36,4 +37,17 @@ export function renderMessage(
     subject: expandPlaceholders(template.subject ?? "", values),
     body: renderMessageBody(template, values, guestUrl),
   };
+}
+
+/** The HTML part of an e-mail, in which a button replaces the guest link on the last line of `body`. */
+export function renderMessageHtml({ subject, body }: RenderedMessage, { property, guestUrl }: MessageValues): string {
+  return renderEmailHtml({
+    propertyName: property.name,
+    heading: subject,
+    paragraphs: body
+      .slice(0, -guestUrl.length)
+      .trim()
+      .split(/\n\s*\n/),
+    action: { label: "Open your guest page", url: guestUrl },
+  });
 }

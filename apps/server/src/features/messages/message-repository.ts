@@ -2,29 +2,62 @@ import type { MessageError } from "@innlatch/contracts";
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import type { DB, MessageLogs } from "../../database/generated-schema";
+import { NotFoundError } from "../../http/errors";
 import type { InstantCursor } from "../../http/pagination";
+import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
 import type { TemplateRow } from "../templates/template-repository";
 
 export type MessageRow = Selectable<MessageLogs> &
-  Pick<TemplateRow, "event" | "subject" | "body"> & { declineReason: string | null };
+  Pick<TemplateRow, "event" | "subject" | "body"> & { declineReason: string | null; isResendable: boolean };
 
-function selectMessages(database: Database): SelectQueryBuilder<DB, "messageLogs" | "templates", MessageRow> {
+const HAS_LATER_MESSAGE = sql<SqlBool>`EXISTS (
+  SELECT FROM message_logs AS later
+  WHERE later.stay_id = stays.id AND later.template_id = templates.id AND later.at > message_logs.at
+)`;
+
+/**
+ * A failed message that still applies: a keycode until it ends, a reminder until the check-out time passes or moves to
+ * another day, and an early check-in message until the arrival or the next request. Needs `stays` and `templates`.
+ */
+export const IS_RESENDABLE_MESSAGE = sql<boolean>`(
+  message_logs.status = 'failed' AND stays.status IN ('booked', 'in_house') AND CASE
+    WHEN templates.event = 'keycode_issued' THEN
+      EXISTS (SELECT FROM keycodes WHERE keycodes.id = message_logs.keycode_id AND ${IS_ACTIVE_KEYCODE})
+    WHEN ${HAS_LATER_MESSAGE} THEN false
+    WHEN templates.event = 'checkout_reminder' THEN
+      stays.check_out_at BETWEEN statement_timestamp() AND message_logs.at + interval '12 hours'
+    ELSE stays.status = 'booked' AND NOT EXISTS (
+      SELECT FROM early_requests WHERE early_requests.stay_id = stays.id AND requested_at > message_logs.at
+    )
+  END
+)`;
+
+function selectMessages(database: Database): SelectQueryBuilder<DB, "messageLogs" | "templates" | "stays", MessageRow> {
   return database
     .selectFrom("messageLogs")
     .innerJoin("templates", "templates.id", "messageLogs.templateId")
+    .innerJoin("stays", "stays.id", "messageLogs.stayId")
     .selectAll("messageLogs")
     .select([
       "templates.event",
       "templates.subject",
       "templates.body",
       sql<string | null>`(SELECT reason FROM early_requests WHERE id = early_request_id)`.as("declineReason"),
+      IS_RESENDABLE_MESSAGE.as("isResendable"),
     ]);
+}
+
+export function getMessageRow(database: Database, propertyId: string, messageId: string): Promise<MessageRow> {
+  return selectMessages(database)
+    .where("messageLogs.propertyId", "=", propertyId)
+    .where("messageLogs.id", "=", messageId)
+    .executeTakeFirstOrThrow(() => new NotFoundError("Message", messageId));
 }
 
 export function findQueuedMessageRow(database: Database, messageId: string): Promise<MessageRow | undefined> {
   return selectMessages(database)
     .where("messageLogs.id", "=", messageId)
-    .where("status", "=", "queued")
+    .where("messageLogs.status", "=", "queued")
     .executeTakeFirst();
 }
 

@@ -10,7 +10,7 @@ import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
 import { listEventTemplateRows } from "../templates/template-repository";
 import { getRecipient, MESSAGE_DELIVERY_JOB } from "./message-delivery";
-import { insertMessages, listStayMessageRows } from "./message-repository";
+import { insertMessages, listStayMessageRows, type MessageRow } from "./message-repository";
 
 /** Longer than one attempt with the senders' timeouts. */
 const KEYCODE_MESSAGE_TIMEOUT_MS = 30_000;
@@ -77,6 +77,10 @@ export async function queueStayMessages(
   return messageIds;
 }
 
+export function toMessageLog(row: MessageRow, timeZone: string): MessageLog {
+  return { ...row, to: row.recipient, at: formatInstant(row.at, timeZone) };
+}
+
 export async function listStayMessages(
   database: Database,
   property: PropertyRow,
@@ -88,7 +92,7 @@ export async function listStayMessages(
     rowCount: limit + 1,
   });
   return createPage(rows, limit, {
-    toItem: (row) => ({ ...row, to: row.recipient, at: formatInstant(row.at, property.timeZone) }),
+    toItem: (row) => toMessageLog(row, property.timeZone),
     toCursor: (row) => ({ instant: row.at, id: row.id }),
   });
 }

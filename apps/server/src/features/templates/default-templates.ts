@@ -1,9 +1,4 @@
-import type { MessageChannel, TemplateEvent } from "@innlatch/domain";
-
-interface TemplateText {
-  subject: string | null;
-  body: string;
-}
+import type { MessageChannel, TemplateEvent, TemplateText } from "@innlatch/domain";
 
 function createEmailText(subject: string, ...paragraphs: string[]): TemplateText {
   return { subject, body: ["Dear {guest_name},", ...paragraphs].join("\n\n") };

@@ -1,0 +1,27 @@
+import { runPropertyTransaction } from "../../database/property-transaction";
+import type { ServerContext } from "../../server-context";
+import { toHotelTime } from "../../time/hotel-time";
+import { updateStay, type StayRow } from "../stays/stay-repository";
+import { queueStayMessages } from "./message-service";
+import { listPropertiesWithDueReminders, listStayRowsWithDueReminders } from "./reminder-repository";
+
+function hasReminderForDepartureDay({ remindedCheckOutAt, checkOutAt }: StayRow, timeZone: string): boolean {
+  return (
+    remindedCheckOutAt !== null &&
+    toHotelTime(remindedCheckOutAt, timeZone).hasSame(toHotelTime(checkOutAt, timeZone), "day")
+  );
+}
+
+/** The due stays are read and marked under the property's lock, so concurrent processes queue one reminder. */
+export async function queueCheckoutReminders({ database }: ServerContext): Promise<void> {
+  for (const property of await listPropertiesWithDueReminders(database)) {
+    await runPropertyTransaction(database, property.id, async (transaction) => {
+      for (const stay of await listStayRowsWithDueReminders(transaction, property.id)) {
+        if (!hasReminderForDepartureDay(stay, property.timeZone)) {
+          await queueStayMessages(transaction, stay, { event: "checkout_reminder" });
+        }
+        await updateStay(transaction, stay.id, { remindedCheckOutAt: stay.checkOutAt });
+      }
+    });
+  }
+}

@@ -1,0 +1,20 @@
+import { idParamsSchema, templatePageSchema, templateSchema, updateTemplateBodySchema } from "@innlatch/contracts";
+import { getMember } from "../../http/access-control";
+import type { HttpApp } from "../../http/http-app";
+import type { ServerContext } from "../../server-context";
+import { listTemplates, updateTemplate } from "./template-service";
+
+export function registerTemplateRoutes(app: HttpApp, context: ServerContext): void {
+  app.get("/templates", { config: { access: "admin" }, schema: { response: { 200: templatePageSchema } } }, (request) =>
+    listTemplates(context, getMember(request).propertyId),
+  );
+
+  app.patch(
+    "/templates/:id",
+    {
+      config: { access: "admin" },
+      schema: { params: idParamsSchema, body: updateTemplateBodySchema, response: { 200: templateSchema } },
+    },
+    (request) => updateTemplate(context, getMember(request), request.params.id, request.body),
+  );
+}
