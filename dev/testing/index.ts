@@ -5,6 +5,7 @@ export * from "./database-search";
 export * from "./dashboard";
 export * from "./factories";
 export * from "./hardware-controls";
+export * from "./history";
 export * from "./queries";
 export * from "./stay-changes";
 export * from "./stream-client";

@@ -15,8 +15,7 @@ export async function findGatewayRecoveryTime(
     .selectFrom("operations")
     .select("at")
     .where("propertyId", "=", propertyId)
-    // Selects the index on the operation's kind.
-    .where(sql<SqlBool>`get_operation_kind(action) = 'outage'`)
+    .where("kind", "=", "outage")
     .where("action", "=", "gateway_online")
     .where(sql<SqlBool>`(params->>'outageDurationMs')::numeric >= ${MIN_OUTAGE_DURATION_MS}`)
     .where("at", ">", since)
