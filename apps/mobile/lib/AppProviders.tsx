@@ -11,7 +11,7 @@ import { startConnectivityMonitor } from "@/lib/api/connectivity-monitor";
 import { persistOptions } from "@/lib/api/query-persistence";
 import { PlatformServicesContext, type PlatformServices } from "@/lib/platform/platform-services";
 import { restoreSession } from "@/lib/session";
-import { endSession } from "@/lib/session/session-store";
+import { endSession, useSessionStore } from "@/lib/session/session-store";
 import { FONT_ASSETS } from "@/lib/theme";
 import { ThemeProvider } from "@/lib/theme/ThemeProvider";
 
@@ -27,6 +27,15 @@ function startFocusTracking(): () => void {
   return () => subscription.remove();
 }
 
+/** An exported file names guests, so it must not outlast the session. Returns the function that stops watching. */
+function deleteDownloadsOnSignOut({ fileSharing }: PlatformServices): () => void {
+  return useSessionStore.subscribe((session, previousSession) => {
+    if (session.account === null && previousSession.account !== null) {
+      fileSharing.deleteDownloads();
+    }
+  });
+}
+
 /** Loads the fonts and the stored session behind the splash screen, then provides the app's contexts. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
@@ -35,6 +44,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
 
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startFocusTracking(), []);
+  useEffect(() => deleteDownloadsOnSignOut(services), [services]);
 
   useEffect(() => {
     void restoreSession(services)

@@ -1,4 +1,10 @@
-import { DEFAULT_DEVICE_NAMES, formatDeviceName, formatMaskedKeycode, formatSpaceName } from "@innlatch/domain";
+import {
+  capitalizePhrase,
+  DEFAULT_DEVICE_NAMES,
+  formatDeviceName,
+  formatMaskedKeycode,
+  formatSpaceName,
+} from "@innlatch/domain";
 import type { Operation, OperationAction } from "./operations";
 
 /** The fields from which the app and the CSV export word an operation. */
@@ -105,7 +111,10 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
   stay_create: ({ guest, space }) => `${space} booked for ${guest}`,
   stay_change: formatStayChange,
   stay_cancel: ({ guest }) => `${guest}'s stay cancelled`,
-  early_request: ({ guest }) => `${guest} asked to check in early`,
+  early_request: selectByResult(
+    ({ guest }) => `Early check-in requested for ${guest}`,
+    ({ guest }) => `Request early check-in for ${guest}`,
+  ),
   early_approve: ({ guest }) => `Early check-in approved for ${guest}`,
   early_decline: ({ guest }, { actorType }) =>
     `Early check-in ${actorType === "system" ? "request closed" : "declined"} for ${guest}`,
@@ -150,7 +159,7 @@ export function formatOperationDevice({ deviceName, spaceName, spaceKind }: Desc
 
 function getTitleTerms(operation: DescribedOperation): TitleTerms {
   const { deviceName, guestName, memberName, keycodeLast2 } = operation;
-  const device = formatOperationDevice(operation) ?? "";
+  const device = formatOperationDevice(operation) ?? "a device";
   const space = formatOperationSpace(operation) ?? "a room";
   return {
     device,
@@ -162,17 +171,19 @@ function getTitleTerms(operation: DescribedOperation): TitleTerms {
   };
 }
 
+function formatTitle(operation: DescribedOperation, terms: TitleTerms): string {
+  // An installed app can be older than its server.
+  return operation.action in TITLE_FORMATTERS
+    ? TITLE_FORMATTERS[operation.action](terms, operation).trim()
+    : "Other activity";
+}
+
 /** The operation as a sentence, such as "Room 203 opened with ••••47". */
 export function formatOperationTitle(operation: DescribedOperation): string {
-  // An installed app can be older than its server.
-  if (!(operation.action in TITLE_FORMATTERS)) {
-    return "Other activity";
-  }
-  return TITLE_FORMATTERS[operation.action](getTitleTerms(operation), operation).trim();
+  return formatTitle(operation, getTitleTerms(operation));
 }
 
 /** formatOperationTitle for the device's own screen, such as "Opened with ••••47". */
 export function formatOperationTitleWithoutDevice(operation: DescribedOperation): string {
-  const title = formatOperationTitle({ ...operation, deviceName: null });
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return capitalizePhrase(formatTitle(operation, { ...getTitleTerms(operation), device: "", door: "" }));
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/lib/ui";
-
-export default function HistoryRoute(): ReactElement {
-  return <TabScreen title="History" />;
-}
+export { HistoryScreen as default } from "@/lib/features/history/HistoryScreen";

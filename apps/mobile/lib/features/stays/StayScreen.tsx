@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { AccessSection } from "@/lib/features/access/AccessSection";
 import { GuestLinkSection } from "@/lib/features/access/GuestLinkSection";
 import { EarlyCheckInSection } from "@/lib/features/early-requests/EarlyCheckInSection";
+import { StayTimelineSection } from "@/lib/features/history/StayTimelineSection";
 import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
 import { GuestDeletionSection } from "@/lib/features/staff/GuestDeletionSection";
 import { useHotelNow } from "@/lib/time";
@@ -34,6 +35,7 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
       <EarlyCheckInSection stay={stay} />
       <AccessSection stay={stay} />
       <GuestLinkSection stay={stay} />
+      <StayTimelineSection stay={stay} />
       <GuestDeletionSection stay={stay} />
     </>
   );

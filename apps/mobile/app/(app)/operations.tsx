@@ -1,0 +1,1 @@
+export { LinkedHistoryScreen as default } from "@/lib/features/history/HistoryScreen";

@@ -1,0 +1,109 @@
+import {
+  DEVICE_ICON_NAMES,
+  formatDeviceName,
+  formatRoomName,
+  formatSpaceName,
+  getSpaceIconName,
+} from "@innlatch/domain";
+import { keepPreviousData, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import type { Device, Page } from "@innlatch/contracts";
+import { definePagedQuery, useApiQuery, usePagedQuery } from "@/lib/api";
+import { ROLE_LABELS } from "@/lib/session";
+import { formatDateRange } from "@/lib/time";
+import { useDebouncedValue } from "@/lib/ui";
+import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
+import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
+import { FilterOptionSheet, type FilterOption, type FilterSheetProps } from "./FilterOptionSheet";
+import { defineActorsQuery } from "./operation-queries";
+import { joinPhrases } from "./operation-text";
+
+const ACTOR_TYPE_OPTIONS: FilterOption[] = [
+  { params: { actorType: "member" }, label: "All staff", icon: "people-outline" },
+  { params: { actorType: "guest" }, label: "Guests", description: "Keycodes and guest pages", icon: "bed-outline" },
+  {
+    params: { actorType: "system" },
+    label: "System",
+    description: "Automatic, or by someone unknown",
+    icon: "hardware-chip-outline",
+  },
+];
+
+function loadNextPage(query: UseInfiniteQueryResult): void {
+  if (query.hasNextPage && !query.isFetching) {
+    void query.fetchNextPage();
+  }
+}
+
+export function UserFilterSheet(props: FilterSheetProps): ReactElement {
+  const query = useApiQuery({ ...defineActorsQuery(), enabled: props.isOpen });
+  const memberOptions = query.data?.items.map((member): FilterOption => ({
+    params: { actorId: member.id },
+    label: member.name,
+    description: member.active ? ROLE_LABELS[member.role] : "Deactivated",
+    icon: "person-outline",
+  }));
+  const options = memberOptions && [...ACTOR_TYPE_OPTIONS, ...memberOptions];
+  return <FilterOptionSheet {...props} anyLabel="Anyone" options={options} query={query} />;
+}
+
+export function SpaceFilterSheet(props: FilterSheetProps): ReactElement {
+  const query = useApiQuery({ ...defineSpacesQuery(), enabled: props.isOpen });
+  const options = query.data?.map((space): FilterOption => ({
+    params: { spaceId: space.id },
+    label: formatSpaceName(space),
+    icon: `${getSpaceIconName(space)}-outline`,
+  }));
+  return <FilterOptionSheet {...props} anyLabel="Anywhere" options={options} query={query} />;
+}
+
+export function DeviceFilterSheet(props: FilterSheetProps): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText) || undefined;
+  const query = usePagedQuery({
+    ...definePagedQuery<Page<Device>>({ path: "/devices", params: { search }, dependsOn: ["devices"] }),
+    enabled: props.isOpen,
+    placeholderData: keepPreviousData,
+  });
+  const options = query.data?.items.map((device): FilterOption => ({
+    params: { deviceId: device.id },
+    label: formatDeviceName(device),
+    icon: `${DEVICE_ICON_NAMES[device.type]}-outline`,
+  }));
+  return (
+    <FilterOptionSheet
+      {...props}
+      anyLabel="Any device"
+      options={options}
+      query={query}
+      search={{ value: searchText, onChange: setSearchText }}
+      onEndReached={() => loadNextPage(query)}
+    />
+  );
+}
+
+export function StayFilterSheet(props: FilterSheetProps): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText) || undefined;
+  const query = usePagedQuery({
+    ...defineStaysQuery({ search }),
+    enabled: props.isOpen,
+    placeholderData: keepPreviousData,
+  });
+  const options = query.data?.items.map((stay): FilterOption => ({
+    params: { stayId: stay.id },
+    label: stay.guestName,
+    description: joinPhrases([formatRoomName(stay.roomName), formatDateRange(stay.checkInAt, stay.checkOutAt)]),
+    icon: "bed-outline",
+  }));
+  return (
+    <FilterOptionSheet
+      {...props}
+      anyLabel="Any stay"
+      options={options}
+      query={query}
+      search={{ value: searchText, onChange: setSearchText }}
+      onEndReached={() => loadNextPage(query)}
+    />
+  );
+}
