@@ -8,6 +8,10 @@ export const cursorInstantSchema = z.iso.datetime().regex(/^[12]/);
 export const instantCursorSchema = z.object({ instant: cursorInstantSchema, id: idSchema });
 export type InstantCursor = z.infer<typeof instantCursorSchema>;
 
+export function encodeCursor(cursor: object): string {
+  return Buffer.from(JSON.stringify(cursor)).toString("base64url");
+}
+
 export function parseCursor<Cursor>(cursor: string | undefined, cursorSchema: z.ZodType<Cursor>): Cursor | null {
   if (cursor === undefined) {
     return null;
@@ -28,7 +32,7 @@ export function createPage<Row, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),
-    nextCursor: lastRow === undefined ? null : Buffer.from(JSON.stringify(toCursor(lastRow))).toString("base64url"),
+    nextCursor: lastRow === undefined ? null : encodeCursor(toCursor(lastRow)),
   };
 }
 

@@ -1,0 +1,72 @@
+import { expect, it } from "vitest";
+import { formatOperationActor, formatOperationError, formatOperationReason } from "./operation-labels";
+import { formatOperationTitle, formatOperationTitleWithoutDevice } from "./operation-titles";
+import { operationActionSchema } from "./operations";
+
+function createOperation(overrides) {
+  return {
+    action: "unlock",
+    params: {},
+    result: "done",
+    error: null,
+    actorType: "member",
+    actorName: "Maya Chen",
+    deviceName: "Door",
+    spaceName: "203",
+    spaceKind: "room",
+    guestName: "Elena Rossi",
+    keycodeLast2: "07",
+    memberName: "Daniel Reyes",
+    ...overrides,
+  };
+}
+
+it.each(operationActionSchema.options)("words %s without a leftover identifier or space", (action) => {
+  const operations = ["done", "failed"].map((result) => createOperation({ action, result }));
+
+  const titles = [...operations.map(formatOperationTitle), ...operations.map(formatOperationTitleWithoutDevice)];
+
+  expect(titles.filter((title) => /^[^A-Z]|_|null|undefined| {2}| $/.test(title))).toEqual([]);
+});
+
+it.each([
+  [{ action: "unlock" }, "Room 203 unlocked"],
+  [{ action: "unlock", result: "failed" }, "Unlock Room 203"],
+  [{ action: "unlock", deviceName: "Balcony door" }, "Room 203 balcony door unlocked"],
+  [{ action: "keycode_remove", result: "pending" }, "Remove ••••07 from Room 203"],
+  [{ action: "keypad_entry" }, "Room 203 opened with ••••07"],
+  [{ action: "keypad_entry", keycodeLast2: null }, "Room 203 opened with a code set on the lock"],
+  [{ action: "turn_on", result: "failed", deviceName: null }, "Turn on a device"],
+  [{ action: "stay_change", params: { previousSpaceId: "1" } }, "Elena Rossi moved to Room 203"],
+  [{ action: "stay_change", params: { changedFields: ["checkOutAt"] } }, "Elena Rossi's dates changed"],
+  [{ action: "added_by_a_newer_server" }, "Other activity"],
+])("titles %j as %s", (overrides, expectedTitle) => {
+  expect(formatOperationTitle(createOperation(overrides))).toBe(expectedTitle);
+});
+
+it.each([
+  ["keypad_entry", "Opened with ••••07"],
+  ["keycode_add", "Added ••••07"],
+])("titles %s as %s on the device's own screen", (action, expectedTitle) => {
+  expect(formatOperationTitleWithoutDevice(createOperation({ action }))).toBe(expectedTitle);
+});
+
+it.each([
+  [{ action: "keypad_entry" }, "Elena Rossi's keycode"],
+  [{ action: "check_in", params: { cause: "keypad_entry" } }, "Elena Rossi's keycode"],
+  [{ action: "turn_on" }, "Elena Rossi's guest page"],
+])("attributes the guest operation %j to %s", (overrides, expectedActor) => {
+  const operation = createOperation({ actorType: "guest", actorName: "Elena Rossi", ...overrides });
+
+  expect(formatOperationActor(operation)).toBe(expectedActor);
+});
+
+it("gives both the reason and the cause of a late unlock", () => {
+  const operation = createOperation({ params: { reason: "emergency", cause: "late_result" } });
+
+  expect(formatOperationReason(operation)).toBe("emergency, happened after the timeout");
+});
+
+it("does not word a jam as a refusal", () => {
+  expect(formatOperationError(createOperation({ action: "jam", error: "refused" }))).toBe("the bolt couldn't move");
+});
