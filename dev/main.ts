@@ -1,3 +1,4 @@
+import { EventEmitter, once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { pino } from "pino";
@@ -39,7 +40,9 @@ async function runDevEnvironment(): Promise<void> {
   const databaseUrl = getDevDatabaseUrl();
 
   await createDatabaseIfMissing(databaseUrl);
+  const startup = new EventEmitter();
   const backend = await startDevBackend({
+    seedCompletion: once(startup, "ready"),
     databaseUrl,
     host: flags.lan ? "0.0.0.0" : "127.0.0.1",
     port: PORT,
@@ -51,6 +54,7 @@ async function runDevEnvironment(): Promise<void> {
   await backend.gateways.list();
   const panelServer = createPanelApp(backend).listen(DEV_PANEL_PORT, "127.0.0.1");
   await waitForListeningPort(panelServer);
+  startup.emit("ready");
 
   console.log(`
 Innlatch is running. Ctrl-C stops it.

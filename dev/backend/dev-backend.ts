@@ -1,5 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import { idSchema } from "@innlatch/contracts";
+import { GATEWAY_PAIRING_PATH, GATEWAY_SOCKET_PATH } from "@innlatch/contracts/gateway";
 import { createServer, type Server } from "@innlatch/server/create-server";
 import { createPool } from "@innlatch/server/database/database";
 import { migrateDatabase } from "@innlatch/server/database/migrate";
@@ -25,6 +26,8 @@ export interface DevBackendOptions {
   logger: Logger;
   /** Set to false to leave new properties without a gateway. */
   shouldPairGateways?: boolean;
+  /** Requests wait for it, except the gateways', so that no client sees a partly seeded database. */
+  seedCompletion?: Promise<unknown>;
   rateLimits?: Partial<RateLimits>;
   senders?: Partial<Pick<ServerDependencies, "smsSender" | "mailer">>;
 }
@@ -73,6 +76,11 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   const url = `http://127.0.0.1:${port}`;
   const gateways = new FakeGatewayManager(server.context, { serverUrl: url, dataDirectory });
   allowCrossOriginRequests(server.app);
+  server.app.addHook("onRequest", async (request) => {
+    if (request.url !== GATEWAY_PAIRING_PATH && request.url !== GATEWAY_SOCKET_PATH) {
+      await options.seedCompletion;
+    }
+  });
   if (shouldPairGateways) {
     simulateCreatedHardware(server.app, gateways);
   }

@@ -1,15 +1,30 @@
 import { findUserByEmail } from "@innlatch/server/features/auth/user-repository";
+import { inviteMember } from "@innlatch/server/features/members/invitation-service";
+import { verifyHistory } from "@innlatch/server/features/operation-chain/verification-service";
 import type { DevBackend } from "../backend/dev-backend";
-import { createSpaceWithLock, createTestMember, createTestProperty, createTestUser } from "../testing";
 import { DEMO_LOGINS } from "./demo-logins";
+import { seedAccounts } from "./seed-accounts";
+import { seedEnergy } from "./seed-energy";
+import { seedHardware, seedSpaces } from "./seed-spaces";
+import { seedStaffActivity } from "./seed-staff-activity";
+import { seedStays } from "./seed-stays";
 
-/** Changes nothing when the database already has the demo accounts. */
-export async function seedDemoHotel(backend: DevBackend): Promise<void> {
-  if ((await findUserByEmail(backend.context.database, DEMO_LOGINS.admin.email)) !== undefined) {
+/** Creates a hotel that has been running for a week. Changes nothing when the database already has the demo admin. */
+export async function seedDemoHotel({ context, gateways }: DevBackend): Promise<void> {
+  if ((await findUserByEmail(context.database, DEMO_LOGINS.admin.email)) !== undefined) {
     return;
   }
-  const hotel = await createTestProperty(backend, { adminEmail: DEMO_LOGINS.admin.email });
-  await createTestMember(hotel, DEMO_LOGINS.staff);
-  await createTestUser(backend, { ...DEMO_LOGINS.newOwner, canCreateProperty: true });
-  await createSpaceWithLock(hotel, { name: "101" });
+  const demoProperty = await seedAccounts(context);
+  await seedEnergy(demoProperty);
+  const { gateway } = await gateways.syncProperty(demoProperty.property.id);
+  const hotel = { ...demoProperty, spaces: await seedSpaces(demoProperty) };
+  await seedHardware(hotel, gateway.driver);
+  await inviteMember(context.database, hotel.admin, {
+    email: "lena@innlatch.example",
+    name: "Lena Novak",
+    role: "staff",
+  });
+  await seedStays(hotel);
+  await seedStaffActivity(hotel);
+  await verifyHistory(context, hotel.property);
 }
