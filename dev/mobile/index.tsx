@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser-preview.css";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";

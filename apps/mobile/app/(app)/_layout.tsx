@@ -16,6 +16,8 @@ export default function AppLayout(): ReactElement {
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         {/* Modal forms. A pushed screen that every role may open needs no entry. */}
+        <Stack.Screen name="keycodes/new" options={MODAL_OPTIONS} />
+        <Stack.Screen name="keycodes/[id]" options={MODAL_OPTIONS} />
         <Stack.Screen name="stays/new" options={MODAL_OPTIONS} />
         <Stack.Screen name="settings/password" options={MODAL_OPTIONS} />
         <Stack.Screen name="settings/profile" options={MODAL_OPTIONS} />
@@ -25,6 +27,8 @@ export default function AppLayout(): ReactElement {
           <Stack.Screen name="staff/index" />
           <Stack.Screen name="staff/[id]" />
           <Stack.Screen name="staff/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="templates/index" />
+          <Stack.Screen name="templates/[id]" />
         </Stack.Protected>
       </Stack>
       <AlertListener />

@@ -1,2 +1,3 @@
 export * from "./format-count";
+export * from "./format-list";
 export * from "./search-text";

@@ -44,6 +44,7 @@ export * from "./pickers/PickerSheets";
 export * from "./pickers/PickerTiles";
 export * from "./pickers/TimeGrid";
 export * from "./screens/FormScreen";
+export * from "./screens/QueryScreen";
 export * from "./screens/Screen";
 export * from "./screens/ScrollContent";
 export * from "./screens/StackScreen";

@@ -7,6 +7,8 @@ import { GuestLinkSection } from "@/lib/features/access/GuestLinkSection";
 import { EarlyCheckInSection } from "@/lib/features/early-requests/EarlyCheckInSection";
 import { StayTimelineSection } from "@/lib/features/history/StayTimelineSection";
 import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
+import { KeycodesSection } from "@/lib/features/keycodes/KeycodesSection";
+import { MessagesSection } from "@/lib/features/messages/MessagesSection";
 import { GuestDeletionSection } from "@/lib/features/staff/GuestDeletionSection";
 import { useHotelNow } from "@/lib/time";
 import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
@@ -33,7 +35,9 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
       <StayHero stay={stay} />
       <StayStatusNotice stay={stay} />
       <EarlyCheckInSection stay={stay} />
+      <KeycodesSection stay={stay} />
       <AccessSection stay={stay} />
+      <MessagesSection stay={stay} />
       <GuestLinkSection stay={stay} />
       <StayTimelineSection stay={stay} />
       <GuestDeletionSection stay={stay} />

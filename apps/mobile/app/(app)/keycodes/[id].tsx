@@ -1,0 +1,1 @@
+export { IssuedKeycodeScreen as default } from "@/lib/features/keycodes/IssuedKeycodeScreen";

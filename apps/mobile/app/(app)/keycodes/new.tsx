@@ -1,0 +1,1 @@
+export { IssueKeycodeScreen as default } from "@/lib/features/keycodes/IssueKeycodeScreen";

@@ -1,0 +1,92 @@
+import type { Keycode } from "@innlatch/contracts";
+import { MESSAGE_CHANNELS } from "@innlatch/domain";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useApiQuery } from "@/lib/api";
+import { defineMessagesQuery } from "@/lib/features/messages/message-queries";
+import { useStay } from "@/lib/features/stays/stay-queries";
+import { goBack } from "@/lib/navigation/go-back";
+import { useHotelNow } from "@/lib/time";
+import { Button, InlineNotice, QueryScreen, Screen, ScrollContent } from "@/lib/ui";
+import { DeliveryStatusList } from "./DeliveryStatusList";
+import { useIssuedCode } from "./issued-code-store";
+import { IssuedKeycodeHeader } from "./IssuedKeycodeHeader";
+import { defineKeycodeQuery } from "./keycode-queries";
+import { isKeycodeActive } from "./keycode-state";
+import { KeycodeRevealCard } from "./KeycodeRevealCard";
+import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
+
+/** An imminent result is polled, so that it never depends on the stream. */
+const POLL_INTERVAL_MS = 1000;
+
+function isAwaitingOnlineLock(keycode: Keycode | undefined): boolean {
+  return keycode?.lockSyncs.some(({ status, isDeviceOnline }) => status === "pending" && isDeviceOnline) ?? false;
+}
+
+function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: string | undefined }): ReactElement {
+  const now = useHotelNow();
+  const stay = useStay(keycode.stayId).data;
+  const { data: stayMessages = [] } = useApiQuery({
+    ...defineMessagesQuery(keycode.stayId),
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.some(({ status }) => status === "queued") ? POLL_INTERVAL_MS : false),
+  });
+  const [isResendOpen, setIsResendOpen] = useState(false);
+
+  const messages = MESSAGE_CHANNELS.flatMap((channel) =>
+    stayMessages.filter((message) => message.keycodeId === keycode.id && message.channel === channel),
+  );
+  const shouldOfferResend = code === undefined && isKeycodeActive(keycode, now);
+  const resendAction = { label: "Resend", isWrite: true, isDisabled: !stay, onPress: () => setIsResendOpen(true) };
+  const footer = (
+    <>
+      {shouldOfferResend && <Button icon="refresh" {...resendAction} />}
+      <Button label="Done" variant={shouldOfferResend ? "neutral" : "primary"} onPress={goBack} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScrollContent>
+        <IssuedKeycodeHeader hasCode={code !== undefined} />
+        <KeycodeRevealCard keycode={keycode} code={code} stay={stay} />
+        {code !== undefined && <InlineNotice icon="eye-off-outline" message="You will only see this code once." />}
+        {shouldOfferResend && (
+          <InlineNotice message="This code can't be shown again. If the guest doesn't have it, Resend replaces it with a new one." />
+        )}
+        {code !== undefined && messages.some((message) => message.isResendable) && (
+          <InlineNotice
+            tone="danger"
+            message="A message wasn't sent. Give the guest the code now, or resend."
+            action={resendAction}
+          />
+        )}
+        <DeliveryStatusList keycode={keycode} messages={messages} stay={stay} />
+      </ScrollContent>
+      {stay && (
+        <ResendKeycodeSheet
+          stay={stay}
+          keycode={isResendOpen ? keycode : null}
+          onClose={() => setIsResendOpen(false)}
+          shouldReplaceScreen
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function IssuedKeycodeScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const code = useIssuedCode(id);
+  const query = useApiQuery({
+    ...defineKeycodeQuery(id),
+    staleTime: 0,
+    refetchInterval: ({ state }) => (isAwaitingOnlineLock(state.data) ? POLL_INTERVAL_MS : false),
+  });
+
+  return (
+    <QueryScreen title="Keycode" isModal query={query}>
+      {(keycode) => <IssuedKeycodeContent keycode={keycode} code={code} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Keycode, Stay } from "@innlatch/contracts";
+import { formatMaskedKeycode, formatRoomName, KEYCODE_LENGTH } from "@innlatch/domain";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useProperty } from "@/lib/session";
+import { DURATION_MS, SPACING } from "@/lib/theme";
+import { formatDateTime } from "@/lib/time";
+import { Column, HeroCard, Icon, Row, Text } from "@/lib/ui";
+
+const GROUP_LENGTH = KEYCODE_LENGTH / 2;
+const CARD_ENTRY = FadeInDown.duration(DURATION_MS.normal);
+const DIGITS_ENTRY = FadeInDown.duration(DURATION_MS.slow).delay(DURATION_MS.normal);
+
+interface KeycodeRevealCardProps {
+  keycode: Keycode;
+  /** Without it, only the last two digits are shown. */
+  code: string | undefined;
+  stay: Stay | undefined;
+}
+
+export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProps): ReactElement {
+  const property = useProperty();
+  const digits = code ?? formatMaskedKeycode(keycode.last2);
+
+  return (
+    <Animated.View entering={CARD_ENTRY}>
+      <HeroCard variant="keycode" gap="card">
+        <Row>
+          <Text variant="overline" color="onHeroMuted" style={styles.fill}>
+            {property.name}
+          </Text>
+          <Icon name="key" size="lg" color="brass" />
+        </Row>
+        <Animated.View entering={DIGITS_ENTRY}>
+          <Text
+            variant="display"
+            color="brass"
+            // Spaces make a screen reader say each digit instead of two numbers.
+            aria-label={
+              code === undefined ? `Keycode ending in ${keycode.last2}` : `Keycode ${Array.from(code).join(" ")}`
+            }
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.digits}
+          >
+            {digits.slice(0, GROUP_LENGTH)} {digits.slice(GROUP_LENGTH)}
+          </Text>
+        </Animated.View>
+        <Column gap="none">
+          {stay && (
+            <Text variant="bodyStrong" color="onHero">
+              {stay.guestName}
+            </Text>
+          )}
+          <Row justify="space-between" isWrapping style={styles.facts}>
+            {stay && (
+              <Text variant="caption" color="onHeroMuted">
+                {keycode.spaceIds.includes(stay.roomId) ? formatRoomName(stay.roomName) : "Common areas"}
+              </Text>
+            )}
+            <Text variant="caption" color="onHeroMuted">
+              Until {formatDateTime(keycode.revocationRequestedAt ?? keycode.validTo)}
+            </Text>
+          </Row>
+        </Column>
+      </HeroCard>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  digits: { letterSpacing: SPACING.xs },
+  facts: { rowGap: 0 },
+});

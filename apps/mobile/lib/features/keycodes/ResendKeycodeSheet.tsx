@@ -1,0 +1,77 @@
+import type { IssuedKeycode, Keycode, Stay } from "@innlatch/contracts";
+import { formatMaskedKeycode, type MessageChannel } from "@innlatch/domain";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useApiMutation, useApiQuery, useIdempotentPost } from "@/lib/api";
+import { defineMessagePreviewsQuery } from "@/lib/features/messages/message-queries";
+import { formatRecipient } from "@/lib/features/messages/message-text";
+import { RecipientList } from "@/lib/features/messages/RecipientList";
+import { ConfirmSheet, runAfterSheetsClose } from "@/lib/ui";
+import { listSendableChannels } from "./channel-choices";
+import { ChannelPicker } from "./ChannelPicker";
+import { openIssuedKeycode } from "./keycode-navigation";
+import { KEYCODE_WRITE_DEPENDENCIES } from "./keycode-queries";
+import { RemovalDelayNotice } from "./RemovalDelayNotice";
+
+interface ResendKeycodeSheetProps {
+  stay: Stay;
+  /** The sheet is open while this is set. */
+  keycode: Keycode | null;
+  onClose: () => void;
+  /** Called instead of `onClose` after a success. It must close the sheet. */
+  onResent?: () => void;
+  /** The screen with the new code replaces the current screen instead of opening over it. */
+  shouldReplaceScreen?: boolean;
+  children?: ReactNode;
+}
+
+export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement {
+  const { stay, keycode, onClose, onResent = onClose, shouldReplaceScreen, children } = props;
+  const { data: previews = [] } = useApiQuery({
+    ...defineMessagePreviewsQuery(stay.id, { event: "keycode_issued" }),
+    enabled: keycode !== null,
+  });
+  const [pickedChannels, setPickedChannels] = useState<MessageChannel[] | null>(null);
+  const channels =
+    pickedChannels ?? keycode?.channels.filter((channel) => formatRecipient(stay, channel) !== null) ?? [];
+  const sendableChannels = listSendableChannels(previews, channels);
+
+  const post = useIdempotentPost();
+  const mutation = useApiMutation({
+    sendRequest: ({ id }: Keycode) => post<IssuedKeycode>(`/keycodes/${id}/resend`, { channels }),
+    invalidates: KEYCODE_WRITE_DEPENDENCIES,
+    hasInlineError: true,
+    onSuccess(newKeycode) {
+      setPickedChannels(null);
+      onResent();
+      runAfterSheetsClose(() => openIssuedKeycode(newKeycode, { shouldReplaceScreen }));
+    },
+  });
+
+  function closeSheet(): void {
+    mutation.reset();
+    setPickedChannels(null);
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={keycode !== null}
+      onClose={closeSheet}
+      title="Resend as a new code?"
+      message={`Codes aren't stored, so ${stay.guestName} gets a new one for the same doors and times, and ${formatMaskedKeycode(keycode?.last2 ?? "")} is revoked.`}
+      error={mutation.error}
+      confirm={{
+        label: sendableChannels.length > 0 ? "Send new code" : "Show new code",
+        icon: "key",
+        isLoading: mutation.isPending,
+        // The reset drops the response, which holds the plain code.
+        onPress: () => keycode && mutation.mutate(keycode, { onSuccess: mutation.reset }),
+      }}
+    >
+      {keycode && <RemovalDelayNotice keycode={keycode} />}
+      <ChannelPicker previews={previews} value={channels} onChange={setPickedChannels} />
+      <RecipientList stay={stay} channels={sendableChannels} />
+      {children}
+    </ConfirmSheet>
+  );
+}

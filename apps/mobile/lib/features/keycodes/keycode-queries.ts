@@ -1,0 +1,22 @@
+import type { Keycode, KeycodeOptions } from "@innlatch/contracts";
+import { defineAllItemsQuery, defineQuery, type QueryDefinition, type QueryDependency } from "@/lib/api";
+
+/** What issuing, resending or revoking a keycode can alter. */
+export const KEYCODE_WRITE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "messages", "operations"];
+
+/** Newest first. */
+export function defineKeycodesQuery(stayId: string): QueryDefinition<Keycode[]> {
+  return defineAllItemsQuery({ path: "/keycodes", params: { stayId }, dependsOn: ["keycodes", "devices"] });
+}
+
+export function defineKeycodeQuery(keycodeId: string): QueryDefinition<Keycode> {
+  return defineQuery({ path: `/keycodes/${keycodeId}`, dependsOn: ["keycodes", "devices"] });
+}
+
+export function defineKeycodeOptionsQuery(stayId: string): QueryDefinition<KeycodeOptions> {
+  return defineQuery({
+    path: `/stays/${stayId}/keycode-options`,
+    dependsOn: ["stays", "keycodes", "grants", "spaces", "devices", "templates", "property"],
+    isPersisted: false,
+  });
+}
