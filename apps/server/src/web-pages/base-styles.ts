@@ -33,6 +33,7 @@ main, .stack { display: flex; flex-direction: column; gap: 12px; }
 h1 { font-size: 1.625rem; line-height: 1.23; letter-spacing: -0.02em; }
 h2 { font-size: 1.0625rem; letter-spacing: -0.006em; }
 h1, h2, h3, strong { font-weight: 600; }
+p, blockquote { text-wrap: pretty; }
 ul { list-style: none; }
 a { color: var(--primary); }
 button, input, select { font: inherit; color: inherit; }
@@ -48,6 +49,8 @@ a, button, label, summary { cursor: pointer; touch-action: manipulation; }
 .caption, .footnote, .notice, .field-error { font-size: 0.8125rem; }
 .footnote { padding: 0 12px; text-align: center; text-wrap: balance; }
 
+/* A tone class overrides these colours, so it comes after them. */
+.button { color: var(--on-primary); background: var(--primary); }
 .tone-primary { color: var(--primary); background: var(--primary-container); }
 .tone-success { color: var(--success); background: var(--success-container); }
 .tone-warning { color: var(--warning); background: var(--warning-container); }
@@ -68,10 +71,10 @@ a, button, label, summary { cursor: pointer; touch-action: manipulation; }
   padding: 16px; border: 1px solid var(--divider); border-radius: 20px;
   background: var(--surface); box-shadow: 0 1px 4px rgb(15 23 42 / 5%);
 }
+.card.stack { gap: 14px; }
 .notice { display: flex; align-items: center; gap: 10px; padding: 10px 12px; border-radius: 14px; }
 .notice .ionicon { width: 18px; height: 18px; }
 
-:where(.button) { color: var(--on-primary); background: var(--primary); }
 .button, .text-button {
   display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%;
   font-weight: 600; text-align: center; text-decoration: none;
@@ -98,7 +101,6 @@ button:active, .button:active, .text-button:active { opacity: 0.8; }
 
 .message { align-items: center; padding: 16vh 12px 0; text-align: center; }
 .message h1 { font-size: 1.25rem; }
-.message p { text-wrap: pretty; }
 .message .button { width: auto; min-width: 200px; margin-top: 8px; }
 .halo {
   display: grid; place-items: center; width: 104px; height: 104px; margin: 22px 0 30px; border-radius: 50%;
