@@ -81,7 +81,7 @@ export function describeAlert(alert: AlertValues, formatTime: (instant: string) 
       return createText(`${messageName} ${params.messageChannel === "email" ? "e-mail" : "SMS"} failed`, [guest, room]);
     }
     case "early_request":
-      return createText("Early check-in request", [`${guest} asks for ${time}`, room]);
+      return createText(`Early check-in · ${room}`, [`${guest} asks for ${time}`]);
     case "early_request_room_vacated":
       return createText(`${room} is now vacated`, [`${guest} asks for ${time}`]);
   }

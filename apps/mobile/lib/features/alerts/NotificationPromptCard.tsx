@@ -29,7 +29,7 @@ export function NotificationPromptCard(): ReactElement | null {
       <Row gap="gap" align="flex-start">
         <IconBadge icon="notifications-outline" />
         <Column gap="xxs" isFlexible>
-          <Text variant="bodyStrong">Know before your guests do</Text>
+          <Text variant="bodyStrong">Be the first to know</Text>
           <Text variant="caption" color="muted">
             Get a notification when a battery runs low or a keycode is missing from its door.
           </Text>

@@ -5,7 +5,7 @@ import { useNotificationPermission } from "./use-notification-permission";
 
 const SUBTITLES: Record<NotificationPermissionStatus, string> = {
   granted: "Locks, keycodes and requests",
-  requestable: "Alerts show only in the app",
+  requestable: "In the app only",
   blocked: "Off in your phone's settings",
 };
 

@@ -1,6 +1,7 @@
-import type { StayPreview, StayReference } from "@innlatch/contracts";
-import { router, type Href } from "expo-router";
+import type { StayPreview } from "@innlatch/contracts";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
 import { formatNightCount, formatShortDateTime, useHotelNow } from "@/lib/time";
 import { BottomSheet, Button, MenuRow, RoomBadge, RowGroup, runAfterSheetsClose } from "@/lib/ui";
 
@@ -10,13 +11,9 @@ export function ArrivalKeycodesButton({ arrivals: { count, items } }: { arrivals
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const onlyStay = count === 1 ? items[0] : undefined;
 
-  function openScreen(href: Href): void {
+  function navigateFromSheet(openScreen: () => void): void {
     setIsSheetOpen(false);
-    runAfterSheetsClose(() => router.navigate(href));
-  }
-
-  function openIssueKeycode(stay: StayReference): void {
-    openScreen(`/keycodes/new?stayId=${stay.id}`);
+    runAfterSheetsClose(openScreen);
   }
 
   return (
@@ -27,7 +24,7 @@ export function ArrivalKeycodesButton({ arrivals: { count, items } }: { arrivals
         icon="key"
         label={count === 1 ? "1 arrival needs a keycode" : `${count} arrivals need a keycode`}
         isWrite
-        onPress={() => (onlyStay ? openIssueKeycode(onlyStay) : setIsSheetOpen(true))}
+        onPress={() => (onlyStay ? openIssueKeycode(onlyStay.id) : setIsSheetOpen(true))}
       />
       <BottomSheet
         isOpen={isSheetOpen}
@@ -35,7 +32,11 @@ export function ArrivalKeycodesButton({ arrivals: { count, items } }: { arrivals
         title="Issue a keycode to"
         footer={
           count > items.length && (
-            <Button variant="tonal" label="See all arrivals" onPress={() => openScreen("/stays?tab=upcoming")} />
+            <Button
+              variant="tonal"
+              label="See all arrivals"
+              onPress={() => navigateFromSheet(() => router.navigate("/stays?tab=upcoming"))}
+            />
           )
         }
       >
@@ -47,7 +48,7 @@ export function ArrivalKeycodesButton({ arrivals: { count, items } }: { arrivals
               title={stay.guestName}
               subtitle={`${formatNightCount(stay.checkInAt, stay.checkOutAt)} · from ${formatShortDateTime(stay.checkInAt, now)}`}
               isWrite
-              onPress={() => openIssueKeycode(stay)}
+              onPress={() => navigateFromSheet(() => openIssueKeycode(stay.id))}
             />
           ))}
         </RowGroup>

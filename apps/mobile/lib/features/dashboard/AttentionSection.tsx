@@ -2,6 +2,7 @@ import type { DashboardSummary } from "@innlatch/contracts";
 import { formatRoomName } from "@innlatch/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useProperty } from "@/lib/session";
 import { formatCount } from "@/lib/text";
 import { formatShortDateTime, useHotelNow } from "@/lib/time";
 import { ListRow, MenuRow, RowGroup, SectionHeader } from "@/lib/ui";
@@ -50,13 +51,16 @@ function renderFlaggedStays(summary: DashboardSummary, now: string): ReactElemen
 
 export function AttentionSection({ summary }: { summary: DashboardSummary }): ReactElement | null {
   const now = useHotelNow();
+  const { isGatewayConnected } = useProperty();
   // Early requests have their own row above the tiles.
   const alerts = summary.alerts.filter((alert) => alert.type !== "early_request");
   const rows = [
     ...alerts.map((alert) => <AlertRow key={alert.id} alert={alert} />),
     ...renderFlaggedStays(summary, now),
   ];
-  if (rows.length === 0 && !summary.hasStay) {
+  // An outage raises no alert for its first five minutes, and is not "all clear" meanwhile.
+  const isOperational = summary.hasStay && isGatewayConnected && summary.offlineDeviceCount === 0;
+  if (rows.length === 0 && !isOperational) {
     return null;
   }
 

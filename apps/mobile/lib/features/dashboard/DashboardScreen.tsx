@@ -24,6 +24,7 @@ import { EarlyRequestsRow } from "./EarlyRequestsRow";
 import { EnergyChartCard, hasEnergyReadings } from "./EnergyChartCard";
 import { MetricGrid } from "./MetricGrid";
 import { TodayCard } from "./TodayCard";
+import { WelcomeCard } from "./WelcomeCard";
 
 const TILE_ROW_SKELETON = (
   <TileRow>
@@ -46,7 +47,7 @@ function DashboardContent({ summary }: { summary: DashboardSummary }): ReactElem
   const isGatewayPaired = useProperty().gatewayId !== null;
   return (
     <>
-      <TodayCard summary={summary} />
+      {roomCount + deviceCount === 0 ? <WelcomeCard /> : <TodayCard summary={summary} />}
       <SetupChecklist
         roomCount={roomCount}
         deviceCount={deviceCount}

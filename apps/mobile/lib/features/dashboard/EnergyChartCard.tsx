@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useIsAdmin, useProperty } from "@/lib/session";
 import { Card, EmptyState, InlineNotice, QueryContent, Row, SkeletonShape, StatusPill } from "@/lib/ui";
 import { useDashboardSummary } from "./dashboard-queries";
-import { formatKwh } from "./dashboard-text";
+import { formatKwhValue, formatKwh } from "./dashboard-text";
 import { EnergyChart } from "./EnergyChart";
 import { Metric } from "./MetricTile";
 
@@ -34,13 +34,13 @@ function EnergySummary({ summary }: { summary: DashboardSummary }): ReactElement
   return (
     <Card label="Energy" gap="card">
       <Row justify="space-between" align="flex-start" isWrapping>
-        <Metric value={usedKwh.toFixed(1)} unit="kWh" label="Used in 7 days" />
+        <Metric value={formatKwhValue(usedKwh)} unit="kWh" label="Used in 7 days" />
         {energySavedKwh !== null && (
           <StatusPill tone={energySavedKwh > 0 ? "success" : "neutral"} label={`${formatKwh(energySavedKwh)} saved`} />
         )}
       </Row>
       <EnergyChart readings={energyReadings} />
-      {!hasBaseline && <InlineNotice message="Savings need a daily baseline to compare with." action={action} />}
+      {!hasBaseline && <InlineNotice message="Savings need a daily baseline." action={action} />}
     </Card>
   );
 }

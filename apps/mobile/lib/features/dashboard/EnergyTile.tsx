@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useProperty } from "@/lib/session";
 import { OPACITY, RADIUS, SPACING, useTheme } from "@/lib/theme";
 import { Row } from "@/lib/ui";
+import { formatKwhValue } from "./dashboard-text";
 import { MetricTile } from "./MetricTile";
 
 const SPARKLINE_SIZE = { height: 28, maxWidth: 62 };
@@ -39,7 +40,7 @@ export function EnergyTile({ summary }: { summary: DashboardSummary }): ReactEle
   return (
     <MetricTile
       {...TILE_PROPS}
-      value={summary.energySavedKwh.toFixed(1)}
+      value={formatKwhValue(summary.energySavedKwh)}
       unit="kWh"
       label="Saved in 7 days"
       accessory={<SavingsSparkline readings={summary.energyReadings} />}

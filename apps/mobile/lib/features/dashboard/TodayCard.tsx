@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useProperty } from "@/lib/session";
 import { MIN_TOUCH_SIZE, SPACING } from "@/lib/theme";
 import { formatDate, toLocalDate, useHotelNow } from "@/lib/time";
-import { Button, HeroCard, Row, StatusLine, StatusPill, Text, Touchable } from "@/lib/ui";
+import { Button, HeroCard, Row, StatusLine, StatusPill, Text, Touchable, useIsNarrow } from "@/lib/ui";
 import { openNewStay } from "@/lib/features/stays/stay-navigation";
 import { ArrivalKeycodesButton } from "./ArrivalKeycodesButton";
 import { formatDeviceStatus } from "./dashboard-text";
@@ -48,6 +48,7 @@ function NextStep({ summary }: { summary: DashboardSummary }): ReactElement | nu
 
 export function TodayCard({ summary }: { summary: DashboardSummary }): ReactElement {
   const { isGatewayConnected } = useProperty();
+  const isNarrow = useIsNarrow();
   // A cached summary can describe an earlier day.
   const isToday = toLocalDate(useHotelNow()) === summary.date;
   const deviceFilter = summary.offlineDeviceCount > 0 ? "offline" : "all";
@@ -55,7 +56,7 @@ export function TodayCard({ summary }: { summary: DashboardSummary }): ReactElem
     <HeroCard>
       <Row justify="space-between" isWrapping>
         <Text variant="overline" color="onHeroMuted">
-          {isToday && "Today · "}
+          {isToday && !isNarrow && "Today · "}
           {formatDate(summary.date)}
         </Text>
         <Touchable onPress={() => router.navigate(`/devices?filter=${deviceFilter}`)} style={styles.deviceStatus}>

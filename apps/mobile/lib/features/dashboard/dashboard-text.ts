@@ -27,6 +27,11 @@ export function formatDeviceStatus(
   return offlineDeviceCount === 0 ? `${devices} online` : `${deviceCount - offlineDeviceCount} of ${devices} online`;
 }
 
+/** "1,284.6" */
+export function formatKwhValue(kwh: number): string {
+  return kwh.toLocaleString("en-GB", { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+}
+
 export function formatKwh(kwh: number): string {
-  return `${kwh.toFixed(1)} kWh`;
+  return `${formatKwhValue(kwh)} kWh`;
 }

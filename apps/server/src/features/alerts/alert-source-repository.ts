@@ -4,7 +4,7 @@ import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { LockSyncTarget } from "../../database/generated-schema";
-import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
+import { IS_RESENDABLE_MESSAGE } from "../messages/message-repository";
 
 export interface DeviceHealthRow {
   id: string;
@@ -80,39 +80,27 @@ export interface FailedMessageRow {
   channel: MessageChannel;
 }
 
-const IS_RESENT = sql<SqlBool>`EXISTS (
-  SELECT FROM message_logs AS later
-  WHERE later.stay_id = stays.id AND later.template_id = templates.id AND later.at > message_logs.at
+/** A guest who has opened a door with the keycode has received it some other way. */
+const IS_KEYCODE_UNUSED = sql<SqlBool>`NOT EXISTS (
+  SELECT FROM operations
+  WHERE operations.property_id = stays.property_id AND operations.stay_id = stays.id
+    AND operations.action = 'keypad_entry' AND operations.keycode_id = message_logs.keycode_id
 )`;
 
-/** A keycode matters until it ends or is used, and an early check-in message until the arrival or the next request. */
-const IS_RELEVANT = sql<SqlBool>`CASE templates.event
-  WHEN 'keycode_issued' THEN
-    EXISTS (SELECT FROM keycodes WHERE keycodes.id = message_logs.keycode_id AND ${IS_ACTIVE_KEYCODE})
-    AND NOT EXISTS (
-      SELECT FROM operations
-      WHERE operations.property_id = stays.property_id AND operations.stay_id = stays.id
-        AND operations.action = 'keypad_entry' AND operations.keycode_id = message_logs.keycode_id
-    )
-  WHEN 'checkout_reminder' THEN message_logs.at > statement_timestamp() - interval '12 hours'
-  ELSE stays.status = 'booked' AND NOT EXISTS (
-    SELECT FROM early_requests WHERE early_requests.stay_id = stays.id AND requested_at > message_logs.at
-  )
-END`;
-
-/** The failed messages of open stays that have not been resent and that the guest still needs. */
+/** The failed messages that have not been resent and that the guest still needs. */
 export function listFailedMessageRows(database: Database, propertyId: string): Promise<FailedMessageRow[]> {
+  // Starting from the open stays keeps the cost independent of how many messages have failed in the past.
+  const belongsToOpenStay = sql<SqlBool>`message_logs.stay_id = ANY(ARRAY(
+    SELECT id FROM stays WHERE property_id = ${propertyId} AND (status = 'booked' OR status = 'in_house')
+  ))`;
   return database
     .selectFrom("messageLogs")
     .innerJoin("stays", "stays.id", "messageLogs.stayId")
     .innerJoin("templates", "templates.id", "messageLogs.templateId")
     .select(["messageLogs.id", "messageLogs.stayId", "messageLogs.channel", "templates.event"])
-    .where("messageLogs.propertyId", "=", propertyId)
-    .where("messageLogs.status", "=", sql.lit("failed"))
-    .where("stays.propertyId", "=", propertyId)
-    .where(sql<SqlBool>`(stays.status = 'booked' OR stays.status = 'in_house')`)
-    .where(sql<SqlBool>`NOT ${IS_RESENT}`)
-    .where(IS_RELEVANT)
+    .where(belongsToOpenStay)
+    .where(IS_RESENDABLE_MESSAGE)
+    .where(IS_KEYCODE_UNUSED)
     .execute();
 }
 
