@@ -41,6 +41,14 @@ describe("keycode messages", () => {
     });
   });
 
+  it("escapes the guest's name in the e-mail's HTML part", async ({ backend, hotel }) => {
+    const { stay } = await sendKeycode(hotel, "email", { guestName: "<b>Elena</b>", guestEmail: "elena@mail.example" });
+
+    const html = backend.emailInbox.messages.at(-1)?.html;
+    expect(html).toContain("Dear &lt;b&gt;Elena&lt;/b&gt;,");
+    expect(html).toContain(`href="${stay.guestUrl}"`);
+  });
+
   it("logs a rejected address as failed", async ({ hotel }) => {
     const { messageLogs } = await sendKeycode(hotel, "email", { guestEmail: `elena@${REJECTED_EMAIL_DOMAIN}` });
 
