@@ -2,7 +2,7 @@ import type { EarlyRequest } from "@innlatch/contracts";
 import type { MessageChannel } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
-import { getRecipient } from "../messages/message-delivery";
+import { isTemplateDeliverable } from "../messages/message-service";
 import type { PropertyRow } from "../properties/property-repository";
 import { toStayReference } from "../stays/room-occupancy";
 import { listStayRowsById, type StayRow } from "../stays/stay-repository";
@@ -13,9 +13,7 @@ import { toRoomAvailability } from "./room-availability";
 import { attachRoomReadiness } from "./room-readiness";
 
 function listDeliverableChannels(templates: readonly TemplateRow[], stay: StayRow): MessageChannel[] {
-  return templates
-    .filter(({ enabled, channel }) => enabled && getRecipient(stay, channel) !== null)
-    .map(({ channel }) => channel);
+  return templates.filter((template) => isTemplateDeliverable(template, stay)).map(({ channel }) => channel);
 }
 
 /** Adds the current state of each request's stay, room, keycode and messages, with a fixed number of queries. */

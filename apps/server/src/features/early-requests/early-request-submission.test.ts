@@ -5,6 +5,7 @@ import {
   createTestEarlyRequest,
   createTestMember,
   createTestProperty,
+  disableTemplates,
   fetchEarlyRequest,
   fetchMessageLogs,
   fetchOperations,
@@ -124,6 +125,15 @@ describe("POST /stays/:id/early-invitation", () => {
 
     expect(await waitForMessageResults(hotel, stay)).toMatchObject([{ event: "early_invitation", status: "sent" }]);
     expect(backend.smsInbox.messages.at(-1)?.body).toContain(stay.guestUrl);
+  });
+
+  it("returns 409 template_disabled when no message would be sent", async ({ hotel }) => {
+    const stay = await createArrivingStay(hotel, 3);
+    await disableTemplates(hotel, "early_invitation");
+
+    const response = await hotel.client.post(`/stays/${stay.id}/early-invitation`);
+
+    expect(response).toMatchObject({ status: 409, data: { code: "template_disabled" } });
   });
 
   it("returns 422 when the guest page would offer no time", async ({ hotel }) => {

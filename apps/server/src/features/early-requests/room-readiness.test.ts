@@ -61,6 +61,11 @@ describe("computeRoomReadiness", () => {
       stays: [createRoomStay("in_house", "09T11:00"), createRoomStay("booked", "10T11:00")],
       expected: "occupied",
     },
+    {
+      condition: "an overdue guest is in the room during another booking",
+      stays: [createRoomStay("in_house", "10T11:00"), createRoomStay("booked", "11T09:30")],
+      expected: "occupied",
+    },
   ])("returns $expected on the arrival day when $condition", ({ stays, expected }) => {
     const result = computeRoomReadiness(ARRIVAL, stays, { timeZone: "Pacific/Auckland", now: createDate("11T09:00") });
 

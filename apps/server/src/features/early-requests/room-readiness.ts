@@ -30,6 +30,7 @@ export function computeRoomReadiness<Stay extends RoomStay>(
       roomStays.filter((stay) => stay.status === status && stay.checkOutAt <= arrival.checkInAt),
       (stay) => stay.checkOutAt.getTime(),
     );
+  const isArrivalDay = (time: Date | null): boolean => time !== null && isOnArrivalDay({ timeZone }, arrival, time);
   const inHouseStay = findLastStay("in_house");
   const bookedStay = findLastStay("booked");
   const checkedOutStay = findLastStay("checked_out");
@@ -38,7 +39,8 @@ export function computeRoomReadiness<Stay extends RoomStay>(
 
   if (inHouseStay !== undefined) {
     const hasStayBetween = upcomingStay !== null && upcomingStay.checkOutAt > inHouseStay.checkOutAt;
-    if (!hasStayBetween || inHouseStay.checkOutAt > arrival.requestedTime) {
+    const isInHouseOnArrivalDay = [now, inHouseStay.checkOutAt].some(isArrivalDay);
+    if (!hasStayBetween || isInHouseOnArrivalDay) {
       return { readiness: "occupied", precedingStay: inHouseStay };
     }
   }
@@ -47,8 +49,7 @@ export function computeRoomReadiness<Stay extends RoomStay>(
   }
   if (checkedOutStay !== undefined && upcomingStay === null) {
     // endedAt is later than checkOutAt when the guest left late or staff recorded the check-out late.
-    const departureTimes = [checkedOutStay.checkOutAt, checkedOutStay.endedAt];
-    if (departureTimes.some((time) => time !== null && isOnArrivalDay({ timeZone }, arrival, time))) {
+    if ([checkedOutStay.checkOutAt, checkedOutStay.endedAt].some(isArrivalDay)) {
       return { readiness: "vacated", precedingStay: checkedOutStay };
     }
   }

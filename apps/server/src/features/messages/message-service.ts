@@ -8,7 +8,7 @@ import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
 import { formatInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
-import { listEventTemplateRows } from "../templates/template-repository";
+import { listEventTemplateRows, type TemplateRow } from "../templates/template-repository";
 import { getRecipient, MESSAGE_DELIVERY_JOB } from "./message-delivery";
 import { insertMessages, listStayMessageRows, type MessageRow } from "./message-repository";
 
@@ -25,6 +25,10 @@ interface NewMessages {
   earlyRequestId?: string;
 }
 
+export function isTemplateDeliverable({ enabled, channel }: TemplateRow, stay: StayRow): boolean {
+  return enabled && getRecipient(stay, channel) !== null;
+}
+
 /** Logs a queued message for each channel that has an enabled template and a recipient. Returns their ids. */
 async function logMessages(
   transaction: Transaction,
@@ -33,7 +37,7 @@ async function logMessages(
 ): Promise<string[]> {
   const templates = await listEventTemplateRows(transaction, stay.propertyId, event);
   const messages = templates
-    .filter(({ enabled, channel }) => enabled && channels.includes(channel) && getRecipient(stay, channel) !== null)
+    .filter((template) => channels.includes(template.channel) && isTemplateDeliverable(template, stay))
     .map(({ id, channel }) => ({
       ...references,
       propertyId: stay.propertyId,
