@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
 import { openStay } from "@/lib/features/stays/stay-navigation";
 import { useProperty } from "@/lib/session";
-import { formatDateTime, useHotelNow } from "@/lib/time";
+import { formatShortDateTime, useHotelNow } from "@/lib/time";
 import {
   BottomSheet,
   Button,
@@ -55,7 +55,7 @@ export function ApprovalResultSheet({ request, actions }: RequestProps): ReactEl
     >
       <InlineNotice
         tone="success"
-        message={`${stay.guestName} has ${formatRoomName(stay.roomName)} from ${formatDateTime(stay.checkInAt)}.`}
+        message={`${stay.guestName} has ${formatRoomName(stay.roomName)} from ${formatShortDateTime(stay.checkInAt, now)}.`}
       />
       <RowGroup>
         <OutcomeRow icon="key-outline" title="Keycode" outcome={keycodeOutcome} />

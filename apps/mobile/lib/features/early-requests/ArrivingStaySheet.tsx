@@ -12,6 +12,7 @@ function toStayOption({ id, guestName, roomName, checkInAt, pendingEarlyRequestT
   return {
     value: id,
     label: guestName,
+    icon: "person-outline",
     description:
       pendingEarlyRequestTime === null ? arrival : `${arrival} · asks for ${formatTime(pendingEarlyRequestTime)}`,
   };

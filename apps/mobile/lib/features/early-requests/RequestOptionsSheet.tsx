@@ -7,7 +7,7 @@ import { formatTime, useHotelNow } from "@/lib/time";
 import { BottomSheet, Button, ErrorNotice, ListRow, MenuRow, RowGroup, runAfterSheetsClose, Text } from "@/lib/ui";
 import { defineAlternativeRoomsQuery } from "./early-request-queries";
 import { listLaterTimeOptions } from "./request-times";
-import { formatConflictMessage } from "./request-wording";
+import { formatApproveLabel, formatConflictMessage } from "./request-wording";
 import type { RequestProps } from "./use-request-actions";
 
 function MoveRoomRow({ request, actions }: RequestProps): ReactElement {
@@ -48,14 +48,27 @@ export function RequestOptionsSheet({ request, actions }: RequestProps): ReactEl
     runAfterSheetsClose(() => openStay(stayId));
   }
 
+  const footer = (
+    <>
+      {/* The room can become free while the sheet is open. */}
+      {openSheetName === "refusal" && conflictingStay === null && (
+        <Button
+          label={formatApproveLabel(request, now)}
+          isWrite
+          onPress={() => actions.approveRequestedTime(request)}
+        />
+      )}
+      <Button variant="neutral" label="Decide later" onPress={closeSheet} />
+    </>
+  );
   return (
     <BottomSheet
       isOpen={openSheetName === "options" || openSheetName === "refusal"}
       onClose={closeSheet}
       title={isRefusal ? `Can't approve ${formatTime(request.requestedTime)} yet` : "Other options"}
-      footer={<Button variant="neutral" label="Decide later" onPress={closeSheet} />}
+      footer={footer}
     >
-      <ErrorNotice message={formatConflictMessage(request, now)} />
+      {isRefusal && <ErrorNotice message={formatConflictMessage(request, now)} />}
       <RowGroup>
         {conflictingStay && (
           <MenuRow

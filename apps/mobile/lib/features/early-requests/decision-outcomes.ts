@@ -1,5 +1,7 @@
 import type { EarlyRequest, LockSyncStatus, MessageLog } from "@innlatch/contracts";
 import { formatMaskedKeycode, formatRoomName, type MessageChannel, type StayStatus } from "@innlatch/domain";
+import { INLINE_CHANNEL_LABELS } from "@/lib/features/messages/message-text";
+import { formatList } from "@/lib/text";
 import { formatShortDateTime } from "@/lib/time";
 import type { RequestCheck } from "./request-checks";
 import { isBefore } from "./request-times";
@@ -9,12 +11,10 @@ export interface Outcome extends RequestCheck {
   label: string;
 }
 
-export interface OutcomeContext {
+interface OutcomeContext {
   now: string;
   isGatewayConnected: boolean;
 }
-
-const CHANNEL_NAMES: Record<MessageChannel, string> = { sms: "SMS", email: "e-mail" };
 
 const STAY_STATUS_CHECKS: Record<Exclude<StayStatus, "booked">, RequestCheck> = {
   in_house: { tone: "success", text: "The guest has checked in" },
@@ -24,7 +24,7 @@ const STAY_STATUS_CHECKS: Record<Exclude<StayStatus, "booked">, RequestCheck> = 
 
 /** "SMS and e-mail" */
 export function formatChannelNames(channels: readonly MessageChannel[]): string {
-  return channels.map((channel) => CHANNEL_NAMES[channel]).join(" and ");
+  return formatList(channels.map((channel) => INLINE_CHANNEL_LABELS[channel]));
 }
 
 /** Whether the arriving guest has no keycode that opens the room at check-in. */

@@ -15,7 +15,7 @@ function getVacancyCheck({ readiness, precedingStay }: RoomAvailability, now: st
     return { tone: "success", text: "Previous guest left · may need cleaning" };
   }
   if (precedingStay === null) {
-    return { tone: "success", text: "No other stay in the room that day" };
+    return { tone: "success", text: "No other booking that day" };
   }
   const checkOutTime = formatShortDateTime(precedingStay.checkOutAt, now);
   return { tone: "neutral", text: `Booked for ${precedingStay.guestName} until ${checkOutTime}` };
@@ -57,7 +57,9 @@ function getKeycodeCheck({ roomKeycode, stay }: EarlyRequest, now: string): Requ
 
 export function listPendingChecks(request: EarlyRequest, now: string): RequestCheck[] {
   const checks = [...listRoomChecks(request, now), getKeycodeCheck(request, now)];
-  if (isBefore(request.requestedTime, now)) {
+  if (isBefore(request.stay.checkInAt, now)) {
+    checks.push({ tone: "neutral", text: "Check-in time has passed, so the room is already theirs" });
+  } else if (isBefore(request.requestedTime, now)) {
     checks.push({
       tone: "warning",
       text: `${formatTime(request.requestedTime)} has passed · the guest may be waiting`,

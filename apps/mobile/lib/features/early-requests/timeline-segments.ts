@@ -50,7 +50,7 @@ function getFirstSegment(request: EarlyRequest, isOverdue: boolean): TimelineSeg
   if (findDeparture(request) !== null) {
     return { kind: "preceding", durationMinutes };
   }
-  const label = isOverdue ? { title: "Overdue", caption: "Still in" } : { title: "Free", caption: "Overnight" };
+  const label = isOverdue ? { title: "Overdue", caption: "Still in" } : { title: "Free", caption: "Not booked" };
   return { kind: "free", durationMinutes, label };
 }
 

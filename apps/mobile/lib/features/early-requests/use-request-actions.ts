@@ -1,7 +1,7 @@
 import type { DecideEarlyRequestBody, EarlyRequest } from "@innlatch/contracts";
 import { useState } from "react";
-import { STAY_WRITE_DEPENDENCIES } from "@/lib/features/stays/stay-queries";
 import { apiClient, getErrorMessage, hasErrorCode, queryClient, useApiMutation } from "@/lib/api";
+import { STAY_WRITE_DEPENDENCIES } from "@/lib/features/stays/stay-queries";
 import { showToast } from "@/lib/ui";
 import { defineEarlyRequestQuery } from "./early-request-queries";
 import { getDefaultApprovalTime } from "./request-times";
