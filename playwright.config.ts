@@ -22,6 +22,11 @@ export default defineConfig({
   },
   projects: [
     { name: "tests", testDir: "e2e/tests" },
-    { name: "screens", testDir: "e2e/screens", timeout: 240_000, use: { deviceScaleFactor: 2 } },
+    {
+      name: "screens",
+      testDir: "e2e/screens",
+      timeout: 240_000,
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
   ],
 });
