@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
-import { Button, EmptyState, FormScreen, FormTextField, ScrollContent, StackScreen, Text } from "@/lib/ui";
+import { Button, EmptyState, FormScreen, FormTextField, IconHalo, ScrollContent, StackScreen, Text } from "@/lib/ui";
 
 const TITLE = "Forgot password";
 
@@ -48,8 +48,9 @@ export function ForgotPasswordScreen(): ReactElement {
       errorMessage={form.formState.errors.root?.message}
       submit={{ label: "Send reset link", onPress: submitForm }}
     >
-      <Text color="muted">
-        {"Enter the address you sign in with, and we'll e-mail you a link to choose a new password."}
+      <IconHalo icon="lock-open-outline" />
+      <Text color="muted" align="center">
+        Enter the address you sign in with to get a link for a new password.
       </Text>
       <FormTextField
         control={form.control}

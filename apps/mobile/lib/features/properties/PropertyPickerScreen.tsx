@@ -9,6 +9,7 @@ import {
   Column,
   EmptyState,
   InlineNotice,
+  ListRow,
   MenuRow,
   Row,
   RowGroup,
@@ -19,6 +20,26 @@ import {
 } from "@/lib/ui";
 import { DeleteAccountButton } from "./DeleteAccountButton";
 import { useReturnOnBackPress } from "./use-return-on-back-press";
+
+function NoPropertyState({ canCreateProperty }: { canCreateProperty: boolean }): ReactElement {
+  if (!canCreateProperty) {
+    return (
+      <EmptyState
+        isCompact
+        icon="business-outline"
+        title="No property yet"
+        message="Ask your hotel's admin to invite you."
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      <ListRow icon="business-outline" title="Name your property" subtitle="With its check-in and check-out times" />
+      <ListRow icon="bed-outline" title="Add rooms and locks" subtitle="A whole floor of rooms at once" />
+      <ListRow icon="key-outline" title="Welcome your first guest" subtitle="With a keycode by SMS or e-mail" />
+    </RowGroup>
+  );
+}
 
 export function PropertyPickerScreen(): ReactElement {
   const { user, members } = useAccount();
@@ -59,16 +80,7 @@ export function PropertyPickerScreen(): ReactElement {
             ))}
           </RowGroup>
         ) : (
-          <EmptyState
-            isCompact
-            icon="business-outline"
-            title="No property yet"
-            message={
-              user.canCreateProperty
-                ? "Name your hotel, then add its rooms, gateway and devices."
-                : "Ask your hotel's admin to invite you."
-            }
-          />
+          <NoPropertyState canCreateProperty={user.canCreateProperty} />
         )}
         <Column justify="flex-end" style={styles.actions}>
           {user.canCreateProperty && (

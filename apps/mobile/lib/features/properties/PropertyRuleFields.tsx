@@ -3,13 +3,25 @@ import { MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from "@innlatch/domain";
 import type { ComponentProps, ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { formatDuration } from "@/lib/time";
-import { FormTextField, ListRow, RowGroup, SectionHeader, Stepper, Text } from "@/lib/ui";
+import { Card, FormTextField, Row, SectionHeader, SelectField, Stepper, Text } from "@/lib/ui";
 import type { PropertyFormValues } from "./property-form";
 
-const EARLY_WINDOW_STEP_MINUTES = 30;
+function formatEarlyWindow(minutes: number): string {
+  return minutes === 0 ? "Not before check-in" : `${formatDuration(minutes)} before check-in`;
+}
+
+const EARLY_WINDOW_OPTIONS = [0, 30, 60, 120, 240, 480, MAX_EARLY_WINDOW_MINUTES].map((minutes) => ({
+  value: String(minutes),
+  label: formatEarlyWindow(minutes),
+}));
 
 function TemperatureRow({ title, ...stepperProps }: { title: string } & ComponentProps<typeof Stepper>): ReactElement {
-  return <ListRow title={title} control={<Stepper {...stepperProps} formatValue={(value) => `${value}°`} />} />;
+  return (
+    <Row justify="space-between" isWrapping>
+      <Text variant="bodyStrong">{title}</Text>
+      <Stepper {...stepperProps} formatValue={(value) => `${value} °C`} />
+    </Row>
+  );
 }
 
 /** The settings that a new property takes by default. Needs a FormProvider. */
@@ -22,28 +34,20 @@ export function PropertyRuleFields(): ReactElement {
   return (
     <>
       <SectionHeader variant="overline" title="Keycodes" />
-      <RowGroup>
-        <ListRow
-          title="Early window"
-          control={
-            <Stepper
-              label="early window"
-              value={earlyWindow.field.value}
-              onChange={earlyWindow.field.onChange}
-              min={0}
-              max={MAX_EARLY_WINDOW_MINUTES}
-              step={EARLY_WINDOW_STEP_MINUTES}
-              formatValue={formatDuration}
-            />
-          }
-        />
-      </RowGroup>
+      <SelectField
+        label="Early window"
+        placeholder={formatEarlyWindow(earlyWindow.field.value)}
+        icon="time-outline"
+        options={EARLY_WINDOW_OPTIONS}
+        value={String(earlyWindow.field.value)}
+        onChange={(value) => earlyWindow.field.onChange(Number(value))}
+      />
       <Text variant="caption" color="muted">
-        {"How long before a stay's check-in staff can make its keycode start."}
+        The earliest that staff can make a keycode start. Early check-in requests can go beyond it.
       </Text>
 
-      <SectionHeader variant="overline" title="Guests can set the thermostat (°C)" />
-      <RowGroup>
+      <SectionHeader variant="overline" title="Guests can set the thermostat" />
+      <Card>
         <TemperatureRow
           title="As low as"
           label="lowest temperature"
@@ -60,7 +64,7 @@ export function PropertyRuleFields(): ReactElement {
           min={minTemperature.field.value}
           max={MAX_TEMPERATURE_C}
         />
-      </RowGroup>
+      </Card>
 
       <SectionHeader variant="overline" title="Energy" />
       <FormTextField

@@ -22,11 +22,18 @@ export function findTimeZone(timeZones: readonly TimeZone[], name: string): Time
   return timeZones.find((zone) => zone.name === name) ?? timeZones.find((zone) => zone.aliases.includes(name));
 }
 
+/** `origin`, then the zones of its country, then the others by their difference in UTC offset. */
+function sortByProximity(timeZones: readonly TimeZone[], origin: TimeZone): TimeZone[] {
+  const getDistance = (zone: TimeZone): number =>
+    zone.countryCode === origin.countryCode ? -1 : Math.abs(zone.utcOffsetMinutes - origin.utcOffsetMinutes);
+  const otherZones = timeZones.filter((zone) => zone !== origin);
+  return [origin, ...otherZones.sort((first, second) => getDistance(first) - getDistance(second))];
+}
+
 /** The selected zone comes first, also when `selectedName` is one of its aliases. */
 export function listTimeZoneOptions(timeZones: readonly TimeZone[], selectedName: string): Option[] {
   const selectedZone = findTimeZone(timeZones, selectedName);
-  const otherZones = timeZones.filter((zone) => zone !== selectedZone);
-  return (selectedZone ? [selectedZone, ...otherZones] : otherZones).map((zone) => ({
+  return (selectedZone ? sortByProximity(timeZones, selectedZone) : timeZones).map((zone) => ({
     value: zone === selectedZone ? selectedName : zone.name,
     label: `${formatTimeZoneCity(zone.name)} (${formatUtcOffset(zone.utcOffsetMinutes)})`,
     description: `${zone.countryName} · ${zone.mainCities.join(", ")}`,

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
 import { useAccount } from "@/lib/session";
-import { FormScreen, FormTextField, ValueTile } from "@/lib/ui";
+import { FormScreen, FormTextField, ListRow, RowGroup } from "@/lib/ui";
 
 export function ProfileScreen(): ReactElement {
   const { user } = useAccount();
@@ -37,7 +37,9 @@ export function ProfileScreen(): ReactElement {
         autoComplete="name"
         hint="Your colleagues see this name in the history."
       />
-      <ValueTile label="You sign in with" value={user.email} />
+      <RowGroup>
+        <ListRow icon="mail-outline" tone="neutral" title="You sign in with" subtitle={user.email} />
+      </RowGroup>
     </FormScreen>
   );
 }

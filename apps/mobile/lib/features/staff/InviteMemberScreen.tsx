@@ -66,7 +66,7 @@ export function InviteMemberScreen(): ReactElement {
         render={({ field }) => <RolePicker value={field.value} onChange={field.onChange} />}
       />
       <Text variant="caption" color="muted">
-        They get an e-mail with a link to join, which works for {INVITATION_LIFETIME_DAYS} days.
+        They get a link by e-mail, valid for {INVITATION_LIFETIME_DAYS} days.
       </Text>
     </FormScreen>
   );

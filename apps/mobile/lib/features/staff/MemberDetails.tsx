@@ -12,6 +12,7 @@ import {
   RowGroup,
   StatusPill,
   Text,
+  useIsNarrow,
   type IconName,
 } from "@/lib/ui";
 import type { MemberActionType } from "./member-actions";
@@ -72,6 +73,7 @@ const ACTION_ROWS: ActionRow[] = [
 
 export function MemberDetails({ member, onAction }: MemberDetailsProps): ReactElement {
   const now = useHotelNow();
+  const isNarrow = useIsNarrow();
   const { joinedAt, invitation, deletionRequestedAt } = member;
   return (
     <>
@@ -83,7 +85,7 @@ export function MemberDetails({ member, onAction }: MemberDetailsProps): ReactEl
           <StatusPill label={getMemberPill(member).label} tone="onHero" />
         </Row>
         <Column gap="xxs">
-          <Text role="heading" aria-level={2} variant="title" color="onHero">
+          <Text role="heading" aria-level={2} variant={isNarrow ? "subtitle" : "title"} color="onHero">
             {member.name}
           </Text>
           <Text selectable variant="caption" color="onHeroMuted">

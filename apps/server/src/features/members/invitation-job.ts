@@ -21,7 +21,7 @@ function createInvitationEmail(
     to: member.invitedEmail,
     subject: `Join ${propertyName} on Innlatch`,
     propertyName,
-    heading: "You're invited to join the team",
+    heading: "Join the team",
     paragraphs: [
       `Hi ${member.name},`,
       `${inviterName} has invited you to join ${propertyName} as ${ROLE_PHRASES[member.role]}. ` +
@@ -29,7 +29,7 @@ function createInvitationEmail(
       `This link works once, for the next ${INVITATION_LIFETIME_DAYS} days.`,
     ],
     action: { label: "Accept invitation", url },
-    footnote: "If you weren't expecting this, you can ignore this e-mail.",
+    footnote: "Not expecting this? You can ignore it.",
   };
 }
 

@@ -1,0 +1,110 @@
+import { REJECTED_EMAIL_DOMAIN } from "@innlatch/dev/fakes/smtp-inbox";
+import {
+  createArrivingStay,
+  createTestEarlyRequest,
+  createTestMember,
+  createTestSpace,
+  createTestStay,
+  inviteTestMember,
+  type TestHotel,
+} from "@innlatch/dev/testing";
+import type { Page } from "@playwright/test";
+import { captureRequestStates, captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { openApp } from "../support/open-app";
+
+async function createTeam(hotel: TestHotel): Promise<void> {
+  await createTestMember(hotel, { name: "Daniel Reyes", email: "daniel@harbour.example" });
+  const requester = await createTestMember(hotel, {
+    name: "Maximiliana Featherstonehaugh-Villanueva",
+    email: "maximiliana.featherstonehaugh@harbour.example",
+  });
+  await requester.client.post("/me/deletion-request");
+  const formerMember = await createTestMember(hotel, { name: "Tom Ellery", email: "tom@harbour.example" });
+  await hotel.client.patch(`/members/${formerMember.id}`, { active: false });
+  await inviteTestMember(hotel, { email: "sofia@harbour.example" });
+  await inviteTestMember(hotel, { name: "Jonas Weber", email: `jonas@${REJECTED_EMAIL_DOMAIN}` });
+}
+
+async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
+  await page.getByRole("button", { name: buttonName }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, name);
+  await page.getByRole("button", { name: "Dismiss", exact: true }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+test("more and staff", async ({ page, hotel }) => {
+  await createTeam(hotel);
+  await createTestSpace(hotel, { name: "Gym", kind: "common" });
+  const stay = await createArrivingStay(hotel, 2);
+  await createTestEarlyRequest(hotel, stay);
+  await hotel.client.post(`/stays/${stay.id}/deletion-request`);
+
+  await openApp(page, hotel.admin, "/more");
+  await expect(page.getByText("3 active")).toBeVisible();
+  await captureScreen(page, "more-admin");
+
+  await page.getByRole("button", { name: /^Staff/ }).click();
+  await expect(page.getByText("Data deletion requests")).toBeVisible();
+  await captureScreen(page, "staff-list");
+  await captureSheet(page, /Ines Carvalho/, "staff-guest-erasure");
+
+  await page.getByRole("button", { name: /Jonas Weber/ }).click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "staff-member-not-sent");
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: /Maximiliana.+Confirm/ }).click();
+  await expect(page.getByText(/^Asked for data deletion/)).toBeVisible();
+  await captureScreen(page, "staff-member-deletion");
+  await captureSheet(page, "Erase personal data", "staff-member-erasure");
+});
+
+test("more for staff", async ({ page, hotel }) => {
+  await openApp(page, await createTestMember(hotel), "/more");
+  await expect(page.getByText("1 room")).toBeVisible();
+  await captureScreen(page, "more-staff");
+});
+
+test("invite staff", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/staff/new");
+  await page.getByLabel("Name").fill("Maya Chen");
+  await page.getByLabel("E-mail").fill(hotel.admin.email);
+  await page.getByRole("button", { name: "Send invitation" }).click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "staff-invite-error");
+});
+
+test("staff request states", async ({ page, hotel }) => {
+  await captureRequestStates(page, {
+    name: "staff",
+    member: hotel.admin,
+    screenPath: "/staff",
+    requestPath: "/members",
+  });
+});
+
+test("settings", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/settings");
+  await expect(page.getByText("Open with Face ID")).toBeVisible();
+  await captureScreen(page, "settings");
+  await captureSheet(page, "Request data deletion", "settings-deletion");
+
+  await page.getByRole("button", { name: "Change password" }).click();
+  await expect(page.getByRole("button", { name: "Save password" })).toBeVisible();
+  await captureScreen(page, "settings-password");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Maya Chen" }).click();
+  await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
+  await captureScreen(page, "settings-profile");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  page.once("dialog", (dialog) => dialog.accept());
+  await page.getByRole("switch", { name: "App lock" }).click();
+  await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Innlatch is locked" })).toBeVisible();
+  await captureScreen(page, "settings-app-lock");
+});

@@ -1,0 +1,80 @@
+import {
+  addTestMembership,
+  createTestMember,
+  createTestProperty,
+  createTestStay,
+  createTestUser,
+} from "@innlatch/dev/testing";
+import { expect, test } from "../support/fixtures";
+import { openApp, signInThroughForm } from "../support/open-app";
+
+test("creates a property in the phone's time zone and opens Rooms setup", async ({ page, backend }) => {
+  const user = await createTestUser(backend, { canCreateProperty: true });
+  await signInThroughForm(page, user.email);
+  await page.getByRole("button", { name: "Set up your property" }).click();
+  await page.getByLabel("Property name").fill("Pacific Inn");
+  await expect(page.getByRole("button", { name: /^Time zone: Los Angeles/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Country: United States (+1)" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Create property" }).click();
+
+  await expect(page.getByRole("heading", { name: "No rooms yet" })).toBeVisible();
+});
+
+test("saves property settings", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/property");
+  await page.getByRole("button", { name: /^Time zone/ }).click();
+  await page.getByRole("searchbox").fill("mumbai");
+  await page.getByRole("radio", { name: /^Kolkata/ }).click();
+  await page.getByRole("button", { name: "Increase lowest temperature" }).click();
+  await page.getByLabel(/^Daily baseline/).fill("84,5");
+
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Property saved")).toBeVisible();
+  expect((await hotel.client.get(`/properties/${hotel.property.id}`)).data).toMatchObject({
+    timeZone: "Asia/Kolkata",
+    countryCode: "IN",
+    guestMinTemperatureC: 17,
+    dailyBaselineKwh: 84.5,
+  });
+});
+
+test("shows none of the previous property's data after a switch", async ({ page, backend, hotel }) => {
+  const stay = await createTestStay(hotel);
+  const otherProperty = await createTestProperty(backend, { name: "The Old Mill" });
+  await openApp(page, await addTestMembership(otherProperty, hotel.admin.session.user), "/stays");
+  await expect(page.getByText(stay.guestName)).toBeVisible();
+  // Unanswered requests leave only cached data on the screen.
+  await page.route(`${backend.url}/stays?*`, () => undefined);
+
+  await page.getByRole("tab", { name: "More" }).click();
+  await page.getByRole("button", { name: "Switch property", exact: true }).click();
+  await page.getByRole("button", { name: /^The Old Mill/ }).click();
+  await page.getByRole("tab", { name: "Stays" }).click();
+
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(page.getByText(stay.guestName)).toHaveCount(0);
+});
+
+test("deletes a property after its name is typed, even with unsaved settings", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/property");
+  await page.getByRole("button", { name: "Increase lowest temperature" }).click();
+  await page.getByRole("button", { name: "Delete property" }).click();
+  const confirmButton = page.getByRole("dialog").getByRole("button", { name: "Delete property" });
+  await expect(confirmButton).toBeDisabled();
+
+  await page.getByRole("dialog").getByRole("textbox").fill("harbour house ");
+  await confirmButton.click();
+
+  await expect(page.getByText("Welcome to Innlatch")).toBeVisible();
+});
+
+test("closes a property that another admin deletes", async ({ page, hotel }) => {
+  await openApp(page, await createTestMember(hotel), "/more");
+  await expect(page.getByText("1 room")).toBeVisible();
+
+  await hotel.client.delete(`/properties/${hotel.property.id}`);
+
+  await expect(page.getByText("You no longer have access to Harbour House.")).toBeVisible();
+});
