@@ -21,9 +21,7 @@ export function formatInlineDeviceName(name: string): string {
 
 /** Returns "Room 203 door" or "Gym door". A name that already contains the name of its space is unchanged. */
 export function formatDeviceName(device: { name: string; spaceName: string; spaceKind: SpaceKind }): string {
-  const { name, spaceName, spaceKind } = device;
-  if (` ${name} `.toLowerCase().includes(` ${spaceName} `.toLowerCase())) {
-    return name;
-  }
-  return `${formatSpaceName({ name: spaceName, kind: spaceKind })} ${formatInlineDeviceName(name)}`;
+  const spaceName = formatSpaceName({ name: device.spaceName, kind: device.spaceKind });
+  const hasSpaceName = ` ${device.name} `.toLowerCase().includes(` ${spaceName} `.toLowerCase());
+  return hasSpaceName ? device.name : `${spaceName} ${formatInlineDeviceName(device.name)}`;
 }

@@ -1,5 +1,6 @@
-import type { Grant, LockSyncError, Property } from "@innlatch/contracts";
+import type { Grant, Property } from "@innlatch/contracts";
 import { formatInlineDeviceName } from "@innlatch/domain";
+import { SYNC_ERROR_TEXTS } from "@/lib/features/keycodes/lock-sync-text";
 import { formatCount } from "@/lib/text";
 import { formatShortDateTime } from "@/lib/time";
 
@@ -16,12 +17,6 @@ export interface GrantDescription {
   /** Further lines, such as who changed the grant. */
   details: string[];
 }
-
-const SYNC_ERROR_TEXTS: Record<LockSyncError, string> = {
-  no_free_slot: "lock is full",
-  refused: "lock refused it",
-  code_missing: "resend the keycode",
-};
 
 function formatPendingStatus(grant: Grant, { property }: GrantContext): string {
   if (!property.isGatewayConnected) {

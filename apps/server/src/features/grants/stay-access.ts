@@ -1,34 +1,44 @@
 import { computeDeviceAccess, type DeviceAccess } from "@innlatch/domain";
+import { keyBy, sortBy } from "es-toolkit";
 import { sql } from "kysely";
 import type { Database } from "../../database/database";
 import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
 import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
+import { listSpaceRowsById } from "../spaces/space-repository";
 import type { StayRow } from "../stays/stay-repository";
 import { listNamedGrantRows, type NamedGrantRow } from "./grant-repository";
 import { listLockKeycodeRows, type LockKeycodeRow } from "./lock-keycode-repository";
 
 export interface StayDeviceAccess extends DeviceAccess {
   device: DeviceRow;
+  floor: number | null;
   grant: NamedGrantRow | undefined;
   lockKeycodes: LockKeycodeRow[];
 }
 
-/** The stay's access to each device of its room and of the common areas, room first. */
+/** The stay's access to each device of its room and of the common areas. The room is first, then the entrances. */
 export async function listStayDeviceAccess(database: Database, stay: StayRow): Promise<StayDeviceAccess[]> {
   const devices = await queryDeviceRows(database, stay.propertyId, [
     sql`(spaces.kind = 'common' OR spaces.id = ${stay.roomId})`,
   ]);
+  const spaceIds = devices.map((device) => device.spaceId);
+  const spacesById = keyBy(await listSpaceRowsById(database, stay.propertyId, spaceIds), (space) => space.id);
   const grants = await listNamedGrantRows(database, { stayId: stay.id });
   const activeKeycodes = await listActiveKeycodeRows(database, stay);
   const lockKeycodes = await listLockKeycodeRows(database, { stayId: stay.id });
 
-  return devices.map((device) => {
+  const accessList = devices.map((device) => {
     const grant = grants.find(({ deviceId }) => deviceId === device.id);
     return {
       ...computeDeviceAccess({ stay, device, grantAllowed: grant?.allowed ?? null, activeKeycodes }),
       device,
+      floor: spacesById[device.spaceId]?.floor ?? null,
       grant,
       lockKeycodes: lockKeycodes.filter(({ deviceId }) => deviceId === device.id),
     };
   });
+  return sortBy(accessList, [
+    ({ device }) => device.spaceKind !== "room",
+    ({ device }) => !spacesById[device.spaceId]?.isDefaultKeycodeSpace,
+  ]);
 }

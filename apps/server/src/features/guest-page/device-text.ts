@@ -59,7 +59,7 @@ function describeError(error: OperationError | null, limits: TemperatureLimits):
       return "It didn't answer in time.";
     case "device_offline":
     case "unknown_device":
-      return "It's offline. The front desk can help.";
+      return "It's offline.";
     case "gateway_offline":
       return "The hotel's controls are offline.";
     case "out_of_range":
@@ -71,9 +71,9 @@ function describeError(error: OperationError | null, limits: TemperatureLimits):
 
 export function describeFailure(device: DeviceRow, command: CommandRow, limits: TemperatureLimits): string {
   const { action, params, error } = command;
+  const setpoint = params.temperatureC === undefined ? "the temperature" : `${params.temperatureC} °C`;
+  const position = action === "turn_on" ? "on" : "off";
   const attempt =
-    params.temperatureC === undefined
-      ? `turn ${action === "turn_on" ? "on" : "off"} the ${formatInlineDeviceName(device.name)}`
-      : `set ${params.temperatureC} °C`;
+    action === "set_temperature" ? `set ${setpoint}` : `turn ${position} the ${formatInlineDeviceName(device.name)}`;
   return `Couldn't ${attempt}. ${describeError(error, limits)}`;
 }

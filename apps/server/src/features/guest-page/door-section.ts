@@ -1,14 +1,12 @@
 import { formatDeviceName, formatFloorName, formatSpaceName, getSpaceIconName } from "@innlatch/domain";
 import { partition } from "es-toolkit";
-import type { Database } from "../../database/database";
 import { compileTemplate, type Notice } from "../../web-pages/templates";
 import type { StayDeviceAccess } from "../grants/stay-access";
-import { listSpaceRowsById } from "../spaces/space-repository";
 import { renderRowList, type RowContent } from "./row-content";
 
-const renderSection = compileTemplate<{ doorList: string; notice: Notice | null }>(/* html */ `
-  <section class="stack" aria-label="Your code opens">
-    <h2>Your code opens</h2>
+const renderSection = compileTemplate<{ heading: string; doorList: string; notice: Notice | null }>(/* html */ `
+  <section class="stack" aria-label="<%= it.heading %>">
+    <h2><%= it.heading %></h2>
     <%~ it.doorList %>
     <%~ it.renderNotice(it.notice) %>
   </section>
@@ -34,23 +32,16 @@ function getDoorNotice(readyCount: number, waitingCount: number): Notice | null 
 }
 
 /** Lists only the doors that the guest may open and whose lock has confirmed the code. */
-export async function renderDoorSection(
-  database: Database,
-  propertyId: string,
-  accessList: StayDeviceAccess[],
-): Promise<string> {
+export function renderDoorSection(accessList: StayDeviceAccess[]): string {
   const locks = accessList.filter(({ device }) => device.type === "lock");
   if (locks.length === 0) {
     return "";
   }
   const allowedLocks = locks.filter(({ keycodeIds }) => keycodeIds.length > 0);
   const [readyLocks, waitingLocks] = partition(allowedLocks, hasInstalledKeycode);
-  const spaceIds = readyLocks.map(({ device }) => device.spaceId);
-  const spaces = await listSpaceRowsById(database, propertyId, spaceIds);
 
-  const doors = readyLocks.map(({ device }): RowContent => {
+  const doors = readyLocks.map(({ device, floor }): RowContent => {
     const space = { name: device.spaceName, kind: device.spaceKind };
-    const floor = spaces.find(({ id }) => id === device.spaceId)?.floor ?? null;
     const hasSeveralDoors = locks.filter((lock) => lock.device.spaceId === device.spaceId).length > 1;
     return {
       iconName: `${getSpaceIconName(space)}-outline`,
@@ -59,5 +50,9 @@ export async function renderDoorSection(
       caption: floor === null ? null : formatFloorName(floor),
     };
   });
-  return renderSection({ doorList: renderRowList(doors), notice: getDoorNotice(doors.length, waitingLocks.length) });
+  return renderSection({
+    heading: doors.length > 0 ? "Your code opens" : "Your door code",
+    doorList: renderRowList(doors),
+    notice: getDoorNotice(doors.length, waitingLocks.length),
+  });
 }

@@ -21,7 +21,7 @@ h2 { padding-top: 4px; }
 .switch::after { top: 9px; left: 2px; width: 25px; height: 25px; background: #ffffff; box-shadow: 0 1px 3px rgb(15 23 42 / 16%); }
 .switch[aria-checked="true"]::before { background: var(--primary); }
 .switch[aria-checked="true"]::after { left: 21px; background: var(--on-primary); }
-.stepper { display: flex; align-items: center; justify-content: space-between; max-width: 17rem; margin: 0 auto 18px; }
+.stepper { display: flex; align-items: center; justify-content: space-between; max-width: 17rem; margin: 4px auto 18px; }
 .stepper strong { font-size: 2.5rem; line-height: 1.2; letter-spacing: -0.02em; white-space: nowrap; }
 .stepper button {
   display: grid; flex: none; place-items: center; width: 52px; height: 52px; border-radius: 50%;

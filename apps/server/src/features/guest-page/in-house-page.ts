@@ -49,17 +49,14 @@ export async function createInHouseContent(
   const checkOutTime = formatHotelDateTime(stay.checkOutAt, property.timeZone);
 
   return {
-    greeting: "Welcome",
+    greeting: isOverdue ? "Hello" : "Welcome",
     caption: `${formatRoomName(stay.roomName)} · ${isOverdue ? "check-out was" : "until"} ${checkOutTime}`,
     notices: [
       isDenied ? ACCESS_DENIED_NOTICE : null,
       isOverdue ? OVERDUE_NOTICE : null,
       devices.length > 0 && !gateway?.connectionId ? GATEWAY_OFFLINE_NOTICE : null,
     ],
-    sections: [
-      renderDeviceSections(guest, devices, isDenied ? undefined : command),
-      await renderDoorSection(database, property.id, accessList),
-    ],
+    sections: [renderDeviceSections(guest, devices, isDenied ? undefined : command), renderDoorSection(accessList)],
     refresh: command?.result === "pending" ? getCommandRefresh(guest, command) : undefined,
   };
 }
