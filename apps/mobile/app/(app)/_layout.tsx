@@ -19,6 +19,7 @@ export default function AppLayout(): ReactElement {
         <Stack.Screen name="keycodes/new" options={MODAL_OPTIONS} />
         <Stack.Screen name="keycodes/[id]" options={MODAL_OPTIONS} />
         <Stack.Screen name="stays/new" options={MODAL_OPTIONS} />
+        <Stack.Screen name="stays/[id]/change" options={MODAL_OPTIONS} />
         <Stack.Screen name="settings/password" options={MODAL_OPTIONS} />
         <Stack.Screen name="settings/profile" options={MODAL_OPTIONS} />
         <Stack.Protected guard={isAdmin}>

@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { apiClient, useApiQuery } from "@/lib/api";
+import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { useIsAdmin, useProperty } from "@/lib/session";
 import { toLocalDateTime, useHotelNow } from "@/lib/time";
 import { EmptyState, FormScreen, ScrollContent, StackScreen } from "@/lib/ui";
-import { defineSpacesQuery } from "../spaces/space-queries";
 import { GuestFields } from "./GuestFields";
 import { RoomConflictNotice } from "./RoomConflictNotice";
 import { RoomField } from "./RoomField";
@@ -22,7 +22,7 @@ function NewStayForm(): ReactElement {
   // A walk-in starts at the instant of the save. The start of that minute could precede the room's last check-out.
   const isWalkIn = (checkInAt: string): boolean => checkInAt === toLocalDateTime(openedAt);
 
-  const { form, mutation } = useStayForm({
+  const { form, mutation, clearSaveError } = useStayForm({
     defaultValues: {
       guestName: "",
       guestPhone: "",
@@ -56,8 +56,8 @@ function NewStayForm(): ReactElement {
       submit={{ label: "Create stay", onPress: form.handleSubmit((body) => mutation.mutate(body)) }}
     >
       <GuestFields form={form} />
-      <StayDateFields form={form} onChange={mutation.reset} />
-      <RoomField form={form} interval={interval} onChange={mutation.reset} />
+      <StayDateFields form={form} onChange={clearSaveError} />
+      <RoomField form={form} interval={interval} onChange={clearSaveError} />
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useIsOnline, usePagedQuery } from "@/lib/api";
+import { formatList } from "@/lib/text";
 import { useHotelNow } from "@/lib/time";
 import { EmptyState, GroupedList, NoMatchesState, QueryContent } from "@/lib/ui";
 import { getStayGroupTitle, matchesStaySearch } from "./stay-list-text";
@@ -44,7 +45,7 @@ function OtherTabMatches({ tab, search, onSelectTab, onClearSearch }: StayListPr
     <EmptyState
       icon="search-outline"
       title={`Not under ${STAY_TAB_LABELS[tab]}`}
-      message={`This search has matches under ${matchingTabs.map((value) => STAY_TAB_LABELS[value]).join(" and ")}.`}
+      message={`This search has matches under ${formatList(matchingTabs.map((value) => STAY_TAB_LABELS[value]))}.`}
       action={{ label: `Show ${STAY_TAB_LABELS[firstTab]}`, onPress: () => onSelectTab(firstTab) }}
     />
   );

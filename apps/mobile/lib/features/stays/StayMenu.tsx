@@ -1,8 +1,8 @@
 import type { Stay } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Linking } from "react-native";
+import { openHistory } from "@/lib/features/history/history-navigation";
 import { ActionSheet, IconButton, showToast } from "@/lib/ui";
 import { EndStaySheet } from "./EndStaySheet";
 
@@ -36,7 +36,7 @@ export function StayMenu({ stay }: { stay: Stay }): ReactElement {
             icon: "mail-outline",
             onPress: () => openExternalApp(`mailto:${guestEmail.split("@").map(encodeURIComponent).join("@")}`),
           },
-          { label: "View history", icon: "time-outline", onPress: () => router.push(`/operations?stayId=${stay.id}`) },
+          { label: "View history", icon: "time-outline", onPress: () => openHistory({ stayId: stay.id }) },
           !hasStayEnded(stay.status) && {
             label: "Cancel stay",
             icon: "close-circle-outline",

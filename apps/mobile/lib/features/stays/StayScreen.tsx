@@ -1,5 +1,4 @@
 import type { Stay } from "@innlatch/contracts";
-import { hasStayEnded } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { AccessSection } from "@/lib/features/access/AccessSection";
@@ -12,8 +11,9 @@ import { MessagesSection } from "@/lib/features/messages/MessagesSection";
 import { GuestDeletionSection } from "@/lib/features/staff/GuestDeletionSection";
 import { useHotelNow } from "@/lib/time";
 import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
+import { ExpiredKeycodeNotice } from "./ExpiredKeycodeNotice";
 import { useStay } from "./stay-queries";
-import { hasActiveKeycode, isPastCheckOut } from "./stay-state";
+import { needsKeycode } from "./stay-state";
 import { StayHero } from "./StayHero";
 import { StayMenu } from "./StayMenu";
 import { StayStatusNotice } from "./StayStatusNotice";
@@ -34,6 +34,7 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
     <>
       <StayHero stay={stay} />
       <StayStatusNotice stay={stay} />
+      <ExpiredKeycodeNotice stay={stay} />
       <EarlyCheckInSection stay={stay} />
       <KeycodesSection stay={stay} />
       <AccessSection stay={stay} />
@@ -51,12 +52,7 @@ export function StayScreen(): ReactElement {
   const query = useStay(id);
   const stay = query.data;
   const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
-  const shouldOfferKeycode =
-    isNew === "true" &&
-    stay !== undefined &&
-    !hasStayEnded(stay.status) &&
-    !hasActiveKeycode(stay) &&
-    !isPastCheckOut(stay, now);
+  const shouldOfferKeycode = isNew === "true" && stay !== undefined && needsKeycode(stay, now);
 
   return (
     <StackScreen

@@ -3,8 +3,10 @@ import { toLocalDateTime } from "@/lib/time";
 
 const MAX_SUGGESTED_ROOM_COUNT = 10;
 
+type SpaceSummary = Pick<Space, "id" | "name" | "kind" | "capacity" | "currentStay">;
+
 export interface RoomAvailability {
-  room: Space;
+  room: SpaceSummary;
   /** The stay whose dates overlap the interval. The server refuses the room because of it. */
   overlappingStay: StayReference | undefined;
   /** The guest who is in the room, when the interval has already started. An overdue guest has no overlapping dates. */
@@ -12,7 +14,7 @@ export interface RoomAvailability {
 }
 
 export function listRoomAvailabilities(
-  spaces: readonly Space[],
+  spaces: readonly SpaceSummary[],
   overlappingStays: readonly StayReference[],
   { checkInAt, excludedStayId }: OverlappingStaysQuery,
   now: string,

@@ -54,7 +54,7 @@ export interface KeycodeEffect extends Notice {
 
 /** What saving a change of dates or room will do to an active keycode. */
 export function getKeycodeEffect(
-  keycode: Keycode,
+  keycode: Pick<Keycode, "id" | "last2" | "spaceIds" | "validFrom" | "validTo">,
   { stay, changes, earlyWindowMinutes, now }: PendingStayChange,
 ): KeycodeEffect {
   const name = `Keycode ${formatMaskedKeycode(keycode.last2)}`;

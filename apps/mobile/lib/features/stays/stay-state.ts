@@ -1,5 +1,5 @@
 import type { Stay, StayReference } from "@innlatch/contracts";
-import type { StayStatus } from "@innlatch/domain";
+import { hasStayEnded, type StayStatus } from "@innlatch/domain";
 import { getArrivalNightDate, toLocalDate } from "@/lib/time";
 
 export const STAY_STATUS_LABELS: Record<StayStatus, string> = {
@@ -25,6 +25,10 @@ export function isNoShow(stay: StayReference, now: string): boolean {
 
 export function hasActiveKeycode({ keycodeStatus }: Stay): boolean {
   return keycodeStatus !== "none" && keycodeStatus !== "removing";
+}
+
+export function needsKeycode(stay: Stay, now: string): boolean {
+  return !hasStayEnded(stay.status) && !isPastCheckOut(stay, now) && !hasActiveKeycode(stay);
 }
 
 /** The elapsed fraction of the stay, from 0 to 1. */

@@ -1,5 +1,6 @@
 import type { Stay, StayWarnings } from "@innlatch/contracts";
 import { formatDeviceName, formatMaskedKeycode, formatRoomName } from "@innlatch/domain";
+import { formatList } from "@/lib/text";
 import type { Tone } from "@/lib/theme";
 import { countCalendarDays, formatShortDateTime } from "@/lib/time";
 import { hasActiveKeycode, isPastCheckOut } from "./stay-state";
@@ -72,7 +73,7 @@ function getRemovalNotices(stay: Stay, { offlineLocks }: StayWarnings, isGateway
     return [];
   }
   const [verb, ending] = lockNames.length === 1 ? ["is", "it's back"] : ["are", "they're back"];
-  const message = `${lockNames.join(", ")} ${verb} offline, so the guest's code keeps working there until ${ending}.`;
+  const message = `${formatList(lockNames)} ${verb} offline, so the guest's code keeps working there until ${ending}.`;
   return [{ tone: "warning", message }];
 }
 

@@ -1,8 +1,8 @@
 import type { OverlappingStaysQuery, Space } from "@innlatch/contracts";
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { useApiQuery } from "@/lib/api";
+import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { useHotelNow } from "@/lib/time";
-import { defineSpacesQuery } from "../spaces/space-queries";
 import { listRoomAvailabilities, type RoomAvailability } from "./room-availability";
 import { defineOverlappingStaysQuery } from "./stay-queries";
 

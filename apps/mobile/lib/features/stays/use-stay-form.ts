@@ -20,6 +20,8 @@ interface StayFormOptions {
 export function useStayForm({ defaultValues, sendRequest, successMessage, onSaved }: StayFormOptions): {
   form: StayForm;
   mutation: UseMutationResult<StayDetail, Error, CreateStayBody>;
+  /** Call it when the dates or the room change, since the last refusal was about the previous ones. */
+  clearSaveError: () => void;
 } {
   const form = useForm({ resolver: zodResolver(createStayBodySchema), defaultValues });
   const mutation = useApiMutation({
@@ -38,5 +40,12 @@ export function useStayForm({ defaultValues, sendRequest, successMessage, onSave
       }
     },
   });
-  return { form, mutation };
+
+  function clearSaveError(): void {
+    if (mutation.isError) {
+      mutation.reset();
+    }
+  }
+
+  return { form, mutation, clearSaveError };
 }

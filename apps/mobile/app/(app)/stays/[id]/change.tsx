@@ -1,0 +1,1 @@
+export { ChangeStayScreen as default } from "@/lib/features/stays/ChangeStayScreen";
