@@ -14,3 +14,4 @@ export * from "./test-backend";
 export * from "./test-hotel";
 export * from "./wait-until";
 export * from "./early-requests";
+export * from "./template-controls";
