@@ -15,7 +15,6 @@ export function createStayFixture(overrides: Partial<Stay> = {}): Stay {
     roomFloor: 1,
     guestName: "Elena Rossi",
     guestPhone: "+447700900142",
-    formattedGuestPhone: "+44 7700 900142",
     guestEmail: null,
     checkInAt: createJuneInstant(11, "15:00"),
     checkOutAt: createJuneInstant(13, "11:00"),

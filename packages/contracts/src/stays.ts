@@ -32,8 +32,6 @@ export const staySchema = stayReferenceSchema.extend({
   roomFloor: z.number().nullable(),
   /** Null only after erasure. */
   guestPhone: z.string().nullable(),
-  /** `guestPhone` grouped for reading, such as "+44 7700 900142". */
-  formattedGuestPhone: z.string().nullable(),
   guestEmail: z.string().nullable(),
   roomChangedAt: instantSchema.nullable(),
   /** The actual time of the check-out or cancellation. */

@@ -10,10 +10,11 @@ import type { ReactElement } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { ApiError, setFormErrors, useApiMutation, useApiQuery, useIdempotentPost } from "@/lib/api";
 import { defineMessagePreviewsQuery } from "@/lib/features/messages/message-queries";
+import { formatGuestPhone } from "@/lib/features/stays/guest-phone";
 import { MessagePreviewList } from "@/lib/features/messages/StayMessagePreviews";
 import { cacheStay } from "@/lib/features/stays/stay-queries";
 import { EmptyState, FormScreen, ListRow, RoomBadge, RowGroup, ScrollContent, StackScreen } from "@/lib/ui";
-import { getDefaultChannels, listSendableChannels } from "./channel-choices";
+import { getDefaultChannels, listAddressedChannels, listSendableChannels } from "./channel-choices";
 import { ChannelPicker } from "./ChannelPicker";
 import { openIssuedKeycode } from "./keycode-navigation";
 import { KEYCODE_WRITE_DEPENDENCIES } from "./keycode-queries";
@@ -32,7 +33,7 @@ function GuestCard({ stay }: { stay: Stay }): ReactElement {
       <ListRow
         leading={<RoomBadge name={stay.roomName} />}
         title={stay.guestName}
-        details={[stay.formattedGuestPhone, stay.guestEmail].filter((recipient) => recipient !== null)}
+        details={[formatGuestPhone(stay), stay.guestEmail].filter((recipient) => recipient !== null)}
       />
     </RowGroup>
   );
@@ -58,13 +59,13 @@ export function IssueKeycodeForm({ options }: { options: KeycodeOptions }): Reac
   const [channels, validFrom, validTo] = useWatch({ control, name: ["channels", "validFrom", "validTo"] });
 
   // An omitted edge is the stay's own at the time of the request.
-  const window = {
+  const ownWindow = {
     validFrom: validFrom === stay.checkInAt ? undefined : validFrom,
     validTo: validTo === stay.checkOutAt ? undefined : validTo,
   };
-  const hasOwnWindow = window.validFrom !== undefined || window.validTo !== undefined;
+  const hasOwnWindow = ownWindow.validFrom !== undefined || ownWindow.validTo !== undefined;
   const previewQuery = useApiQuery({
-    ...defineMessagePreviewsQuery(stay.id, { event: "keycode_issued", ...window }),
+    ...defineMessagePreviewsQuery(stay.id, { event: "keycode_issued", ...ownWindow }),
     enabled: hasOwnWindow,
     placeholderData: (previousPreviews) => previousPreviews ?? messagePreviews,
   });
@@ -82,7 +83,7 @@ export function IssueKeycodeForm({ options }: { options: KeycodeOptions }): Reac
   function issueKeycode(values: IssueKeycodeBody): void {
     // This callback, unlike the mutation's own, does not run after the screen has been closed.
     const onSuccess = (keycode: IssuedKeycode): void => openIssuedKeycode(keycode, { shouldReplaceScreen: true });
-    mutation.mutate({ ...values, ...window }, { onSuccess });
+    mutation.mutate({ ...values, ...ownWindow, channels: listAddressedChannels(stay, channels) }, { onSuccess });
   }
 
   // After a request, the keycode that reached the limit may be this form's own.

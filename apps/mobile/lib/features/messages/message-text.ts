@@ -1,5 +1,6 @@
 import type { MessageLog, Stay, StayMessagePreview } from "@innlatch/contracts";
 import type { MessageChannel, TemplateEvent } from "@innlatch/domain";
+import { formatGuestPhone } from "@/lib/features/stays/guest-phone";
 import type { Tone } from "@/lib/theme";
 import type { IconName } from "@/lib/ui";
 
@@ -58,7 +59,7 @@ export function formatChannelProblem({ channel, availability }: StayMessagePrevi
 }
 
 export function formatRecipient(stay: Stay, channel: MessageChannel): string | null {
-  return channel === "sms" ? stay.formattedGuestPhone : stay.guestEmail;
+  return channel === "sms" ? formatGuestPhone(stay) : stay.guestEmail;
 }
 
 export function hasCurrentRecipient({ to }: MessageLog, stay: Stay): boolean {

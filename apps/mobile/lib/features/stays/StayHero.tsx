@@ -5,6 +5,7 @@ import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
 import { Button, Column, HeroCard, ProgressBar, Row, StatusPill, Text, TileRow, type ButtonAction } from "@/lib/ui";
 import { CheckInSheets } from "./CheckInSheets";
 import { EndStaySheet } from "./EndStaySheet";
+import { formatGuestPhone } from "./guest-phone";
 import { openChangeStay } from "./stay-navigation";
 import { computeStayProgress, STAY_STATUS_LABELS } from "./stay-state";
 import { useCheckIn } from "./use-check-in";
@@ -18,7 +19,7 @@ export function StayHero({ stay }: { stay: Stay }): ReactElement {
   const now = useHotelNow();
   const checkIn = useCheckIn(stay);
   const [isCheckOutOpen, setIsCheckOutOpen] = useState(false);
-  const contactLine = [stay.formattedGuestPhone, stay.guestEmail].filter(Boolean).join(" · ");
+  const contactLine = [formatGuestPhone(stay), stay.guestEmail].filter(Boolean).join(" · ");
   const primaryAction: ButtonAction =
     stay.status === "booked"
       ? { label: "Check in", icon: "log-in-outline", isLoading: checkIn.isPending, onPress: checkIn.startCheckIn }

@@ -5,6 +5,7 @@ import { Linking } from "react-native";
 import { openHistory } from "@/lib/features/history/history-navigation";
 import { ActionSheet, IconButton, showToast } from "@/lib/ui";
 import { EndStaySheet } from "./EndStaySheet";
+import { formatGuestPhone } from "./guest-phone";
 
 function openExternalApp(url: string): Promise<void> {
   return Linking.openURL(url).catch(() => showToast("This phone has no app for that.", "danger"));
@@ -13,7 +14,7 @@ function openExternalApp(url: string): Promise<void> {
 /** The header's overflow button and its actions. */
 export function StayMenu({ stay }: { stay: Stay }): ReactElement {
   const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | null>(null);
-  const { guestPhone, formattedGuestPhone, guestEmail } = stay;
+  const { guestPhone, guestEmail } = stay;
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -26,7 +27,7 @@ export function StayMenu({ stay }: { stay: Stay }): ReactElement {
         actions={[
           guestPhone !== null && {
             label: "Call guest",
-            description: formattedGuestPhone ?? guestPhone,
+            description: formatGuestPhone(stay) ?? undefined,
             icon: "call-outline",
             onPress: () => openExternalApp(`tel:${guestPhone}`),
           },

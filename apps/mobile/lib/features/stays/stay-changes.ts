@@ -1,13 +1,14 @@
 import type { ChangeStayBody, Keycode, Stay } from "@innlatch/contracts";
 import { computeChangedKeycodeWindow, formatMaskedKeycode, type TimeInterval } from "@innlatch/domain";
 import { formatDateTime, parseLocalTime, toHotelInstant, toLocalDateTime } from "@/lib/time";
+import { formatGuestPhone } from "./guest-phone";
 import type { Notice } from "./stay-transition-text";
 import type { StayFormValues } from "./use-stay-form";
 
 export function toStayFormValues(stay: Stay): StayFormValues {
   return {
     guestName: stay.guestName,
-    guestPhone: stay.formattedGuestPhone ?? "",
+    guestPhone: formatGuestPhone(stay) ?? "",
     guestEmail: stay.guestEmail ?? "",
     roomId: stay.roomId,
     checkInAt: toLocalDateTime(stay.checkInAt),

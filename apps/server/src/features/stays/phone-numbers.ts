@@ -1,9 +1,4 @@
-import {
-  isSupportedCountry,
-  parseDigits,
-  parsePhoneNumberFromString,
-  parsePhoneNumberWithError,
-} from "libphonenumber-js";
+import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from "libphonenumber-js";
 import { ValidationError } from "../../http/errors";
 
 const PHONE_SEARCH_PATTERN = /^[\d\s+()./\u2010-\u2015-]+$/;
@@ -24,11 +19,6 @@ export function normalizePhoneNumber(text: string, countryCode: string | null): 
       ? "Start with the country code, like +44 7700 900123."
       : "That isn't a complete phone number. Check the digits.",
   });
-}
-
-/** Groups the digits of an E.164 number as its country does. */
-export function formatPhoneNumber(phoneNumber: string): string {
-  return parsePhoneNumberWithError(phoneNumber).formatInternational();
 }
 
 /** The digits to find in an E.164 number, or null when `search` is not part of a phone number. */

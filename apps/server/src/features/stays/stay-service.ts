@@ -10,7 +10,7 @@ import type { Member } from "../auth/actor";
 import { generateGuestLinkColumns, getGuestUrl } from "../guest-link/guest-link";
 import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
-import { formatPhoneNumber, getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
+import { getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
 import { assertNoOverlap, toStayReference } from "./room-occupancy";
 import { countOpenStays, getStaySummaryRow, listStaySummaryRows, type StaySummaryRow } from "./stay-list-repository";
 import { insertStay } from "./stay-repository";
@@ -22,7 +22,6 @@ function toStay(row: StaySummaryRow, timeZone: string): Stay {
     propertyId: row.propertyId,
     roomFloor: row.roomFloor,
     guestPhone: row.guestPhone,
-    formattedGuestPhone: row.guestPhone === null ? null : formatPhoneNumber(row.guestPhone),
     guestEmail: row.guestEmail,
     keycodeStatus: row.keycodeStatus,
     roomChangedAt: formatOptionalInstant(row.roomChangedAt, timeZone),
