@@ -19,7 +19,7 @@ export function EndedAccess({ stay, grants }: { stay: Stay; grants: Grant[] }): 
         icon="lock-closed-outline"
         tone="neutral"
         title={isEnding ? "Access is ending" : "Access has ended"}
-        subtitle={`${cause} ${formatShortDateTime(stay.endedAt ?? stay.checkOutAt, context.now)} · guest controls are off`}
+        subtitle={`${cause} ${formatShortDateTime(stay.endedAt ?? stay.checkOutAt, context.now)}`}
       />
       {unconfirmedGrants.map((grant) => {
         const { status, problemTone, details } = describeGrants([grant], context);

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "@/lib/api";
 import { SPACING } from "@/lib/theme";
-import { ConfirmSheet, ErrorNotice, ListRow, Switch, type IconName } from "@/lib/ui";
+import { ConfirmSheet, ErrorNotice, ListRow, Switch, useIsNarrow, type IconName } from "@/lib/ui";
 import { describeGrants } from "./grant-text";
 import { useGrantContext } from "./use-grant-context";
 import { useGrantMutation } from "./use-grant-mutation";
@@ -21,13 +21,14 @@ interface GrantRowProps {
 }
 
 function formatLockoutWarning({ guestName, roomName, status }: Stay): string {
-  const consequence = `${guestName}'s keycodes will stop opening this door of ${formatRoomName(roomName)}`;
+  const consequence = `${guestName}'s keycodes will stop opening the door of ${formatRoomName(roomName)}`;
   return `${consequence}${status === "booked" ? " from check-in" : ""}. Switching it on again restores the same digits.`;
 }
 
 export function GrantRow({ stay, grants, title, icon, label = title, expansion }: GrantRowProps): ReactElement {
   const { status, problemTone, details } = describeGrants(grants, useGrantContext(stay));
   const mutation = useGrantMutation(stay.id, grants);
+  const isNarrow = useIsNarrow();
   const [isConfirming, setIsConfirming] = useState(false);
   const isAllowed = mutation.isPending ? mutation.variables : grants.some((grant) => grant.allowed);
   const isRoomDoor = grants.some((grant) => grant.deviceType === "lock" && grant.spaceKind === "room");
@@ -50,12 +51,12 @@ export function GrantRow({ stay, grants, title, icon, label = title, expansion }
   return (
     <View role="group" aria-label={label}>
       <ListRow
-        icon={icon}
+        icon={isNarrow ? undefined : icon}
         tone={problemTone ?? (isAllowed ? "primary" : "neutral")}
         title={title}
         subtitle={status}
         subtitleColor={problemTone}
-        details={details}
+        details={expansion?.isExpanded ? undefined : details}
         trailingIcon={expansion && (expansion.isExpanded ? "chevron-up" : "chevron-down")}
         accessibility={{ "aria-expanded": expansion?.isExpanded }}
         onPress={expansion?.onToggle}

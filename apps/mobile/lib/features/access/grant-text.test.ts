@@ -39,6 +39,8 @@ describe("describeGrants for one device", () => {
     [{ lockSyncStatus: null }, "Needs a keycode"],
     [{ lockSyncStatus: null, allowed: false }, "No access"],
     [{ lockSyncStatus: null, allowed: false, ...CHANGE }, "Access off · Maya Chen, 08:15"],
+    [HEATER, "Not used yet"],
+    [{ ...HEATER, lastUsedAt: "2027-06-11T07:12:00.000+01:00" }, "Last used 07:12"],
     [{ lockSyncStatus: "pending" }, "Pending sync"],
     [{ lockSyncStatus: "pending", isDeviceOnline: false }, "Pending sync · lock is offline"],
     [{ lockSyncStatus: "failed", lockSyncError: "no_free_slot" }, "Code not added · lock is full"],
@@ -49,7 +51,7 @@ describe("describeGrants for one device", () => {
 
   it.each<[Partial<Grant>, string]>([
     [{ lockSyncStatus: null, ...CHANGE }, "Applies from check-in"],
-    [{ allowed: false, ...CHANGE }, "Off from check-in · Maya Chen, 08:15"],
+    [{ allowed: false, ...CHANGE }, "Off from check-in"],
   ])("describes %j on a booked stay as %j", (overrides, expected) => {
     expect(describeGrants([createGrant(overrides)], BOOKED).status).toBe(expected);
   });
@@ -75,7 +77,7 @@ describe("describeGrants for one device", () => {
     const grant = createGrant({ ...CHANGE, lastUsedAt: "2027-06-10T22:48:00.000+01:00" });
 
     expect(describeGrants([grant], IN_HOUSE).details).toEqual([
-      "Allowed · Maya Chen, 08:15",
+      "Set by Maya Chen, 08:15",
       "Last opened yesterday 22:48",
     ]);
   });

@@ -1,7 +1,7 @@
 import type { Grant, Property } from "@innlatch/contracts";
 import { formatInlineDeviceName } from "@innlatch/domain";
 import { SYNC_ERROR_TEXTS } from "@/lib/features/keycodes/lock-sync-text";
-import { formatCount } from "@/lib/text";
+import { formatCount, formatList } from "@/lib/text";
 import { formatShortDateTime } from "@/lib/time";
 
 export interface GrantContext {
@@ -70,17 +70,17 @@ function formatDeviceList(grants: Grant[]): string {
   if (grants.length > 2) {
     return formatCount(grants.length, "device");
   }
-  return grants
-    .map(({ deviceName }, index) => (index === 0 ? deviceName : formatInlineDeviceName(deviceName)))
-    .join(" and ");
+  return formatList(
+    grants.map(({ deviceName }, index) => (index === 0 ? deviceName : formatInlineDeviceName(deviceName))),
+  );
 }
 
-function formatAllowedStatus(grant: Grant, { property, isBooked }: GrantContext): string {
+function formatAllowedStatus(grant: Grant, { property, isBooked }: GrantContext): string | undefined {
   if (grant.deviceType === "thermostat") {
     return `Guest can set ${property.guestMinTemperatureC}–${property.guestMaxTemperatureC} °C`;
   }
   if (grant.deviceType !== "lock") {
-    return "Guest can turn it on and off";
+    return grant.lastUsedAt === null ? "Not used yet" : undefined;
   }
   if (grant.lockSyncStatus !== null) {
     return grant.lockSyncStatus === "scheduled" ? "Opens once the keycode starts" : "Opens with the keycode";
@@ -88,14 +88,7 @@ function formatAllowedStatus(grant: Grant, { property, isBooked }: GrantContext)
   return isBooked && grant.spaceKind === "common" ? "Applies from check-in" : "Needs a keycode";
 }
 
-function getChangeLabel(grants: Grant[], { isBooked }: GrantContext): string {
-  if (grants.some((grant) => grant.allowed)) {
-    return grants.every((grant) => grant.allowed) ? "Allowed" : "Changed";
-  }
-  return isBooked ? "Off from check-in" : "Access off";
-}
-
-function formatSummary(grants: Grant[], context: GrantContext): string {
+function formatAllowedSummary(grants: Grant[], context: GrantContext): string | undefined {
   const allowedGrants = grants.filter((grant) => grant.allowed);
   const [firstGrant] = allowedGrants;
   if (grants.length === 1 && firstGrant !== undefined) {
@@ -106,20 +99,29 @@ function formatSummary(grants: Grant[], context: GrantContext): string {
   return lacksKeycode && !context.isBooked ? `${deviceList} · needs a keycode` : deviceList;
 }
 
+function listStateLines(
+  grants: Grant[],
+  problem: GrantDescription | undefined,
+  context: GrantContext,
+): (string | undefined)[] {
+  const lastChange = formatLastChange(grants, context.now);
+  const changeLine = lastChange && `Set by ${lastChange}`;
+  if (problem !== undefined) {
+    return [problem.status, ...problem.details, changeLine];
+  }
+  if (grants.some((grant) => grant.allowed)) {
+    return [formatAllowedSummary(grants, context), changeLine];
+  }
+  if (lastChange === undefined) {
+    return [grants.length > 1 ? formatDeviceList(grants) : "No access"];
+  }
+  return context.isBooked ? ["Off from check-in", changeLine] : [`Access off · ${lastChange}`];
+}
+
 /** Describes one device, or all the devices of an amenity. */
 export function describeGrants(grants: Grant[], context: GrantContext): GrantDescription {
   const problem = grants.map((grant) => describeSyncProblem(grant, context)).find((item) => item !== undefined);
-  const lastChange = formatLastChange(grants, context.now);
-  const lastUse = formatLastUse(grants, context.now);
-  const isAllowed = grants.some((grant) => grant.allowed);
-
-  const lines = [
-    problem?.status ?? (isAllowed ? formatSummary(grants, context) : undefined),
-    ...(problem?.details ?? []),
-    lastChange && `${getChangeLabel(grants, context)} · ${lastChange}`,
-    lastUse,
-  ];
-  const defaultStatus = grants.length > 1 ? formatDeviceList(grants) : "No access";
-  const [status = defaultStatus, ...details] = lines.filter((line) => line !== undefined);
+  const lines = [...listStateLines(grants, problem, context), formatLastUse(grants, context.now)];
+  const [status = "", ...details] = lines.filter((line) => line !== undefined);
   return { status, problemTone: problem?.problemTone, details };
 }
