@@ -36,7 +36,7 @@ CREATE TABLE message_logs (
 );
 CREATE INDEX ON message_logs (stay_id, at, id);
 CREATE INDEX ON message_logs (expires_at) WHERE status = 'queued';
-CREATE INDEX ON message_logs (property_id, at) WHERE status = 'failed';
+CREATE INDEX ON message_logs (stay_id) WHERE status = 'failed';
 
 -- The last check_out_at that the reminder task has processed.
 ALTER TABLE stays ADD COLUMN reminded_check_out_at timestamptz(3);
