@@ -5,6 +5,8 @@ export interface EmailContent {
   /** Shown above the heading. Defaults to the product name. */
   propertyName?: string;
   heading: string;
+  /** A keycode, shown in large digits under the heading. */
+  code?: string;
   /** A line break inside a paragraph is kept. */
   paragraphs: readonly string[];
   action?: { label: string; url: string };
@@ -29,6 +31,9 @@ const EMAIL_TEMPLATE = /* html */ `<!doctype html>
     <tr><td style="padding:28px;border-radius:20px 20px 0 0;background-color:#14304d;background-image:linear-gradient(135deg,#14304d,#0a1a2e)">
       <p style="margin:0 0 8px;color:#e3c16f;font-size:12px;line-height:16px;font-weight:600;letter-spacing:1px;text-transform:uppercase"><%= it.propertyName ?? "Innlatch" %></p>
       <h1 style="margin:0;color:#ffffff;font-size:26px;line-height:32px;font-weight:700"><%= it.heading %></h1>
+      <% if (it.code) { %>
+      <p style="margin:16px 0 0;color:#e3c16f;font-size:40px;line-height:48px;font-weight:700;letter-spacing:6px"><%= it.code %></p>
+      <% } %>
     </td></tr>
     <tr><td style="padding:28px 28px 12px;border-radius:0 0 20px 20px;background:#ffffff;color:#0f172a;font-size:16px;line-height:24px">
       <% for (const paragraph of it.paragraphs) { %>

@@ -1,7 +1,7 @@
 import type { Keycode } from "@innlatch/contracts";
 import { MESSAGE_CHANNELS } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { defineMessagesQuery } from "@/lib/features/messages/message-queries";
 import { useStay } from "@/lib/features/stays/stay-queries";
@@ -13,7 +13,7 @@ import { useIssuedCode } from "./issued-code-store";
 import { IssuedKeycodeHeader } from "./IssuedKeycodeHeader";
 import { defineKeycodeQuery } from "./keycode-queries";
 import { isKeycodeActive } from "./keycode-state";
-import { KeycodeRevealCard } from "./KeycodeRevealCard";
+import { KeycodeRevealCard, REVEAL_DURATION_MS } from "./KeycodeRevealCard";
 import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
 
 /** An imminent result is polled, so that it never depends on the stream. */
@@ -21,6 +21,15 @@ const POLL_INTERVAL_MS = 1000;
 
 function isAwaitingOnlineLock(keycode: Keycode | undefined): boolean {
   return keycode?.lockSyncs.some(({ status, isDeviceOnline }) => status === "pending" && isDeviceOnline) ?? false;
+}
+
+function useIsRevealFinished(): boolean {
+  const [isFinished, setIsFinished] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsFinished(true), REVEAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isFinished;
 }
 
 function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: string | undefined }): ReactElement {
@@ -32,6 +41,8 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
     refetchInterval: ({ state }) => (state.data?.some(({ status }) => status === "queued") ? POLL_INTERVAL_MS : false),
   });
   const [isResendOpen, setIsResendOpen] = useState(false);
+  // Done has the position of the button that issued the code, so a double tap would dismiss the code unseen.
+  const isRevealFinished = useIsRevealFinished();
 
   const messages = MESSAGE_CHANNELS.flatMap((channel) =>
     stayMessages.filter((message) => message.keycodeId === keycode.id && message.channel === channel),
@@ -41,7 +52,12 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
   const footer = (
     <>
       {shouldOfferResend && <Button icon="refresh" {...resendAction} />}
-      <Button label="Done" variant={shouldOfferResend ? "neutral" : "primary"} onPress={goBack} />
+      <Button
+        label="Done"
+        variant={shouldOfferResend ? "neutral" : "primary"}
+        isDisabled={!isRevealFinished}
+        onPress={goBack}
+      />
     </>
   );
 
@@ -52,7 +68,7 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
         <KeycodeRevealCard keycode={keycode} code={code} stay={stay} />
         {code !== undefined && <InlineNotice icon="eye-off-outline" message="You will only see this code once." />}
         {shouldOfferResend && (
-          <InlineNotice message="This code can't be shown again. If the guest doesn't have it, Resend replaces it with a new one." />
+          <InlineNotice message="This code can't be shown again. Resend replaces it with a new one." />
         )}
         {code !== undefined && messages.some((message) => message.isResendable) && (
           <InlineNotice

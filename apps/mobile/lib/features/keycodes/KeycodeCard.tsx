@@ -32,9 +32,14 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
           </Text>
           <StatusPill {...KEYCODE_STATE_PILLS[state]} />
         </Row>
-        <Text variant="caption" color="muted">
-          {formatKeycodeValidity(keycode, now)} · issued by {keycode.issuedByName}
-        </Text>
+        <Row justify="space-between" isWrapping style={styles.facts}>
+          <Text variant="caption" color="muted">
+            {formatKeycodeValidity(keycode, now)}
+          </Text>
+          <Text variant="caption" color="muted">
+            Issued by {keycode.issuedByName}
+          </Text>
+        </Row>
       </Column>
       <Column gap="sm">
         {describeLockSyncs({ keycode, isGatewayConnected, now }).map((lock) => (
@@ -74,5 +79,6 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
 
 const styles = StyleSheet.create({
   digits: { fontFamily: FONT_FAMILY.bold, letterSpacing: SPACING.xxs },
+  facts: { rowGap: 0 },
   button: { flexGrow: 1 },
 });

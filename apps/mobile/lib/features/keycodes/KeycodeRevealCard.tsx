@@ -11,6 +11,7 @@ import { Column, HeroCard, Icon, Row, Text } from "@/lib/ui";
 const GROUP_LENGTH = KEYCODE_LENGTH / 2;
 const CARD_ENTRY = FadeInDown.duration(DURATION_MS.normal);
 const DIGITS_ENTRY = FadeInDown.duration(DURATION_MS.slow).delay(DURATION_MS.normal);
+export const REVEAL_DURATION_MS = DURATION_MS.normal + DURATION_MS.slow;
 
 interface KeycodeRevealCardProps {
   keycode: Keycode;

@@ -7,7 +7,7 @@ import { useHotelNow } from "@/lib/time";
 import { Card, EmptyState, QueryContent, SectionHeader, SkeletonShape } from "@/lib/ui";
 import { EndedKeycodeList } from "./EndedKeycodeList";
 import { openIssueKeycode } from "./keycode-navigation";
-import { defineKeycodesQuery } from "./keycode-queries";
+import { defineKeycodesQuery, findKeycode } from "./keycode-queries";
 import { isKeycodeActive, isKeycodeRemoved } from "./keycode-state";
 import { KeycodeCard } from "./KeycodeCard";
 import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
@@ -27,8 +27,8 @@ export function KeycodesSection({ stay }: { stay: Stay }): ReactElement | null {
   const query = useApiQuery(defineKeycodesQuery(stay.id));
   const activeCount = query.data?.filter((keycode) => isKeycodeActive(keycode, now)).length ?? 0;
   const warnings = useApiQuery({ ...defineStayWarningsQuery(stay.id), enabled: activeCount > 0 }).data;
-  const [keycodeToResend, setKeycodeToResend] = useState<Keycode | null>(null);
-  const [keycodeToRevoke, setKeycodeToRevoke] = useState<Keycode | null>(null);
+  const [resendKeycodeId, setResendKeycodeId] = useState<string | null>(null);
+  const [revokeKeycodeId, setRevokeKeycodeId] = useState<string | null>(null);
   const isEmpty = query.data?.length === 0;
   const hasEnded = hasStayEnded(stay.status);
   const issueAction = { label: "Issue keycode", isWrite: true, onPress: () => openIssueKeycode(stay.id) };
@@ -58,8 +58,8 @@ export function KeycodesSection({ stay }: { stay: Stay }): ReactElement | null {
               key={keycode.id}
               keycode={keycode}
               isMisdirected={warnings?.misdirectedKeycodeIds.includes(keycode.id) ?? false}
-              onResend={() => setKeycodeToResend(keycode)}
-              onRevoke={() => setKeycodeToRevoke(keycode)}
+              onResend={() => setResendKeycodeId(keycode.id)}
+              onRevoke={() => setRevokeKeycodeId(keycode.id)}
             />
           ))}
         <EndedKeycodeList keycodes={keycodes.filter((keycode) => isKeycodeRemoved(keycode, now))} />
@@ -77,8 +77,16 @@ export function KeycodesSection({ stay }: { stay: Stay }): ReactElement | null {
       <QueryContent query={query} skeleton={SKELETON} isCompact>
         {renderKeycodes}
       </QueryContent>
-      <ResendKeycodeSheet stay={stay} keycode={keycodeToResend} onClose={() => setKeycodeToResend(null)} />
-      <RevokeKeycodeSheet stay={stay} keycode={keycodeToRevoke} onClose={() => setKeycodeToRevoke(null)} />
+      <ResendKeycodeSheet
+        stay={stay}
+        keycode={findKeycode(query.data, resendKeycodeId)}
+        onClose={() => setResendKeycodeId(null)}
+      />
+      <RevokeKeycodeSheet
+        stay={stay}
+        keycode={findKeycode(query.data, revokeKeycodeId)}
+        onClose={() => setRevokeKeycodeId(null)}
+      />
     </>
   );
 }

@@ -3,10 +3,9 @@ import { formatMaskedKeycode, type MessageChannel } from "@innlatch/domain";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useApiMutation, useApiQuery, useIdempotentPost } from "@/lib/api";
 import { defineMessagePreviewsQuery } from "@/lib/features/messages/message-queries";
-import { formatRecipient } from "@/lib/features/messages/message-text";
 import { RecipientList } from "@/lib/features/messages/RecipientList";
 import { ConfirmSheet, runAfterSheetsClose } from "@/lib/ui";
-import { listSendableChannels } from "./channel-choices";
+import { listAddressedChannels, listSendableChannels } from "./channel-choices";
 import { ChannelPicker } from "./ChannelPicker";
 import { openIssuedKeycode } from "./keycode-navigation";
 import { KEYCODE_WRITE_DEPENDENCIES } from "./keycode-queries";
@@ -31,13 +30,13 @@ export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement
     enabled: keycode !== null,
   });
   const [pickedChannels, setPickedChannels] = useState<MessageChannel[] | null>(null);
-  const channels =
-    pickedChannels ?? keycode?.channels.filter((channel) => formatRecipient(stay, channel) !== null) ?? [];
+  const channels = pickedChannels ?? listAddressedChannels(stay, keycode?.channels ?? []);
   const sendableChannels = listSendableChannels(previews, channels);
 
   const post = useIdempotentPost();
   const mutation = useApiMutation({
-    sendRequest: ({ id }: Keycode) => post<IssuedKeycode>(`/keycodes/${id}/resend`, { channels }),
+    sendRequest: ({ id }: Keycode) =>
+      post<IssuedKeycode>(`/keycodes/${id}/resend`, { channels: listAddressedChannels(stay, channels) }),
     invalidates: KEYCODE_WRITE_DEPENDENCIES,
     hasInlineError: true,
     onSuccess(newKeycode) {

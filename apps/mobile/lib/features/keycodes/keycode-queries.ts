@@ -20,3 +20,7 @@ export function defineKeycodeOptionsQuery(stayId: string): QueryDefinition<Keyco
     isPersisted: false,
   });
 }
+
+export function findKeycode(keycodes: readonly Keycode[] | undefined, keycodeId: string | null): Keycode | null {
+  return keycodes?.find(({ id }) => id === keycodeId) ?? null;
+}

@@ -1,7 +1,7 @@
 import type { Keycode, LockSync, LockSyncError, LockSyncStatus } from "@innlatch/contracts";
 import { formatDeviceName } from "@innlatch/domain";
 import type { Tone } from "@/lib/theme";
-import { formatShortDateTime } from "@/lib/time";
+import { countCalendarDays, formatShortDateTime } from "@/lib/time";
 import type { IconName } from "@/lib/ui";
 import { hasKeycodeStarted, isKeycodeActive, mayHoldCode } from "./keycode-state";
 
@@ -55,14 +55,19 @@ function findDelayCause({ isDeviceOnline, error }: LockSync, { isGatewayConnecte
   return error === null ? undefined : SYNC_ERROR_TEXTS[error];
 }
 
+function formatScheduledStart({ keycode, now }: SyncContext): string {
+  if (hasKeycodeStarted(keycode, now)) {
+    return "due now, not confirmed yet";
+  }
+  const start = formatShortDateTime(keycode.validFrom, now);
+  return countCalendarDays(now, keycode.validFrom) === 0 ? `starts today ${start}` : `starts ${start}`;
+}
+
 function formatSyncDetail(lockSync: LockSync, context: SyncContext): string {
-  const { keycode, now } = context;
   const delayCause = findDelayCause(lockSync, context);
   switch (lockSync.status) {
     case "scheduled":
-      return hasKeycodeStarted(keycode, now)
-        ? "due now, not confirmed yet"
-        : `starts ${formatShortDateTime(keycode.validFrom, now)}`;
+      return formatScheduledStart(context);
     case "pending":
       return delayCause ?? "waiting for the lock";
     case "confirmed":

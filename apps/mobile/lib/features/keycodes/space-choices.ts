@@ -1,4 +1,4 @@
-import type { KeycodeLock, KeycodeOptions, KeycodeSpace } from "@innlatch/contracts";
+import type { KeycodeLock, KeycodeOptions, KeycodeSpace, Stay } from "@innlatch/contracts";
 import {
   computeDeviceAccess,
   formatDeviceName,
@@ -11,6 +11,10 @@ import type { Tone } from "@/lib/theme";
 import type { IconName } from "@/lib/ui";
 
 type AccessStay = DeviceAccessInput["stay"];
+
+export interface SpaceOptions extends Pick<KeycodeOptions, "spaces" | "occupant"> {
+  stay: Pick<Stay, "status" | "roomId" | "roomName">;
+}
 
 export interface SpaceChoice {
   isSelected: boolean;
@@ -49,7 +53,7 @@ export function getSpaceChoice(stay: AccessStay, space: KeycodeSpace, spaceIds: 
 }
 
 /** The room is listed even when a grant denies its door, because allowing it again restores only listing keycodes. */
-export function getDefaultSpaceIds({ stay, spaces }: KeycodeOptions): string[] {
+export function getDefaultSpaceIds({ stay, spaces }: SpaceOptions): string[] {
   return spaces
     .filter(
       (space) => space.id === stay.roomId || space.isDefaultKeycodeSpace || getSpaceChoice(stay, space, []).isSelected,
@@ -68,7 +72,7 @@ function listLockNames(
   );
 }
 
-function listGrantNotices({ stay, spaces }: KeycodeOptions, spaceIds: readonly string[]): SpaceNotice[] {
+function listGrantNotices({ stay, spaces }: SpaceOptions, spaceIds: readonly string[]): SpaceNotice[] {
   const inHouseStay = { ...stay, status: "in_house" } as const;
   const start = stay.status === "booked" ? " after check-in" : "";
   // On a booked stay, an unlisted space opens neither before nor after check-in, so its denial needs no notice.
@@ -93,7 +97,7 @@ function listGrantNotices({ stay, spaces }: KeycodeOptions, spaceIds: readonly s
 
 /** Every reason why a keycode for `spaceIds` would open more or fewer doors than it lists. */
 export function listSpaceNotices(
-  options: KeycodeOptions,
+  options: SpaceOptions,
   spaceIds: readonly string[],
   { isGatewayConnected }: { isGatewayConnected: boolean },
 ): SpaceNotice[] {

@@ -31,7 +31,7 @@ export function useIssueBlocker({ stay, activeKeycodeCount }: KeycodeOptions): I
     return {
       icon: "git-network-outline",
       title: "No gateway yet",
-      message: `Keycodes reach the locks through the hotel's gateway. ${isAdmin ? "Pair" : "Ask an admin to pair"} one first.`,
+      message: `${isAdmin ? "Pair" : "Ask an admin to pair"} one first: keycodes reach the locks through the hotel's gateway.`,
       action: isAdmin ? { label: "Pair gateway", onPress: () => router.replace("/gateway") } : undefined,
     };
   }
@@ -47,7 +47,7 @@ export function useIssueBlocker({ stay, activeKeycodeCount }: KeycodeOptions): I
     return {
       icon: "key-outline",
       title: "Keycode limit reached",
-      message: `This stay already has ${MAX_ACTIVE_KEYCODES_PER_STAY} active keycodes. Revoke one first, or resend one to replace it.`,
+      message: `This stay already has ${MAX_ACTIVE_KEYCODES_PER_STAY} active keycodes. Revoke or resend one of them.`,
       action: { label: "See keycodes", onPress: () => router.dismissTo(`/stays/${stay.id}`) },
     };
   }

@@ -2,19 +2,17 @@ import type { MessageLog, Stay } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
-import { defineKeycodesQuery } from "@/lib/features/keycodes/keycode-queries";
 import { EmptyState, QueryContent, RowGroup, SectionHeader } from "@/lib/ui";
 import { defineMessagesQuery } from "./message-queries";
 import { MessageRow } from "./MessageRow";
-import { ResendMessageSheets, type ResendTarget } from "./ResendMessageSheets";
+import { ResendMessageSheets } from "./ResendMessageSheets";
 
 const COLLAPSED_ROW_COUNT = 4;
 
 export function MessagesSection({ stay }: { stay: Stay }): ReactElement | null {
   const query = useApiQuery(defineMessagesQuery(stay.id));
-  const keycodes = useApiQuery(defineKeycodesQuery(stay.id)).data;
   const [isExpanded, setIsExpanded] = useState(false);
-  const [resendTarget, setResendTarget] = useState<ResendTarget | null>(null);
+  const [messageToResend, setMessageToResend] = useState<MessageLog | null>(null);
   const messages = query.data ?? [];
   const visibleMessages = messages.filter(
     (message, index) => isExpanded || index < COLLAPSED_ROW_COUNT || message.isResendable,
@@ -25,14 +23,12 @@ export function MessagesSection({ stay }: { stay: Stay }): ReactElement | null {
   }
 
   function renderMessage(message: MessageLog): ReactElement {
-    const keycode = message.keycodeId === null ? null : keycodes?.find(({ id }) => id === message.keycodeId);
-    const canResend = message.isResendable && keycode !== undefined;
     return (
       <MessageRow
         key={message.id}
         stay={stay}
         message={message}
-        onResend={canResend ? () => setResendTarget({ message, keycode }) : undefined}
+        onResend={message.isResendable ? () => setMessageToResend(message) : undefined}
       />
     );
   }
@@ -55,7 +51,7 @@ export function MessagesSection({ stay }: { stay: Stay }): ReactElement | null {
           )
         }
       </QueryContent>
-      <ResendMessageSheets stay={stay} target={resendTarget} onClose={() => setResendTarget(null)} />
+      <ResendMessageSheets stay={stay} message={messageToResend} onClose={() => setMessageToResend(null)} />
     </>
   );
 }

@@ -9,7 +9,7 @@ export function RecipientList({ stay, channels }: { stay: Stay; channels: readon
     const recipient = formatRecipient(stay, channel);
     return (
       recipient !== null && (
-        <StatusLine key={channel} icon={CHANNEL_ICONS[channel]} iconColor="muted" label={`To ${recipient}`} />
+        <StatusLine key={channel} icon={CHANNEL_ICONS[channel]} iconColor="muted" label={recipient} />
       )
     );
   });

@@ -1,27 +1,23 @@
-import type { Keycode, MessageLog, Stay } from "@innlatch/contracts";
+import type { MessageLog, Stay } from "@innlatch/contracts";
 import type { ReactElement } from "react";
-import { apiClient, useApiMutation } from "@/lib/api";
+import { apiClient, useApiMutation, useApiQuery } from "@/lib/api";
+import { defineKeycodesQuery, findKeycode } from "@/lib/features/keycodes/keycode-queries";
 import { ResendKeycodeSheet } from "@/lib/features/keycodes/ResendKeycodeSheet";
 import { openChangeStay } from "@/lib/features/stays/stay-navigation";
 import { ConfirmSheet, InlineNotice, runAfterSheetsClose } from "@/lib/ui";
 import { hasCurrentRecipient, INLINE_CHANNEL_LABELS, RECIPIENT_LABELS } from "./message-text";
 import { RecipientList } from "./RecipientList";
 
-export interface ResendTarget {
-  message: MessageLog;
-  /** The keycode that the message carried. */
-  keycode: Keycode | null;
-}
-
 interface ResendMessageSheetsProps {
   stay: Stay;
-  target: ResendTarget | null;
+  /** A sheet is open while this is set. */
+  message: MessageLog | null;
   onClose: () => void;
 }
 
 /** A message that carried a keycode is resent by replacing the keycode. Any other is sent again as it was. */
-export function ResendMessageSheets({ stay, target, onClose }: ResendMessageSheetsProps): ReactElement {
-  const message = target?.message;
+export function ResendMessageSheets({ stay, message, onClose }: ResendMessageSheetsProps): ReactElement {
+  const keycodes = useApiQuery(defineKeycodesQuery(stay.id)).data;
   const channel = message?.channel ?? "sms";
   const mutation = useApiMutation({
     sendRequest: ({ id }: MessageLog) => apiClient.post<MessageLog>(`/messages/${id}/resend`),
@@ -51,11 +47,11 @@ export function ResendMessageSheets({ stay, target, onClose }: ResendMessageShee
 
   return (
     <>
-      <ResendKeycodeSheet stay={stay} keycode={target?.keycode ?? null} onClose={onClose}>
+      <ResendKeycodeSheet stay={stay} keycode={findKeycode(keycodes, message?.keycodeId ?? null)} onClose={onClose}>
         {rejectionNotice}
       </ResendKeycodeSheet>
       <ConfirmSheet
-        isOpen={target?.keycode === null}
+        isOpen={message?.keycodeId === null}
         onClose={closeSheet}
         title="Resend this message?"
         message={`${stay.guestName} didn't get it. It will be sent again by ${INLINE_CHANNEL_LABELS[channel]}.`}

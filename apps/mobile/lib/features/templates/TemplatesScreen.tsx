@@ -16,7 +16,7 @@ import {
   StatusPill,
 } from "@/lib/ui";
 import { isDefaultText } from "./template-form";
-import { EVENT_LABELS, formatTemplateTitle } from "./template-labels";
+import { EVENT_LABELS } from "./template-labels";
 import { defineTemplatesQuery } from "./template-queries";
 
 const SKELETON = TEMPLATE_EVENTS.map((event) => <SkeletonRows key={event} rowCount={2} hasHeader />);
@@ -33,7 +33,6 @@ function TemplateRow({ template }: { template: Template }): ReactElement {
       subtitle={expandPlaceholders(subject ?? body, sampleValues)}
       subtitleLineCount={1}
       trailing={enabled ? editedPill : <StatusPill label="Off" tone="neutral" />}
-      accessibility={{ "aria-label": `${formatTemplateTitle(template)}, ${enabled ? "on" : "off"}` }}
       onPress={() => router.push(`/templates/${id}`)}
     />
   );
@@ -49,7 +48,7 @@ export function TemplatesScreen(): ReactElement {
             TEMPLATE_EVENTS.map((event) => (
               <Fragment key={event}>
                 <SectionHeader title={EVENT_LABELS[event].title} variant="overline" />
-                <RowGroup>
+                <RowGroup label={EVENT_LABELS[event].title}>
                   {templates
                     .filter((template) => template.event === event)
                     .map((template) => (

@@ -25,5 +25,5 @@ export function StatusLine({ icon, label, color = "text", iconColor = color }: S
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs + SPACING.xxs, maxWidth: "100%" },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -53,7 +53,7 @@ async function transmitMessage(
   const delivery =
     message.channel === "sms"
       ? smsSender?.send(to, body)
-      : mailer?.send({ to, subject, text: body, html: renderMessageHtml({ subject, body }, values) });
+      : mailer?.send({ to, subject, text: body, html: renderMessageHtml(message.event, { subject, body }, values) });
   if (delivery === undefined) {
     return "not_configured";
   }

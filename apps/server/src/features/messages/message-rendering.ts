@@ -1,4 +1,10 @@
-import { expandPlaceholders, formatRoomName, renderMessageBody, type PlaceholderValues } from "@innlatch/domain";
+import {
+  expandPlaceholders,
+  formatRoomName,
+  renderMessageBody,
+  type PlaceholderValues,
+  type TemplateEvent,
+} from "@innlatch/domain";
 import { renderEmailHtml } from "../../emails/email-layout";
 import { formatDisplayTime } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
@@ -40,10 +46,15 @@ export function renderMessage(
 }
 
 /** The HTML part of an e-mail, in which a button replaces the guest link on the last line of `body`. */
-export function renderMessageHtml({ subject, body }: RenderedMessage, { property, guestUrl }: MessageValues): string {
+export function renderMessageHtml(
+  event: TemplateEvent,
+  { subject, body }: RenderedMessage,
+  { property, guestUrl, code }: MessageValues,
+): string {
   return renderEmailHtml({
     propertyName: property.name,
     heading: subject,
+    code: event === "keycode_issued" ? code : undefined,
     paragraphs: body
       .slice(0, -guestUrl.length)
       .trim()
