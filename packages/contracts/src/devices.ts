@@ -82,6 +82,20 @@ export const createDeviceBodySchema = z.object({
 });
 export type CreateDeviceBody = z.infer<typeof createDeviceBodySchema>;
 
+export const updateDeviceBodySchema = createDeviceBodySchema.pick({ name: true, spaceId: true }).partial();
+export type UpdateDeviceBody = z.infer<typeof updateDeviceBodySchema>;
+
+/** Hardware that the gateway reports and that is not assigned to a space. */
+export const discoveredDeviceSchema = deviceSchema.pick({
+  gatewayDeviceId: true,
+  type: true,
+  online: true,
+  state: true,
+});
+export type DiscoveredDevice = z.infer<typeof discoveredDeviceSchema>;
+
+export const discoveredDevicePageSchema = createPageSchema(discoveredDeviceSchema);
+
 const TEMPERATURE_RANGE_MESSAGE = `Choose ${MIN_TEMPERATURE_C} to ${MAX_TEMPERATURE_C} °C.`;
 export const temperatureSchema = z
   .number(TEMPERATURE_RANGE_MESSAGE)

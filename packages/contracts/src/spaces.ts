@@ -31,3 +31,10 @@ export const createSpaceBodySchema = z.object({
   isDefaultKeycodeSpace: z.boolean().optional(),
 });
 export type CreateSpaceBody = z.infer<typeof createSpaceBodySchema>;
+
+/** A room name such as "101-120" creates a range of rooms. The response is the first of them. */
+export const createdSpaceSchema = spaceSchema.extend({ createdCount: z.number() });
+export type CreatedSpace = z.infer<typeof createdSpaceSchema>;
+
+export const updateSpaceBodySchema = createSpaceBodySchema.partial();
+export type UpdateSpaceBody = z.infer<typeof updateSpaceBodySchema>;

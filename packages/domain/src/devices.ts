@@ -25,3 +25,10 @@ export function formatDeviceName(device: { name: string; spaceName: string; spac
   const hasSpaceName = ` ${device.name} `.toLowerCase().includes(` ${spaceName} `.toLowerCase());
   return hasSpaceName ? device.name : `${spaceName} ${formatInlineDeviceName(device.name)}`;
 }
+
+/** A relay cannot report which load it switches, so any of these types fits it. */
+const RELAY_DEVICE_TYPES: readonly DeviceType[] = ["light", "ac", "socket"];
+
+export function listCompatibleDeviceTypes(reportedType: DeviceType): readonly DeviceType[] {
+  return RELAY_DEVICE_TYPES.includes(reportedType) ? RELAY_DEVICE_TYPES : [reportedType];
+}

@@ -8,6 +8,7 @@ export * from "./keycode-window";
 export * from "./keycodes";
 export * from "./phrases";
 export * from "./room-readiness";
+export * from "./room-ranges";
 export * from "./spaces";
 export * from "./stays";
 export * from "./template-tokens";

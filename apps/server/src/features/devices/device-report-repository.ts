@@ -32,6 +32,22 @@ export function listStaleOnlineReportRows(
     .execute();
 }
 
+export function listUnassignedReportRows(database: Database, propertyId: string): Promise<DeviceReportRow[]> {
+  const assignedIds = database
+    .selectFrom("devices")
+    .select("gatewayDeviceId")
+    .where("propertyId", "=", propertyId)
+    .where("deletedAt", "is", null);
+  return database
+    .selectFrom("deviceReports")
+    .selectAll()
+    .where("propertyId", "=", propertyId)
+    .where("gatewayDeviceId", "not in", assignedIds)
+    .orderBy("online", "desc")
+    .orderBy(sql`gateway_device_id COLLATE natural_order`)
+    .execute();
+}
+
 export async function upsertDeviceReportRows(database: Database, rows: readonly DeviceReportRow[]): Promise<void> {
   await database
     .insertInto("deviceReports")

@@ -1,8 +1,8 @@
 import { deviceFilterSchema, type Device, type DeviceFilter, type DeviceState } from "@innlatch/contracts";
 import { LOW_BATTERY_PCT, WEAK_SIGNAL_DBM } from "@innlatch/domain";
-import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool } from "kysely";
+import { sql, type Expression, type Insertable, type RawBuilder, type SqlBool, type Updateable } from "kysely";
 import type { Database } from "../../database/database";
-import { containsSearchTerm } from "../../database/expressions";
+import { containsSearchTerm, isAnyOf } from "../../database/expressions";
 import type { Devices } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 
@@ -132,4 +132,12 @@ export function findDeviceByGatewayId(
 
 export function insertDevice(database: Database, device: Insertable<Devices>): Promise<{ id: string }> {
   return database.insertInto("devices").values(device).returning("id").executeTakeFirstOrThrow();
+}
+
+export async function updateDeviceRows(
+  database: Database,
+  deviceIds: readonly string[],
+  changes: Updateable<Devices>,
+): Promise<void> {
+  await database.updateTable("devices").set(changes).where(isAnyOf("id", deviceIds)).execute();
 }

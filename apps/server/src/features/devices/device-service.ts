@@ -1,27 +1,21 @@
 import {
   createSpaceBodySchema,
   deviceSchema,
-  type CreateDeviceBody,
   type Device,
   type DeviceListQuery,
   type DevicePage,
+  type DiscoveredDevice,
+  type Page,
   type StayReference,
 } from "@innlatch/contracts";
-import { DEFAULT_DEVICE_NAMES } from "@innlatch/domain";
 import type { Database } from "../../database/database";
-import { runPropertyTransaction } from "../../database/property-transaction";
-import { publishEntityChange } from "../../events/property-events";
-import { createPage, parseCursor } from "../../http/pagination";
+import { createOffsetPage, createPage, parseCursor } from "../../http/pagination";
 import { parseSearchTerms } from "../../http/search-terms";
 import { formatOptionalInstant } from "../../time/hotel-time";
-import type { Member } from "../auth/actor";
-import { reassignLockSyncs } from "../lock-sync/lock-sync-repository";
-import { syncPropertyKeycodes } from "../lock-sync/lock-sync-service";
-import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
-import { getSpaceRow } from "../spaces/space-repository";
 import { getCurrentStaysByRoom } from "../stays/room-occupancy";
-import { countDevicesByFilter, getDeviceRow, insertDevice, listDeviceRows, type DeviceRow } from "./device-repository";
+import { listUnassignedReportRows } from "./device-report-repository";
+import { countDevicesByFilter, getDeviceRow, listDeviceRows, type DeviceRow } from "./device-repository";
 
 const deviceCursorSchema = deviceSchema
   .pick({ spaceKind: true, type: true, id: true })
@@ -64,24 +58,10 @@ export async function listDevices(
   return { ...page, counts };
 }
 
-export function createDevice(
+export async function listDiscoveredDevices(
   database: Database,
-  member: Member,
-  { name = "", ...body }: CreateDeviceBody,
-): Promise<Device> {
-  return runPropertyTransaction(database, member.propertyId, async (transaction) => {
-    const space = await getSpaceRow(transaction, member.propertyId, body.spaceId);
-    const { id } = await insertDevice(transaction, {
-      ...body,
-      propertyId: member.propertyId,
-      name: name === "" ? DEFAULT_DEVICE_NAMES[body.type] : name,
-    });
-    await recordOperation(transaction, member, { action: "device_create", deviceId: id, spaceId: space.id });
-    if (body.type === "lock") {
-      await reassignLockSyncs(transaction, member.propertyId, body.gatewayDeviceId, id);
-      await syncPropertyKeycodes(transaction, member, "device_change");
-    }
-    await publishEntityChange(transaction, member.propertyId, ["devices", "spaces", "grants"]);
-    return getDevice(transaction, member.property, id);
-  });
+  propertyId: string,
+  query: { cursor?: string; limit: number },
+): Promise<Page<DiscoveredDevice>> {
+  return createOffsetPage(await listUnassignedReportRows(database, propertyId), query);
 }

@@ -46,6 +46,10 @@ export async function upsertGrants(
   return new Set(rows.map((row) => row.deviceId));
 }
 
+export async function deleteDeviceGrants(transaction: Transaction, deviceIds: readonly string[]): Promise<void> {
+  await transaction.deleteFrom("accessGrants").where(isAnyOf("deviceId", deviceIds)).execute();
+}
+
 export async function deleteStayGrants(transaction: Transaction, stayId: string): Promise<void> {
   await transaction.deleteFrom("accessGrants").where("stayId", "=", stayId).execute();
 }

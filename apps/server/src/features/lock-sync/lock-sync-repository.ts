@@ -110,6 +110,16 @@ export async function updateLockSync(
     .execute();
 }
 
+export async function listPendingLockOperationIds(database: Database, deviceIds: readonly string[]): Promise<string[]> {
+  const rows = await database
+    .selectFrom("lockSyncs")
+    .select("pendingOperationId")
+    .where(isAnyOf("deviceId", deviceIds))
+    .where("status", "!=", sql.lit("removed"))
+    .execute();
+  return rows.flatMap((row) => row.pendingOperationId ?? []);
+}
+
 /** Moves the unconfirmed removals of a deleted lock to the device that now has its hardware id. */
 export async function reassignLockSyncs(
   transaction: Transaction,

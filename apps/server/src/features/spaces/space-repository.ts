@@ -1,9 +1,10 @@
 import type { SpaceKind } from "@innlatch/domain";
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
-import type { Database } from "../../database/database";
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from "kysely";
+import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { DB, Spaces } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
+import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
 
 export type SpaceRow = Selectable<Spaces> & { deviceCount: number; lockCount: number };
 
@@ -47,6 +48,51 @@ export function listSpaceRows(
   return query.orderBy("kind").orderBy("name").limit(rowCount).execute();
 }
 
-export function insertSpace(database: Database, space: Insertable<Spaces>): Promise<{ id: string }> {
-  return database.insertInto("spaces").values(space).returning("id").executeTakeFirstOrThrow();
+/** The existing names that equal one of `names`, ignoring case. */
+export async function listTakenSpaceNames(
+  database: Database,
+  propertyId: string,
+  names: readonly string[],
+  excludedSpaceId: string | null,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom("spaces")
+    .select("name")
+    .where("propertyId", "=", propertyId)
+    .where("deletedAt", "is", null)
+    .where("id", "is distinct from", excludedSpaceId)
+    .where(sql<SqlBool>`lower(name) IN (SELECT lower(unnest(${names}::text[]) COLLATE natural_order))`)
+    .orderBy("name")
+    .execute();
+  return rows.map((row) => row.name);
+}
+
+/** Counts the active keycodes that list the space or that a grant has put on one of its locks. */
+export async function countSpaceKeycodes(database: Database, space: SpaceRow): Promise<number> {
+  const { keycodeCount } = await database
+    .selectFrom("keycodes")
+    .select(sql<number>`count(*)::int`.as("keycodeCount"))
+    .where("propertyId", "=", space.propertyId)
+    .where(IS_ACTIVE_KEYCODE)
+    .where(
+      sql<SqlBool>`(${space.id} = ANY(space_ids) OR id IN (
+        SELECT keycode_id FROM lock_syncs JOIN devices ON devices.id = lock_syncs.device_id
+        WHERE devices.space_id = ${space.id} AND target = 'present' AND lock_syncs.status <> 'removed'
+      ))`,
+    )
+    .executeTakeFirstOrThrow();
+  return keycodeCount;
+}
+
+export async function insertSpaces(transaction: Transaction, spaces: Insertable<Spaces>[]): Promise<string[]> {
+  const rows = await transaction.insertInto("spaces").values(spaces).returning("id").execute();
+  return rows.map((row) => row.id);
+}
+
+export async function updateSpaceRow(
+  transaction: Transaction,
+  spaceId: string,
+  changes: Updateable<Spaces>,
+): Promise<void> {
+  await transaction.updateTable("spaces").set(changes).where("id", "=", spaceId).execute();
 }

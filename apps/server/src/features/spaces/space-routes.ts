@@ -1,14 +1,17 @@
 import {
+  createdSpaceSchema,
   createSpaceBodySchema,
   idParamsSchema,
   spaceListQuerySchema,
   spacePageSchema,
   spaceSchema,
+  updateSpaceBodySchema,
 } from "@innlatch/contracts";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
-import { createSpace, getSpace, listSpaces } from "./space-service";
+import { createSpaces, deleteSpace, updateSpace } from "./space-administration";
+import { getSpace, listSpaces } from "./space-service";
 
 export function registerSpaceRoutes(app: HttpApp, { database }: ServerContext): void {
   app.get(
@@ -25,7 +28,22 @@ export function registerSpaceRoutes(app: HttpApp, { database }: ServerContext): 
 
   app.post(
     "/spaces",
-    { config: { access: "admin" }, schema: { body: createSpaceBodySchema, response: { 201: spaceSchema } } },
-    async (request, reply) => reply.code(201).send(await createSpace(database, getMember(request), request.body)),
+    { config: { access: "admin" }, schema: { body: createSpaceBodySchema, response: { 201: createdSpaceSchema } } },
+    async (request, reply) => reply.code(201).send(await createSpaces(database, getMember(request), request.body)),
+  );
+
+  app.patch(
+    "/spaces/:id",
+    {
+      config: { access: "admin" },
+      schema: { params: idParamsSchema, body: updateSpaceBodySchema, response: { 200: spaceSchema } },
+    },
+    (request) => updateSpace(database, getMember(request), request.params.id, request.body),
+  );
+
+  app.delete(
+    "/spaces/:id",
+    { config: { access: "admin" }, schema: { params: idParamsSchema, response: { 200: spaceSchema } } },
+    (request) => deleteSpace(database, getMember(request), request.params.id),
   );
 }

@@ -1,19 +1,9 @@
-import {
-  createSpaceBodySchema,
-  type CreateSpaceBody,
-  type Page,
-  type Space,
-  type SpaceListQuery,
-} from "@innlatch/contracts";
+import { createSpaceBodySchema, type Page, type Space, type SpaceListQuery } from "@innlatch/contracts";
 import type { Database } from "../../database/database";
-import { runPropertyTransaction } from "../../database/property-transaction";
-import { publishEntityChange } from "../../events/property-events";
 import { createPage, parseCursor } from "../../http/pagination";
-import type { Member } from "../auth/actor";
-import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
 import { getCurrentStaysByRoom } from "../stays/room-occupancy";
-import { getSpaceRow, insertSpace, listSpaceRows } from "./space-repository";
+import { getSpaceRow, listSpaceRows } from "./space-repository";
 
 const spaceCursorSchema = createSpaceBodySchema.pick({ kind: true, name: true });
 
@@ -38,18 +28,5 @@ export async function listSpaces(
   return createPage(rows, limit, {
     toItem: (row) => ({ ...row, currentStay: currentStays.get(row.id) ?? null }),
     toCursor: (row) => ({ kind: row.kind, name: row.name }),
-  });
-}
-
-export function createSpace(database: Database, member: Member, body: CreateSpaceBody): Promise<Space> {
-  return runPropertyTransaction(database, member.propertyId, async (transaction) => {
-    const { id } = await insertSpace(transaction, {
-      ...body,
-      propertyId: member.propertyId,
-      isDefaultKeycodeSpace: body.kind === "common" && body.isDefaultKeycodeSpace === true,
-    });
-    await recordOperation(transaction, member, { action: "space_create", spaceId: id });
-    await publishEntityChange(transaction, member.propertyId, ["spaces"]);
-    return getSpace(transaction, member.property, id);
   });
 }

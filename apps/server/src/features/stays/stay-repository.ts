@@ -49,6 +49,17 @@ export function findInHouseStayRow(
     .executeTakeFirst();
 }
 
+/** The room's in_house stay, or else its first booked stay. */
+export function findOpenStayRow(database: Database, propertyId: string, roomId: string): Promise<StayRow | undefined> {
+  return selectStays(database, propertyId)
+    .where("roomId", "=", roomId)
+    .where(sql<SqlBool>`status IN ('booked', 'in_house')`)
+    .orderBy("status", "desc")
+    .orderBy("checkInAt")
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** For each room, the in_house stay, or else the next booked stay that has not passed its check-out time. */
 export function listCurrentStayRows(
   database: Database,
