@@ -24,7 +24,11 @@ export default function AppLayout(): ReactElement {
         <Stack.Screen name="settings/profile" options={MODAL_OPTIONS} />
         <Stack.Protected guard={isAdmin}>
           {/* Admin-only routes. For staff they do not exist, so that a deep link to one opens the Dashboard. */}
+          <Stack.Screen name="devices/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="devices/[id]/edit" options={MODAL_OPTIONS} />
           <Stack.Screen name="property" />
+          <Stack.Screen name="spaces/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="spaces/[id]/edit" options={MODAL_OPTIONS} />
           <Stack.Screen name="staff/index" />
           <Stack.Screen name="staff/[id]" />
           <Stack.Screen name="staff/new" options={MODAL_OPTIONS} />

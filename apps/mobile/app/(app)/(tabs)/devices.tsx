@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { TabScreen } from "@/lib/ui";
-
-export default function DevicesRoute(): ReactElement {
-  return <TabScreen title="Devices" />;
-}
+export { DevicesScreen as default } from "@/lib/features/devices/DevicesScreen";

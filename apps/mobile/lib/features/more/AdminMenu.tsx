@@ -1,23 +1,16 @@
-import type { Property } from "@innlatch/contracts";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { getGatewayStatus } from "@/lib/features/gateway/gateway-status";
 import { summarizeStaff } from "@/lib/features/staff/member-text";
 import { useDeletionRequests, useMembers } from "@/lib/features/staff/staff-queries";
 import { useProperty } from "@/lib/session";
-import type { Tone } from "@/lib/theme";
 import { MenuRow, RowGroup, SectionHeader } from "@/lib/ui";
-
-function describeGateway({ gatewayId, isGatewayConnected }: Property): { subtitle: string; tone: Tone } {
-  if (gatewayId === null) {
-    return { subtitle: "Not paired yet", tone: "warning" };
-  }
-  return isGatewayConnected ? { subtitle: "Connected", tone: "success" } : { subtitle: "Offline", tone: "danger" };
-}
 
 export function AdminMenu(): ReactElement {
   const property = useProperty();
   const { data: members } = useMembers();
   const { data: deletionRequests = [] } = useDeletionRequests();
+  const gatewayStatus = getGatewayStatus(property);
   const staffSummary = members && summarizeStaff(members, deletionRequests.length);
 
   return (
@@ -46,7 +39,8 @@ export function AdminMenu(): ReactElement {
         <MenuRow
           icon="git-network-outline"
           title="Gateway"
-          {...describeGateway(property)}
+          subtitle={gatewayStatus.label}
+          tone={gatewayStatus.tone}
           onPress={() => router.push("/gateway")}
         />
       </RowGroup>

@@ -3,10 +3,11 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { apiClient, useApiQuery } from "@/lib/api";
+import { NoSpacesState } from "@/lib/features/spaces/NoSpacesState";
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
-import { useIsAdmin, useProperty } from "@/lib/session";
+import { useProperty } from "@/lib/session";
 import { toLocalDateTime, useHotelNow } from "@/lib/time";
-import { EmptyState, FormScreen, ScrollContent, StackScreen } from "@/lib/ui";
+import { FormScreen, ScrollContent, StackScreen } from "@/lib/ui";
 import { GuestFields } from "./GuestFields";
 import { RoomConflictNotice } from "./RoomConflictNotice";
 import { RoomField } from "./RoomField";
@@ -63,30 +64,14 @@ function NewStayForm(): ReactElement {
 }
 
 export function NewStayScreen(): ReactElement {
-  const isAdmin = useIsAdmin();
   const { data: spaces } = useApiQuery(defineSpacesQuery());
   if (spaces === undefined || spaces.some((space) => space.kind === "room")) {
     return <NewStayForm />;
   }
-  const addAction = {
-    label: "Add room",
-    icon: "add",
-    isWrite: true,
-    onPress: () => router.push("/spaces/new"),
-  } as const;
   return (
     <StackScreen isModal title={TITLE}>
       <ScrollContent isRefreshable>
-        <EmptyState
-          icon="bed-outline"
-          title="No rooms yet"
-          message={
-            isAdmin
-              ? "A stay needs a room. Add one, or a whole floor at once."
-              : "A stay needs a room. Ask an admin to add the rooms."
-          }
-          action={isAdmin ? addAction : undefined}
-        />
+        <NoSpacesState kind="room" />
       </ScrollContent>
     </StackScreen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, OPACITY, RADIUS, SIZE, SPACING, useTheme, type ColorName, type Tone } from "@/lib/theme";
 import { Icon, type IconName } from "../content/Icon";
@@ -65,23 +65,54 @@ interface ChipRowProps {
   label: string;
   /** Keeps the chips on one line that scrolls to the screen's edges, instead of wrapping. */
   isScrollable?: boolean;
+  /** The chip that a scrollable row keeps in view. */
+  visibleChipIndex?: number;
 }
 
-export function ChipRow({ children, label, isScrollable }: ChipRowProps): ReactElement {
+function ScrollingChips({
+  children,
+  visibleChipIndex,
+}: Pick<ChipRowProps, "children" | "visibleChipIndex">): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
+  // The previous chip stays in view too, which shows that the row scrolls.
+  const scrollOffset = visibleChipIndex === undefined ? undefined : (chipOffsets[visibleChipIndex - 1] ?? 0);
+
+  useEffect(() => {
+    if (scrollOffset !== undefined) {
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, scrollOffset - SPACING.gutter) });
+    }
+  }, [scrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {Children.map(
+        children,
+        (chip, index) =>
+          chip && (
+            <View
+              onLayout={({ nativeEvent }) =>
+                setChipOffsets((offsets) => ({ ...offsets, [index]: nativeEvent.layout.x }))
+              }
+            >
+              {chip}
+            </View>
+          ),
+      )}
+    </ScrollView>
+  );
+}
+
+export function ChipRow({ children, label, isScrollable, visibleChipIndex }: ChipRowProps): ReactElement {
   return (
     <View role="group" aria-label={label} style={[styles.group, isScrollable ? styles.fullBleed : styles.wrapping]}>
-      {isScrollable ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
+      {isScrollable ? <ScrollingChips visibleChipIndex={visibleChipIndex}>{children}</ScrollingChips> : children}
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { EditDeviceScreen as default } from "@/lib/features/devices/EditDeviceScreen";

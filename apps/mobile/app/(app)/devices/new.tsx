@@ -1,0 +1,1 @@
+export { NewDeviceScreen as default } from "@/lib/features/devices/NewDeviceScreen";

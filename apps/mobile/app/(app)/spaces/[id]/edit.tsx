@@ -1,0 +1,1 @@
+export { EditSpaceScreen as default } from "@/lib/features/spaces/EditSpaceScreen";

@@ -1,0 +1,1 @@
+export { NewSpaceScreen as default } from "@/lib/features/spaces/NewSpaceScreen";

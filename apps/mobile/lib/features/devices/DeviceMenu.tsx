@@ -1,0 +1,80 @@
+import type { Device } from "@innlatch/contracts";
+import { formatDeviceName, formatSpaceName, getSpaceIconName } from "@innlatch/domain";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { apiClient, useApiMutation } from "@/lib/api";
+import { openHistory } from "@/lib/features/history/history-navigation";
+import { openSpace } from "@/lib/features/spaces/space-navigation";
+import { goBack } from "@/lib/navigation/go-back";
+import { useIsAdmin, useProperty } from "@/lib/session";
+import { ActionSheet, ConfirmSheet, IconButton, InlineNotice, runAfterSheetsClose } from "@/lib/ui";
+import { DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
+
+export function DeviceMenu({ device }: { device: Device }): ReactElement {
+  const isAdmin = useIsAdmin();
+  const { isGatewayConnected } = useProperty();
+  const [openSheet, setOpenSheet] = useState<"menu" | "removal" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const deviceName = formatDeviceName(device);
+  const space = { name: device.spaceName, kind: device.spaceKind };
+  const isLock = device.type === "lock";
+
+  const removal = useApiMutation({
+    sendRequest: () => apiClient.delete(`/devices/${device.id}`),
+    invalidates: DEVICE_WRITE_DEPENDENCIES,
+    successMessage: `${deviceName} removed`,
+    hasInlineError: true,
+    onSuccess() {
+      closeSheet();
+      runAfterSheetsClose(goBack);
+    },
+  });
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheet("menu")} />
+      <ActionSheet
+        isOpen={openSheet === "menu"}
+        onClose={closeSheet}
+        title={deviceName}
+        actions={[
+          {
+            label: `Open ${formatSpaceName(space)}`,
+            icon: `${getSpaceIconName(space)}-outline`,
+            onPress: () => openSpace(device.spaceId),
+          },
+          { label: "History", icon: "time-outline", onPress: () => openHistory({ deviceId: device.id }) },
+          isAdmin && {
+            label: "Rename or move",
+            icon: "create-outline",
+            isWrite: true,
+            onPress: () => router.push(`/devices/${device.id}/edit`),
+          },
+          isAdmin && {
+            label: "Remove device",
+            icon: "trash-outline",
+            isWrite: true,
+            isDestructive: true,
+            onPress: () => setOpenSheet("removal"),
+          },
+        ]}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === "removal"}
+        onClose={closeSheet}
+        title={`Remove ${deviceName}?`}
+        message={`${isLock ? "Guests' keycodes will be taken off this lock." : "Staff and guests won't be able to operate it."} Its history is kept.`}
+        isDestructive
+        confirm={{ label: "Remove device", isLoading: removal.isPending, onPress: () => removal.mutate() }}
+        error={removal.error}
+      >
+        {isLock && device.lastSeenAt !== null && !(device.online && isGatewayConnected) && (
+          <InlineNotice
+            tone="warning"
+            message="This lock can't be reached, so codes may remain on it. They are cleared if it comes back. Otherwise, reset the lock by hand."
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Device } from "@innlatch/contracts";
+import { formatDeviceName, isBatteryLow, isSignalWeak } from "@innlatch/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING, type ColorName } from "@/lib/theme";
+import { formatTimeAgo, useHotelNow } from "@/lib/time";
+import { Card, Icon, IconBadge, Row, Text, useIsNarrow, type IconName } from "@/lib/ui";
+import { formatSignalStrength, getDeviceAppearance } from "./device-appearance";
+import { openDevice } from "./device-navigation";
+
+interface Reading {
+  icon: IconName;
+  label: string;
+  accessibleLabel: string;
+  color: ColorName;
+}
+
+function listReadings({ online, lastSeenAt, batteryPct, rssiDbm }: Device, now: string): Reading[] {
+  const readings: Reading[] = [];
+  const isLow = isBatteryLow(batteryPct);
+  const isWeak = isSignalWeak(rssiDbm);
+  // An offline device keeps a bad reading, which is the likely cause and the reason that a filter lists it.
+  if (batteryPct !== null && (online || isLow)) {
+    readings.push({
+      icon: isLow ? "battery-dead-outline" : "battery-full",
+      label: `${batteryPct}%`,
+      accessibleLabel: `${isLow ? "low battery" : "battery"} ${batteryPct}%`,
+      color: isLow ? "danger" : "muted",
+    });
+  }
+  if (rssiDbm !== null && (online || isWeak)) {
+    const label = formatSignalStrength(rssiDbm) + (isWeak ? " · weak" : "");
+    readings.push({ icon: "wifi", label, accessibleLabel: `signal ${label}`, color: isWeak ? "warning" : "muted" });
+  }
+  if (!online && lastSeenAt !== null) {
+    const label = `Seen ${formatTimeAgo(lastSeenAt, now)}`;
+    readings.push({ icon: "time-outline", label, accessibleLabel: label, color: "muted" });
+  }
+  return readings;
+}
+
+export function DeviceTile({ device }: { device: Device }): ReactElement {
+  const isNarrow = useIsNarrow();
+  const readings = listReadings(device, useHotelNow());
+  const { label, icon, tone } = getDeviceAppearance(device);
+  const accessibleName = [formatDeviceName(device), label, ...readings.map((reading) => reading.accessibleLabel)].join(
+    ", ",
+  );
+
+  return (
+    <Card variant="tile" gap="sm" label={accessibleName} onPress={() => openDevice(device.id)} style={styles.tile}>
+      <View style={isNarrow ? styles.stackedSummary : styles.summary}>
+        <IconBadge icon={icon} tone={tone} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{device.name}</Text>
+          <Text variant="caption" color={tone === "danger" ? "danger" : "muted"}>
+            {label}
+          </Text>
+        </View>
+      </View>
+      {readings.length > 0 && (
+        <View style={styles.readings}>
+          {readings.map((reading) => (
+            <Row key={reading.icon} gap="xs">
+              <Icon name={reading.icon} size="xs" color={reading.color} />
+              <Text variant="caption" color={reading.color}>
+                {reading.label}
+              </Text>
+            </Row>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: "space-between", paddingRight: SPACING.xs },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm + SPACING.xxs },
+  stackedSummary: { alignItems: "flex-start", gap: SPACING.sm },
+  texts: { flexShrink: 1, maxWidth: "100%" },
+  readings: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+});

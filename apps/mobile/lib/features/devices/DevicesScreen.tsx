@@ -1,0 +1,124 @@
+import { deviceFilterSchema, type Device, type DeviceFilter } from "@innlatch/contracts";
+import { formatSpaceName } from "@innlatch/domain";
+import { keepPreviousData } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import { Fragment, useState, type ReactElement } from "react";
+import { useIsOnline, usePagedQuery } from "@/lib/api";
+import { EnergyChartCard } from "@/lib/features/dashboard/EnergyChartCard";
+import { formatShortOccupancy } from "@/lib/features/spaces/space-text";
+import { useIsAdmin } from "@/lib/session";
+import { useHotelNow } from "@/lib/time";
+import {
+  Column,
+  IconButton,
+  NoMatchesState,
+  QueryList,
+  SearchField,
+  SectionHeader,
+  SkeletonCard,
+  SkeletonShape,
+  TabScreen,
+  TileRow,
+  useDebouncedValue,
+} from "@/lib/ui";
+import { createDeviceGridRows } from "./device-grid-rows";
+import { openNewDevice } from "./device-navigation";
+import { defineDevicesQuery } from "./device-queries";
+import { DeviceFilterChips } from "./DeviceFilterChips";
+import { DeviceTileRow } from "./DeviceTileRow";
+import { NoDevicesState } from "./NoDevicesState";
+
+const SKELETON = [1, 2, 3].map((key) => (
+  <Fragment key={key}>
+    <SkeletonShape shape="title" width="40%" />
+    <TileRow>
+      <SkeletonCard variant="tile" />
+      <SkeletonCard variant="tile" />
+    </TileRow>
+  </Fragment>
+));
+
+function selectFilter(filter: DeviceFilter): void {
+  router.setParams({ filter });
+}
+
+function SpaceHeader({ device: { spaceName, spaceKind, currentStay } }: { device: Device }): ReactElement {
+  const now = useHotelNow();
+  return (
+    <SectionHeader
+      title={formatSpaceName({ name: spaceName, kind: spaceKind })}
+      detail={currentStay ? `· ${formatShortOccupancy(currentStay, now)}` : undefined}
+    />
+  );
+}
+
+export function DevicesScreen(): ReactElement {
+  const isAdmin = useIsAdmin();
+  const isOnline = useIsOnline();
+  const filter = deviceFilterSchema.catch("all").parse(useLocalSearchParams().filter);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const search = useDebouncedValue(searchText?.trim() ?? "");
+  const query = usePagedQuery({
+    ...defineDevicesQuery({ filter, search: search === "" ? undefined : search }),
+    // Offline, another filter's devices would stay on screen indefinitely.
+    placeholderData: isOnline ? keepPreviousData : undefined,
+  });
+  const isSearching = searchText !== null;
+  const hasNoDevices = query.data?.counts.all === 0;
+
+  function clearFilters(): void {
+    setSearchText(null);
+    selectFilter("all");
+  }
+
+  const actions = (
+    <>
+      {!hasNoDevices && (
+        <IconButton
+          variant="surface"
+          icon={isSearching ? "close" : "search-outline"}
+          label={isSearching ? "Close search" : "Search"}
+          onPress={() => setSearchText(isSearching ? null : "")}
+        />
+      )}
+      {isAdmin && (
+        <IconButton variant="primary" icon="add" label="New device" isWrite onPress={() => openNewDevice()} />
+      )}
+    </>
+  );
+  const toolbar = !hasNoDevices && (
+    <>
+      {isSearching && (
+        <SearchField
+          label="Search devices"
+          placeholder="Room, area or device"
+          value={searchText}
+          onChange={setSearchText}
+          autoFocus
+        />
+      )}
+      <DeviceFilterChips value={filter} counts={query.data?.counts} onChange={selectFilter} />
+    </>
+  );
+
+  return (
+    <TabScreen title="Devices" actions={actions} toolbar={toolbar}>
+      <QueryList
+        key={filter}
+        query={query}
+        items={createDeviceGridRows(query.data?.items ?? [])}
+        getKey={(row) => row.first.id}
+        renderItem={(row) => (
+          <Column>
+            {row.isFirstOfSpace && <SpaceHeader device={row.first} />}
+            <DeviceTileRow row={row} />
+          </Column>
+        )}
+        header={filter === "uses_energy" && !hasNoDevices && <EnergyChartCard />}
+        empty={hasNoDevices ? <NoDevicesState /> : <NoMatchesState onClear={clearFilters} />}
+        skeleton={SKELETON}
+        listProps={{ getItemType: (row) => Number(row.isFirstOfSpace) }}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { DiscoveredDevice } from "@innlatch/contracts";
+import { DEVICE_ICON_NAMES } from "@innlatch/domain";
+import { useState, type ReactElement } from "react";
+import { useApiQuery } from "@/lib/api";
+import { useProperty } from "@/lib/session";
+import { formatCount } from "@/lib/text";
+import { InlineNotice, MenuRow, OptionSheet, RowGroup } from "@/lib/ui";
+import { DEVICE_TYPE_LABELS, getStateAppearance } from "./device-appearance";
+import { defineDiscoveredDevicesQuery } from "./device-queries";
+
+interface DiscoveredDevicePickerProps {
+  gatewayDeviceId: string;
+  onPick: (device: DiscoveredDevice) => void;
+}
+
+/** The options show live state, so an installer can identify a device by operating it by hand. */
+export function DiscoveredDevicePicker({ gatewayDeviceId, onPick }: DiscoveredDevicePickerProps): ReactElement {
+  const { gatewayId } = useProperty();
+  const query = useApiQuery(defineDiscoveredDevicesQuery());
+  const [isOpen, setIsOpen] = useState(false);
+  const devices = query.data ?? [];
+
+  function pickDevice(pickedId: string): void {
+    const device = devices.find((candidate) => candidate.gatewayDeviceId === pickedId);
+    if (device !== undefined) {
+      onPick(device);
+    }
+  }
+
+  if (gatewayId === null) {
+    return (
+      <InlineNotice message="Once a gateway is paired, you can pick from the devices it finds. Until then, type the ID." />
+    );
+  }
+  if (query.data?.length === 0) {
+    return <InlineNotice message="The gateway hasn't found any new devices. You can still type an ID." />;
+  }
+  return (
+    <>
+      <RowGroup>
+        <MenuRow
+          icon="radio-outline"
+          tone="success"
+          title="Pick from the gateway"
+          subtitle={
+            query.data ? `${formatCount(devices.length, "new device")} found` : "Devices that aren't in a room yet"
+          }
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Found by the gateway"
+        query={query}
+        options={devices.map((device) => ({
+          value: device.gatewayDeviceId,
+          label: device.gatewayDeviceId,
+          description: `${DEVICE_TYPE_LABELS[device.type]} · ${device.online ? getStateAppearance(device).label : "Offline"}`,
+          icon: `${DEVICE_ICON_NAMES[device.type]}-outline` as const,
+        }))}
+        value={gatewayDeviceId}
+        onChange={pickDevice}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { CommandBody } from "@innlatch/contracts";
+import { useState, type ReactElement } from "react";
+import { Button, Column, Text, TileRow } from "@/lib/ui";
+import { RELOCK_NOTE } from "./command-text";
+import { CommandNotice } from "./CommandNotice";
+import { DeviceStateCard } from "./DeviceStateCard";
+import type { DeviceControlProps } from "./DeviceStatusCaption";
+import { UnlockReasonSheet } from "./UnlockReasonSheet";
+import { useDeviceCommand } from "./use-device-command";
+
+export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactElement {
+  const command = useDeviceCommand(device.id);
+  const [isReasonSheetOpen, setIsReasonSheetOpen] = useState(false);
+  const occupant = device.currentStay?.status === "in_house" ? device.currentStay : null;
+  // The bolt's position is unknown after a jam, so both actions are offered.
+  const isLocked = device.state.isJammed ? undefined : device.state.isLocked;
+
+  function requestCommand(body: CommandBody): void {
+    if (body.action === "unlock" && occupant !== null && body.params?.reason === undefined) {
+      setIsReasonSheetOpen(true);
+    } else {
+      command.send(body);
+    }
+  }
+
+  return (
+    <>
+      <DeviceStateCard device={device} updatedAtMs={updatedAtMs} command={command}>
+        <Column gap="sm">
+          <TileRow gap="sm">
+            {isLocked !== false && (
+              <Button
+                label="Unlock"
+                icon="lock-open-outline"
+                isWrite
+                isLoading={command.isPending}
+                onPress={() => requestCommand({ action: "unlock" })}
+              />
+            )}
+            {isLocked !== true && (
+              <Button
+                label="Lock"
+                icon="lock-closed-outline"
+                isWrite
+                isLoading={command.isPending}
+                onPress={() => requestCommand({ action: "lock" })}
+              />
+            )}
+          </TileRow>
+          {device.spaceKind === "room" && (
+            <Text variant="caption" color="muted" align="center">
+              {RELOCK_NOTE}
+            </Text>
+          )}
+        </Column>
+      </DeviceStateCard>
+      <CommandNotice device={device} command={command} onRetry={requestCommand} />
+      {occupant && (
+        <UnlockReasonSheet
+          occupant={occupant}
+          isOpen={isReasonSheetOpen}
+          onClose={() => setIsReasonSheetOpen(false)}
+          onConfirm={(reason) => command.send({ action: "unlock", params: { reason } })}
+        />
+      )}
+    </>
+  );
+}

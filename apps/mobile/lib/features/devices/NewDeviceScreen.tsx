@@ -1,0 +1,135 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { createDeviceBodySchema, type CreateDeviceBody, type Device, type DiscoveredDevice } from "@innlatch/contracts";
+import { DEFAULT_DEVICE_NAMES, DEVICE_ICON_NAMES, DEVICE_TYPES, formatDeviceName } from "@innlatch/domain";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { apiClient, getErrorMessage, hasErrorCode, setFormErrors, useApiMutation, useApiQuery } from "@/lib/api";
+import { NoSpacesState } from "@/lib/features/spaces/NoSpacesState";
+import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
+import { SpaceSelectField } from "@/lib/features/spaces/SpaceSelectField";
+import { goBack } from "@/lib/navigation/go-back";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FieldError,
+  FormScreen,
+  FormTextField,
+  ScrollContent,
+  StackScreen,
+  Text,
+} from "@/lib/ui";
+import { DEVICE_TYPE_LABELS } from "./device-appearance";
+import { DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
+import { DiscoveredDevicePicker } from "./DiscoveredDevicePicker";
+
+const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+
+function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactElement {
+  const form = useForm<CreateDeviceBody>({
+    resolver: zodResolver(createDeviceBodySchema),
+    defaultValues: { gatewayDeviceId: "", type: "lock", spaceId: initialSpaceId, name: "" },
+  });
+  const { control, formState } = form;
+  const [gatewayDeviceId, selectedType, spaceId] = useWatch({ control, name: ["gatewayDeviceId", "type", "spaceId"] });
+
+  const mutation = useApiMutation({
+    sendRequest: (body: CreateDeviceBody) => apiClient.post<Device>("/devices", body),
+    invalidates: DEVICE_WRITE_DEPENDENCIES,
+    successMessage: (device) => `${formatDeviceName(device)} added`,
+    hasInlineError: true,
+    onError(error) {
+      if (hasErrorCode(error, "device_id_in_use")) {
+        form.setError("gatewayDeviceId", { message: getErrorMessage(error) });
+      } else {
+        setFormErrors(form, error);
+      }
+    },
+  });
+
+  function startNextDevice(device: Device): void {
+    form.reset({ gatewayDeviceId: "", type: device.type, spaceId: initialSpaceId, name: "" });
+    mutation.reset();
+  }
+
+  function applyDiscoveredDevice(device: DiscoveredDevice): void {
+    form.setValue("gatewayDeviceId", device.gatewayDeviceId, USER_EDIT);
+    form.setValue("type", device.type, USER_EDIT);
+  }
+
+  return (
+    <FormScreen
+      title="Add device"
+      mutation={mutation}
+      isDirty={formState.isDirty}
+      errorMessage={formState.errors.root?.message}
+      submit={{
+        label: "Add device",
+        onPress: form.handleSubmit((body) => mutation.mutate(body, { onSuccess: goBack })),
+      }}
+      footer={
+        <Button
+          variant="text"
+          label="Save and add another"
+          isWrite
+          isDisabled={mutation.isPending}
+          onPress={form.handleSubmit((body) => mutation.mutate(body, { onSuccess: startNextDevice }))}
+        />
+      }
+    >
+      <DiscoveredDevicePicker gatewayDeviceId={gatewayDeviceId} onPick={applyDiscoveredDevice} />
+      <FormTextField
+        control={control}
+        name="gatewayDeviceId"
+        label="Gateway device ID"
+        kind="identifier"
+        icon="hardware-chip-outline"
+      />
+      <Text aria-hidden variant="captionStrong">
+        Type
+      </Text>
+      <ChipRow label="Type">
+        {DEVICE_TYPES.map((type) => (
+          <Chip
+            key={type}
+            role="radio"
+            label={DEVICE_TYPE_LABELS[type]}
+            icon={`${DEVICE_ICON_NAMES[type]}-outline`}
+            isSelected={type === selectedType}
+            onPress={() => form.setValue("type", type, USER_EDIT)}
+          />
+        ))}
+      </ChipRow>
+      <FieldError message={formState.errors.type?.message} />
+      <SpaceSelectField
+        value={spaceId}
+        onChange={(value) => form.setValue("spaceId", value, USER_EDIT)}
+        errorMessage={formState.errors.spaceId?.message}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name (optional)"
+        icon="pricetag-outline"
+        placeholder={DEFAULT_DEVICE_NAMES[selectedType]}
+        hint="Guests see this name. Leave out the room."
+      />
+    </FormScreen>
+  );
+}
+
+export function NewDeviceScreen(): ReactElement {
+  const { spaceId = "" } = useLocalSearchParams<{ spaceId?: string }>();
+  const { data: spaces } = useApiQuery(defineSpacesQuery());
+  if (spaces?.length === 0) {
+    return (
+      <StackScreen title="Add device" isModal>
+        <ScrollContent>
+          <NoSpacesState kind="room" />
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
+  return <NewDeviceForm initialSpaceId={spaceId} />;
+}

@@ -1,0 +1,54 @@
+import type { PairingToken } from "@innlatch/contracts";
+import { setStringAsync } from "expo-clipboard";
+import type { ReactElement } from "react";
+import { formatTime } from "@/lib/time";
+import { Button, Card, HeroCard, Row, SectionHeader, showToast, Spinner, Text } from "@/lib/ui";
+
+export function PairingInstructions({
+  pairing: { token, serverUrl, expiresAt },
+}: {
+  pairing: PairingToken;
+}): ReactElement {
+  const commandArguments = `pair --server ${serverUrl} --token ${token}`;
+
+  async function copyCommandArguments(): Promise<void> {
+    await setStringAsync(commandArguments);
+    showToast("Copied");
+  }
+
+  return (
+    <>
+      <HeroCard variant="keycode" gap="sm">
+        <Text variant="overline" color="onHeroMuted">
+          Pairing code
+        </Text>
+        <Text selectable variant="subtitle" color="brass">
+          {token}
+        </Text>
+        <Text variant="caption" color="onHeroMuted">
+          Works once, until {formatTime(expiresAt)}
+        </Text>
+      </HeroCard>
+      <SectionHeader title="On the gateway's computer" />
+      <Card>
+        <Text color="muted">Run the Innlatch gateway program with this command, then start it.</Text>
+        <Text selectable variant="labelStrong">
+          {commandArguments}
+        </Text>
+        <Button
+          variant="tonal"
+          size="compact"
+          icon="copy-outline"
+          label="Copy command"
+          onPress={copyCommandArguments}
+        />
+      </Card>
+      <Row justify="center">
+        <Spinner />
+        <Text variant="caption" color="muted">
+          Waiting for the gateway
+        </Text>
+      </Row>
+    </>
+  );
+}

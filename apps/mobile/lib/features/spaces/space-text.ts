@@ -1,0 +1,25 @@
+import type { Space, StayReference } from "@innlatch/contracts";
+import type { SpaceKind } from "@innlatch/domain";
+import { formatCount } from "@/lib/text";
+import { formatShortDateTime } from "@/lib/time";
+
+/** "Elena Rossi" for a guest in house, and "arriving 15:00" for a booking. */
+export function formatShortOccupancy(stay: StayReference, now: string): string {
+  return stay.status === "in_house" ? stay.guestName : `arriving ${formatShortDateTime(stay.checkInAt, now)}`;
+}
+
+/** "Elena Rossi · until Sun 11:00" or "Elena Rossi · from 15:00". */
+export function formatOccupancy(stay: StayReference, now: string): string {
+  return stay.status === "in_house"
+    ? `${stay.guestName} · until ${formatShortDateTime(stay.checkOutAt, now)}`
+    : `${stay.guestName} · from ${formatShortDateTime(stay.checkInAt, now)}`;
+}
+
+export function formatDeviceSummary({ deviceCount, lockCount }: Space): string {
+  if (deviceCount === 0) {
+    return "No devices";
+  }
+  return formatCount(deviceCount, "device") + (lockCount === 0 ? " · no lock" : "");
+}
+
+export const SPACE_NOUNS: Record<SpaceKind, string> = { room: "room", common: "area" };

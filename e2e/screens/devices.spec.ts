@@ -1,0 +1,109 @@
+import { createTestDevice, createTestProperty } from "@innlatch/dev/testing";
+import { captureRequestStates, captureScreen } from "../support/capture";
+import { findDemoDevice, test } from "../support/demo-fixtures";
+import { expect } from "../support/fixtures";
+import { openApp } from "../support/open-app";
+import { getButton } from "../support/stay-actions";
+
+async function openDemoDevice(page, demoAdmin, search) {
+  const device = await findDemoDevice(demoAdmin, search);
+  await openApp(page, demoAdmin, `/devices/${device.id}`);
+  await expect(page.getByText("Recent operations")).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+}
+
+test("device list", async ({ page, demoAdmin }) => {
+  await openApp(page, demoAdmin, "/devices");
+  await expect(page.getByRole("heading", { name: "Room 101" })).toBeVisible();
+  await captureScreen(page, "devices-all");
+
+  await page.getByRole("radio", { name: "Weak Wi-Fi" }).click();
+  await expect(page.getByRole("heading", { name: "Pool" })).toBeVisible();
+  await captureScreen(page, "devices-weak-signal");
+
+  await getButton(page, "Search").click();
+  await page.getByRole("searchbox").fill("cellar");
+  await expect(getButton(page, "Clear filters")).toBeVisible();
+  await captureScreen(page, "devices-no-matches");
+
+  await page.goto("/devices?filter=uses_energy");
+  await expect(page.getByText("Used in 7 days")).toBeVisible();
+  await captureScreen(page, "devices-energy");
+});
+
+test("device list without devices", async ({ page, backend }) => {
+  await openApp(page, (await createTestProperty(backend)).admin, "/devices");
+  await expect(getButton(page, "Add device")).toBeVisible();
+  await captureScreen(page, "devices-empty");
+});
+
+test("device list request states", async ({ page, hotel }) => {
+  await captureRequestStates(page, {
+    name: "devices",
+    member: hotel.admin,
+    screenPath: "/devices",
+    requestPath: "/devices",
+  });
+});
+
+test("device detail request states", async ({ page, hotel }) => {
+  const path = `/devices/${hotel.lock.id}`;
+  await captureRequestStates(page, { name: "device", member: hotel.admin, screenPath: path, requestPath: path });
+});
+
+test("lock of an occupied room", async ({ page, demoAdmin }) => {
+  await openDemoDevice(page, demoAdmin, "203 door");
+  await captureScreen(page, "device-lock");
+
+  await getButton(page, "Unlock").click();
+  await page.getByRole("radio", { name: "Guest locked out" }).click();
+  await captureScreen(page, "device-lock-reason");
+});
+
+test("offline socket and its menu", async ({ page, demoAdmin }) => {
+  await openDemoDevice(page, demoAdmin, "charger");
+  await captureScreen(page, "device-socket-offline");
+
+  await getButton(page, "More actions").click();
+  await captureScreen(page, "device-menu");
+
+  await getButton(page, "Remove device").click();
+  await expect(getButton(page, "Cancel")).toBeVisible();
+  await captureScreen(page, "device-removal");
+});
+
+test("thermostat with a failed command", async ({ page, hotel }) => {
+  const thermostat = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
+  hotel.gateway.driver.setMode("reject");
+  await openApp(page, hotel.admin, `/devices/${thermostat.id}`);
+  await getButton(page, "Increase temperature").click();
+  await captureScreen(page, "device-thermostat");
+
+  await getButton(page, "Set to 22 °C").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "device-thermostat-failed");
+});
+
+test("pending and done commands", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, `/devices/${hotel.lock.id}`);
+  await getButton(page, "Unlock").click();
+  await expect(page.getByText("Done. The door was unlocked.")).toBeVisible();
+  await captureScreen(page, "device-lock-done");
+
+  hotel.gateway.driver.setMode("timeout");
+  await getButton(page, "Lock").click();
+  await captureScreen(page, "device-lock-pending");
+});
+
+test("add and edit a device", async ({ page, demoAdmin }) => {
+  await openApp(page, demoAdmin, "/devices/new");
+  await expect(page.getByText("2 new devices found")).toBeVisible();
+  await captureScreen(page, "device-new");
+
+  await page.getByRole("button", { name: "Pick from the gateway" }).click();
+  await captureScreen(page, "device-new-discovered");
+
+  await page.goto(`/devices/${(await findDemoDevice(demoAdmin, "203 door")).id}/edit`);
+  await expect(getButton(page, "Room or area: Room 203")).toBeVisible();
+  await captureScreen(page, "device-edit");
+});

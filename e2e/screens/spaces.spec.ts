@@ -1,0 +1,50 @@
+import { createTestProperty } from "@innlatch/dev/testing";
+import { captureRequestStates, captureScreen } from "../support/capture";
+import { test } from "../support/demo-fixtures";
+import { expect } from "../support/fixtures";
+import { openApp } from "../support/open-app";
+import { getButton } from "../support/stay-actions";
+
+test("rooms and areas", async ({ page, demoAdmin }) => {
+  await openApp(page, demoAdmin, "/spaces");
+  await page.getByRole("tab", { name: "Common areas" }).click();
+  await expect(page.getByText("Sauna")).toBeVisible();
+  await captureScreen(page, "spaces-areas");
+
+  await page.getByRole("tab", { name: "Rooms" }).click();
+  await captureScreen(page, "spaces-rooms");
+
+  await page.getByRole("button", { name: "Room 103" }).click();
+  await expect(page.getByText("Ceiling light")).toBeVisible();
+  await captureScreen(page, "space-detail");
+
+  await getButton(page, "Delete room").click();
+  await captureScreen(page, "space-deletion");
+
+  await getButton(page, "Delete Room 103").click();
+  await expect(getButton(page, "Keep it")).toBeVisible();
+  await captureScreen(page, "space-deletion-blocked");
+});
+
+test("rooms setup", async ({ page, backend }) => {
+  await openApp(page, (await createTestProperty(backend)).admin, "/spaces");
+  await expect(getButton(page, "Add room")).toBeVisible();
+  await captureScreen(page, "spaces-empty");
+
+  await getButton(page, "Add room").click();
+  await page.getByLabel("Number or name").fill("101-120");
+  await captureScreen(page, "space-new");
+
+  await getButton(page, "Add 20 rooms").click();
+  await expect(getButton(page, "Next: add a lock")).toBeVisible();
+  await captureScreen(page, "spaces-setup");
+});
+
+test("rooms and areas request states", async ({ page, hotel }) => {
+  await captureRequestStates(page, {
+    name: "spaces",
+    member: hotel.admin,
+    screenPath: "/spaces",
+    requestPath: "/spaces",
+  });
+});
