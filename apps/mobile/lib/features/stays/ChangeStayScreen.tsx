@@ -1,9 +1,10 @@
-import type { CreateStayBody, Stay, StayDetail } from "@innlatch/contracts";
+import type { CreateStayBody, Keycode, Stay, StayDetail } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { apiClient } from "@/lib/api";
+import { ResendKeycodeSheet } from "@/lib/features/keycodes/ResendKeycodeSheet";
 import { goBack } from "@/lib/navigation/go-back";
 import { formatDateRange } from "@/lib/time";
 import {
@@ -23,11 +24,12 @@ import {
 import { GuestFields } from "./GuestFields";
 import { RoomConflictNotice } from "./RoomConflictNotice";
 import { RoomField } from "./RoomField";
-import { getStayChanges, toStayFormValues } from "./stay-changes";
+import { getStayChanges, isSentToReplacedRecipient, toStayFormValues } from "./stay-changes";
 import { useStay } from "./stay-queries";
 import { STAY_STATUS_LABELS } from "./stay-state";
 import { StayDateFields } from "./StayDateFields";
-import { useKeycodeEffects } from "./use-keycode-effects";
+import { useActiveKeycodes } from "./use-active-keycodes";
+import { useChangePreview } from "./use-change-preview";
 import { useStayForm } from "./use-stay-form";
 
 const TITLE = "Change stay";
@@ -37,11 +39,20 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   const [initialStay] = useState(stay);
   const defaultValues = toStayFormValues(initialStay);
   const [unconfirmedBody, setUnconfirmedBody] = useState<CreateStayBody | null>(null);
+  const activeKeycodes = useActiveKeycodes(stay.id);
+  const [keycodeToResend, setKeycodeToResend] = useState<Keycode | null>(null);
   const { form, mutation, clearSaveError } = useStayForm({
     defaultValues,
     sendRequest: (body) => apiClient.patch<StayDetail>(`/stays/${stay.id}`, getStayChanges(initialStay, body)),
     successMessage: "Stay changed",
-    onSaved: goBack,
+    onSaved(savedStay) {
+      const keycode = activeKeycodes.find((candidate) => isSentToReplacedRecipient(candidate, initialStay, savedStay));
+      if (keycode === undefined) {
+        goBack();
+      } else {
+        setKeycodeToResend(keycode);
+      }
+    },
   });
 
   const [checkInAt, checkOutAt, roomId] = useWatch({
@@ -49,13 +60,8 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
     name: ["checkInAt", "checkOutAt", "roomId"],
   });
   const scheduleChanges = getStayChanges(initialStay, { ...defaultValues, checkInAt, checkOutAt, roomId });
-  const keycodeEffects = useKeycodeEffects(stay, checkInAt < checkOutAt ? scheduleChanges : {});
+  const { interval, keycodeEffects } = useChangePreview(stay, scheduleChanges);
   const revocations = keycodeEffects.filter((effect) => effect.isRevocation);
-  const interval = {
-    checkInAt: stay.status === "in_house" ? undefined : (scheduleChanges.checkInAt ?? stay.checkInAt),
-    checkOutAt: scheduleChanges.checkOutAt ?? stay.checkOutAt,
-    excludedStayId: stay.id,
-  };
   const submitForm = form.handleSubmit((body) =>
     revocations.length > 0 ? setUnconfirmedBody(body) : mutation.mutate(body),
   );
@@ -63,6 +69,11 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   function confirmRevocations(): void {
     setUnconfirmedBody(null);
     runAfterSheetsClose(() => unconfirmedBody && mutation.mutate(unconfirmedBody));
+  }
+
+  function closeResendSheet(): void {
+    setKeycodeToResend(null);
+    runAfterSheetsClose(goBack);
   }
 
   return (
@@ -97,6 +108,12 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
         confirm={{ label: "Save and revoke", onPress: confirmRevocations }}
         cancelLabel="Keep editing"
       />
+      <ResendKeycodeSheet stay={mutation.data ?? stay} keycode={keycodeToResend} onClose={closeResendSheet}>
+        <InlineNotice
+          tone="warning"
+          message="The current code went to the old number or address, so a stranger may have it."
+        />
+      </ResendKeycodeSheet>
     </FormScreen>
   );
 }

@@ -11,19 +11,15 @@ interface RoomFieldProps {
 }
 
 export function RoomField({ form, interval, onChange }: RoomFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name: "roomId" });
+  const {
+    field: { ref, value, onChange: setRoomId },
+    fieldState: { error },
+  } = useController({ control: form.control, name: "roomId" });
 
   function selectRoom(roomId: string): void {
-    field.onChange(roomId);
+    setRoomId(roomId);
     onChange();
   }
 
-  return (
-    <RoomPicker
-      interval={interval}
-      value={field.value}
-      onChange={selectRoom}
-      errorMessage={fieldState.error?.message}
-    />
-  );
+  return <RoomPicker ref={ref} interval={interval} value={value} onChange={selectRoom} errorMessage={error?.message} />;
 }

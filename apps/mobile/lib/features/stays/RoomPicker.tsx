@@ -1,6 +1,6 @@
 import type { OverlappingStaysQuery } from "@innlatch/contracts";
 import { formatRoomName } from "@innlatch/domain";
-import { useState, type ReactElement } from "react";
+import { useImperativeHandle, useState, type ReactElement, type Ref } from "react";
 import { formatCount } from "@/lib/text";
 import { formatDateRange } from "@/lib/time";
 import {
@@ -26,6 +26,8 @@ interface RoomPickerProps {
   value: string;
   onChange: (roomId: string) => void;
   errorMessage?: string;
+  /** A form focuses its first invalid field. That opens the sheet, since the chips may be below the visible area. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 function getBusyMark({
@@ -49,10 +51,11 @@ function toRoomOption(availability: RoomAvailability): Option {
 }
 
 /** Chips for the first free rooms, and a searchable sheet of all rooms. A busy room is marked and stays selectable. */
-export function RoomPicker({ interval, value, onChange, errorMessage }: RoomPickerProps): ReactElement {
+export function RoomPicker({ interval, value, onChange, errorMessage, ref }: RoomPickerProps): ReactElement {
   const { spacesQuery, rooms, isKnown } = useRoomAvailability(interval);
   const [initialValue] = useState(value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => setIsSheetOpen(true) }), []);
   const suggestedRooms = listSuggestedRooms(rooms, [initialValue, value]);
   const freeRoomCount = rooms.filter(isRoomFree).length;
   const sheetAction = { label: `All ${rooms.length} rooms`, onPress: () => setIsSheetOpen(true) };

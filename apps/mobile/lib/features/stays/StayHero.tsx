@@ -2,13 +2,27 @@ import type { Stay } from "@innlatch/contracts";
 import { formatFloorName, formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
-import { Button, Column, HeroCard, ProgressBar, Row, StatusPill, Text, TileRow, type ButtonAction } from "@/lib/ui";
+import {
+  Button,
+  Column,
+  HeroCard,
+  ProgressBar,
+  Row,
+  StatusPill,
+  Text,
+  TileRow,
+  useIsNarrow,
+  type ButtonAction,
+} from "@/lib/ui";
 import { CheckInSheets } from "./CheckInSheets";
 import { EndStaySheet } from "./EndStaySheet";
 import { formatGuestPhone } from "./guest-phone";
 import { openChangeStay } from "./stay-navigation";
 import { computeStayProgress, STAY_STATUS_LABELS } from "./stay-state";
 import { useCheckIn } from "./use-check-in";
+
+/** A longer name is set smaller, so that its words fit on a line. */
+const MAX_TITLE_NAME_LENGTH = 22;
 
 function formatRoomLine({ roomName, roomFloor }: Stay): string {
   return roomFloor === null ? formatRoomName(roomName) : `${formatRoomName(roomName)} · ${formatFloorName(roomFloor)}`;
@@ -17,9 +31,10 @@ function formatRoomLine({ roomName, roomFloor }: Stay): string {
 /** The guest, the dates and the status, with Check in or Check out and Change stay. */
 export function StayHero({ stay }: { stay: Stay }): ReactElement {
   const now = useHotelNow();
+  const isNarrow = useIsNarrow();
   const checkIn = useCheckIn(stay);
   const [isCheckOutOpen, setIsCheckOutOpen] = useState(false);
-  const contactLine = [formatGuestPhone(stay), stay.guestEmail].filter(Boolean).join(" · ");
+  const contactLine = [formatGuestPhone(stay), stay.guestEmail].filter(Boolean).join(isNarrow ? "\n" : " · ");
   const primaryAction: ButtonAction =
     stay.status === "booked"
       ? { label: "Check in", icon: "log-in-outline", isLoading: checkIn.isPending, onPress: checkIn.startCheckIn }
@@ -37,7 +52,12 @@ export function StayHero({ stay }: { stay: Stay }): ReactElement {
             </Column>
             <StatusPill tone="onHero" label={STAY_STATUS_LABELS[stay.status]} />
           </Row>
-          <Text role="heading" aria-level={2} variant="title" color="onHero">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={stay.guestName.length > MAX_TITLE_NAME_LENGTH ? "subtitle" : "title"}
+            color="onHero"
+          >
             {stay.guestName}
           </Text>
           {contactLine !== "" && (

@@ -44,8 +44,8 @@ function OtherTabMatches({ tab, search, onSelectTab, onClearSearch }: StayListPr
   return (
     <EmptyState
       icon="search-outline"
-      title={`Not under ${STAY_TAB_LABELS[tab]}`}
-      message={`This search has matches under ${formatList(matchingTabs.map((value) => STAY_TAB_LABELS[value]))}.`}
+      title="Found on another tab"
+      message={`This search matches only under ${formatList(matchingTabs.map((value) => STAY_TAB_LABELS[value]))}.`}
       action={{ label: `Show ${STAY_TAB_LABELS[firstTab]}`, onPress: () => onSelectTab(firstTab) }}
     />
   );

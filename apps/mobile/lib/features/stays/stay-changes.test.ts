@@ -1,5 +1,5 @@
 import { createJuneInstant, createStayFixture } from "@/testing/stay-fixtures";
-import { getKeycodeEffect, getStayChanges, toStayFormValues } from "./stay-changes";
+import { getKeycodeEffect, getStayChanges, isSentToReplacedRecipient, toStayFormValues } from "./stay-changes";
 
 const STAY = createStayFixture({ checkInAt: "2027-06-11T09:41:27.315+02:00", guestEmail: "elena@mail.example" });
 const KEYCODE = {
@@ -23,6 +23,17 @@ describe("getStayChanges", () => {
 
   it("returns an empty address for a removed one", () => {
     expect(getStayChanges(STAY, { ...toStayFormValues(STAY), guestEmail: null })).toEqual({ guestEmail: "" });
+  });
+});
+
+describe("isSentToReplacedRecipient", () => {
+  it.each([
+    ["sms", true],
+    ["email", false],
+  ] as const)("for a keycode sent by %s returns %s after a phone correction", (channel, isReplaced) => {
+    const correctedStay = { ...STAY, guestPhone: "+447700900999" };
+
+    expect(isSentToReplacedRecipient({ channels: [channel] }, STAY, correctedStay)).toBe(isReplaced);
   });
 });
 

@@ -1,5 +1,6 @@
 import type { ChangeStayBody, Keycode, Stay } from "@innlatch/contracts";
 import { computeChangedKeycodeWindow, formatMaskedKeycode, type TimeInterval } from "@innlatch/domain";
+import { formatRecipient } from "@/lib/features/messages/message-text";
 import { formatDateTime, parseLocalTime, toHotelInstant, toLocalDateTime } from "@/lib/time";
 import { formatGuestPhone } from "./guest-phone";
 import type { Notice } from "./stay-transition-text";
@@ -30,6 +31,15 @@ export function getStayChanges(stay: Stay, values: StayFormValues): ChangeStayBo
     }
   }
   return changes;
+}
+
+/** Whether the keycode went by a channel whose recipient differs between the two versions of its stay. */
+export function isSentToReplacedRecipient(
+  { channels }: Pick<Keycode, "channels">,
+  previousStay: Stay,
+  stay: Stay,
+): boolean {
+  return channels.some((channel) => formatRecipient(previousStay, channel) !== formatRecipient(stay, channel));
 }
 
 /** Wall-clock milliseconds, because a picked time has no offset. */

@@ -37,9 +37,6 @@ export function getStayPill(stay: Stay, now: string): Pill {
 }
 
 function formatStayTime(stay: Stay, now: string): string {
-  if (hasStayEnded(stay.status)) {
-    return formatDateRange(stay.checkInAt, stay.checkOutAt);
-  }
   if (isOverdue(stay, now)) {
     return `due ${formatShortDateTime(stay.checkOutAt, now)}`;
   }
@@ -51,8 +48,11 @@ function formatStayTime(stay: Stay, now: string): string {
     : `asks for ${formatTime(stay.pendingEarlyRequestTime)}`;
 }
 
-/** "2 nights · from 15:00". The group title gives the day. */
+/** "2 nights · from 15:00", where the group title gives the day, or "10–12 June" after the stay. */
 export function formatStaySubtitle(stay: Stay, now: string): string {
+  if (hasStayEnded(stay.status)) {
+    return formatDateRange(stay.checkInAt, stay.checkOutAt);
+  }
   return `${formatNightCount(stay.checkInAt, stay.checkOutAt)} · ${formatStayTime(stay, now)}`;
 }
 
