@@ -1,0 +1,143 @@
+import {
+  createInHouseStay,
+  createInstalledKeycode,
+  createSpaceWithLock,
+  createTestHotel,
+  createTestKeycode,
+  createTestStay,
+  enterKeypadCode,
+  fetchKeycode,
+  fetchMessageLogs,
+  fetchStay,
+  getInstantInHours,
+  patchStay,
+  waitForLockSyncStatus,
+  waitForMessageResults,
+} from "@innlatch/dev/testing";
+import { expect, test } from "../support/fixtures";
+import { openApp } from "../support/open-app";
+import { getButton } from "../support/stay-actions";
+
+async function openChangeStay(page, hotel, stay) {
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+  await getButton(page, "Change stay").click();
+}
+
+async function saveChanges(page) {
+  await getButton(page, "Save changes").click();
+  await expect(getButton(page, "Change stay")).toBeVisible();
+}
+
+test("extends a stay with the same digits on the lock and an untouched check-in time", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  const keycode = await createInstalledKeycode(hotel, stay);
+  await openChangeStay(page, hotel, stay);
+
+  await getButton(page, "Add 1 night").click();
+  await saveChanges(page);
+
+  const { validTo } = await waitForLockSyncStatus(hotel, keycode, "confirmed");
+  expect(Date.parse(validTo)).toBeGreaterThan(Date.parse(stay.checkOutAt));
+  expect(await fetchStay(hotel, stay)).toMatchObject({ checkInAt: stay.checkInAt, checkOutAt: validTo });
+  expect(enterKeypadCode(hotel, keycode.code)).toBe(true);
+});
+
+test("moves the same digits to the new room's lock", async ({ page, hotel }) => {
+  const target = await createSpaceWithLock(hotel, { name: "102" });
+  const stay = await createInHouseStay(hotel);
+  const keycode = await createInstalledKeycode(hotel, stay);
+  await openChangeStay(page, hotel, stay);
+
+  await page.getByRole("radio", { name: "Room 102" }).click();
+  await saveChanges(page);
+
+  await waitForLockSyncStatus(hotel, keycode, "removed", hotel.lock);
+  await waitForLockSyncStatus(hotel, keycode, "confirmed", target.lock);
+  expect(enterKeypadCode(hotel, keycode.code)).toBe(false);
+  expect(enterKeypadCode(hotel, keycode.code, target.lock)).toBe(true);
+});
+
+test("changes check-out in hotel time across a DST change", async ({ page, backend }) => {
+  const hotel = await createTestHotel(backend, { timeZone: "Pacific/Auckland" });
+  const stay = await createTestStay(hotel, { checkInAt: "2047-09-27T14:00", checkOutAt: "2047-09-28T11:00" });
+  await openChangeStay(page, hotel, stay);
+
+  await getButton(page, "Add 1 night").click();
+  await getButton(page, "Add 1 hour").click();
+  await saveChanges(page);
+
+  await expect(page.getByText("Sun 29 Sept 2047, 12:00")).toBeVisible();
+  expect(await fetchStay(hotel, stay)).toMatchObject({
+    checkInAt: "2047-09-27T14:00:00.000+12:00",
+    checkOutAt: "2047-09-29T12:00:00.000+13:00",
+  });
+});
+
+test("keeps Save disabled when a picker is confirmed without a change", async ({ page, hotel }) => {
+  await openChangeStay(page, hotel, await createInHouseStay(hotel));
+
+  await page.getByRole("button", { name: "Check-out: " }).click();
+  await getButton(page, "Done").click();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(getButton(page, "Save changes")).toBeDisabled();
+});
+
+test("names the next booking when it refuses an extension", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await createTestStay(hotel, {
+    guestName: "Noah Berger",
+    checkInAt: stay.checkOutAt,
+    checkOutAt: getInstantInHours(96),
+  });
+  await openChangeStay(page, hotel, stay);
+
+  await getButton(page, "Add 1 night").click();
+  await getButton(page, "Save changes").click();
+
+  await expect(page.getByRole("alert")).toContainText("Room 101 is booked for Noah Berger");
+  expect(await fetchStay(hotel, stay)).toEqual(stay);
+});
+
+test("asks before a shortening that revokes a keycode", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  const keycode = await createTestKeycode(hotel, stay, { validFrom: getInstantInHours(30) });
+  await openChangeStay(page, hotel, stay);
+
+  await getButton(page, "Remove 1 night").click();
+  await getButton(page, "Save changes").click();
+  await getButton(page, "Save and revoke").click();
+
+  await expect.poll(() => fetchKeycode(hotel, keycode)).toMatchObject({ status: "revoked" });
+});
+
+test("leads to Resend after a messaged phone number is corrected", async ({ page, hotel }) => {
+  const stay = await createTestStay(hotel);
+  await createTestKeycode(hotel, stay, { channels: ["sms"] });
+  await waitForMessageResults(hotel, stay);
+  await openChangeStay(page, hotel, stay);
+
+  await page.getByRole("textbox", { name: "Phone" }).fill("07700 900999");
+  await getButton(page, "Save changes").click();
+  await getButton(page, "Send new code").click();
+  await getButton(page, "Done").click();
+
+  await expect(getButton(page, "Change stay")).toBeVisible();
+  await expect
+    .poll(async () => (await fetchMessageLogs(hotel, stay))[0])
+    .toMatchObject({ to: "+447700900999", status: "sent" });
+});
+
+test("leads to Issue keycode after a stay with an expired code is extended", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  const keycode = await createInstalledKeycode(hotel, stay);
+  await patchStay(hotel, stay, { checkOutAt: getInstantInHours(3 / 3600) });
+  await expect.poll(() => fetchKeycode(hotel, keycode)).toMatchObject({ status: "expired" });
+  await openChangeStay(page, hotel, stay);
+
+  await getButton(page, "Add 1 night").click();
+  await saveChanges(page);
+  await page.getByRole("button", { name: "Issue a new one for the rest of the stay" }).click();
+
+  await expect(page.getByRole("heading", { name: "Issue keycode" })).toBeVisible();
+});

@@ -1,0 +1,30 @@
+import { createArrivingStay, createInHouseStay } from "@innlatch/dev/testing";
+import { expect, test } from "../support/fixtures";
+import { openApp } from "../support/open-app";
+import { getButton } from "../support/stay-actions";
+
+test("leads to the tab on which a search has its only match", async ({ page, hotel }) => {
+  await createInHouseStay(hotel, { guestName: "Tomasz Wójcik" });
+  await createArrivingStay(hotel, 5);
+  await openApp(page, hotel.admin, "/stays");
+
+  await page.getByRole("searchbox").fill("wojcik");
+  await getButton(page, "Show In house").click();
+
+  await expect(page.getByRole("tab", { name: "In house 1", selected: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Tomasz Wójcik/ })).toBeVisible();
+});
+
+test("opens a stay from the prefetched list while offline, with its writes disabled", async ({ page, hotel }) => {
+  await createInHouseStay(hotel);
+  const prefetch = page.waitForResponse(/\/stays\?status=in_house/);
+  await openApp(page, hotel.admin, "/stays");
+  await (await prefetch).finished();
+  await page.context().setOffline(true);
+
+  await page.getByRole("tab", { name: "In house" }).click();
+  await page.getByRole("button", { name: /Elena Rossi/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Elena Rossi" })).toBeVisible();
+  await expect(getButton(page, "Check out")).toBeDisabled();
+});
