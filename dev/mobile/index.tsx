@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-import "./browser-preview.css";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
@@ -11,6 +10,7 @@ import { shareLink } from "@/lib/platform/share-link";
 import { getApiBaseUrl } from "./api-base-url";
 import { browserBiometrics } from "./browser-biometrics";
 import { browserFileSharing } from "./browser-file-sharing";
+import { BrowserStyles } from "./BrowserStyles";
 import { copyLink } from "./copy-link";
 import { fakeNotificationPermission, fakePushService } from "./fake-push-service";
 import { unencryptedTokenStorage } from "./unencrypted-token-storage";
@@ -26,7 +26,12 @@ const services: PlatformServices = {
 };
 
 function DevelopmentApp(): ReactElement {
-  return <AppRoot services={services} />;
+  return (
+    <>
+      {Platform.OS === "web" && <BrowserStyles />}
+      <AppRoot services={services} />
+    </>
+  );
 }
 
 registerRootComponent(DevelopmentApp);
