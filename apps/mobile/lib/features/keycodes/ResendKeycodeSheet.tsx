@@ -16,15 +16,13 @@ interface ResendKeycodeSheetProps {
   /** The sheet is open while this is set. */
   keycode: Keycode | null;
   onClose: () => void;
-  /** Called instead of `onClose` after a success. It must close the sheet. */
-  onResent?: () => void;
   /** The screen with the new code replaces the current screen instead of opening over it. */
   shouldReplaceScreen?: boolean;
   children?: ReactNode;
 }
 
 export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement {
-  const { stay, keycode, onClose, onResent = onClose, shouldReplaceScreen, children } = props;
+  const { stay, keycode, onClose, shouldReplaceScreen, children } = props;
   const { data: previews = [] } = useApiQuery({
     ...defineMessagePreviewsQuery(stay.id, { event: "keycode_issued" }),
     enabled: keycode !== null,
@@ -41,7 +39,7 @@ export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement
     hasInlineError: true,
     onSuccess(newKeycode) {
       setPickedChannels(null);
-      onResent();
+      onClose();
       runAfterSheetsClose(() => openIssuedKeycode(newKeycode, { shouldReplaceScreen }));
     },
   });

@@ -1,30 +1,12 @@
 import type { Keycode, LockSync } from "@innlatch/contracts";
+import { createKeycodeFixture } from "@/testing/keycode-fixtures";
+import { createJuneInstant } from "@/testing/stay-fixtures";
 import { getKeycodeState } from "./keycode-state";
 import { describeLockSyncs, formatLockSyncLine } from "./lock-sync-text";
 
-const NOW = "2027-06-11T09:41:00.000+01:00";
-const EARLIER = "2027-06-11T09:00:00.000+01:00";
-const LATER = "2027-06-11T15:00:00.000+01:00";
-
-function createKeycode(lockSync: Partial<LockSync>, overrides: Partial<Keycode> = {}): Keycode {
-  const lock = { deviceId: "lock", deviceName: "Door", spaceId: "gym", spaceName: "Gym", isDeviceOnline: true };
-  return {
-    id: "keycode",
-    stayId: "stay",
-    spaceIds: ["gym"],
-    last2: "47",
-    validFrom: "2027-06-10T15:00:00.000+01:00",
-    validTo: "2027-06-13T11:00:00.000+01:00",
-    status: "active",
-    revocationRequestedAt: null,
-    channels: [],
-    issuedBy: "member",
-    issuedByName: "Maya Chen",
-    issuedAt: EARLIER,
-    lockSyncs: [{ ...lock, spaceKind: "common", status: "confirmed", error: null, ...lockSync }],
-    ...overrides,
-  };
-}
+const NOW = createJuneInstant(11, "09:41");
+const EARLIER = createJuneInstant(11, "09:00");
+const LATER = createJuneInstant(11, "15:00");
 
 function formatLines(keycode: Keycode, isGatewayConnected = true): string[] {
   return describeLockSyncs({ keycode, isGatewayConnected, now: NOW }).map(formatLockSyncLine);
@@ -40,23 +22,23 @@ describe("formatLockSyncLine", () => {
     [{ status: "removed" }, "no longer opens"],
     [{ status: "failed", error: "no_free_slot" }, "failed, lock is full"],
   ])("describes %j", (lockSync, expected) => {
-    expect(formatLines(createKeycode(lockSync))).toEqual([`Gym door · ${expected}`]);
+    expect(formatLines(createKeycodeFixture(lockSync))).toEqual([`Gym door · ${expected}`]);
   });
 
   it("gives the start time of a scheduled code", () => {
-    expect(formatLines(createKeycode({ status: "scheduled" }, { validFrom: LATER }))).toEqual([
+    expect(formatLines(createKeycodeFixture({ status: "scheduled" }, { validFrom: LATER }))).toEqual([
       "Gym door · starts today 15:00",
     ]);
   });
 
   it("names an offline gateway as the cause of a pending sync", () => {
-    expect(formatLines(createKeycode({ status: "pending" }), false)).toEqual([
+    expect(formatLines(createKeycodeFixture({ status: "pending" }), false)).toEqual([
       "Gym door · pending sync, gateway is offline",
     ]);
   });
 
   it("treats a cached confirmation as unconfirmed removal after validTo", () => {
-    expect(formatLines(createKeycode({}, { validTo: EARLIER }))).toEqual(["Gym door · may still open"]);
+    expect(formatLines(createKeycodeFixture({}, { validTo: EARLIER }))).toEqual(["Gym door · may still open"]);
   });
 });
 
@@ -68,6 +50,6 @@ describe("getKeycodeState", () => {
     ["expiring", "removing", { validTo: EARLIER, status: "expired" }],
     ["expired", "removed", { validTo: EARLIER, status: "expired" }],
   ])("returns %s while the lock is %s", (expected, status, overrides) => {
-    expect(getKeycodeState(createKeycode({ status }, overrides), NOW)).toBe(expected);
+    expect(getKeycodeState(createKeycodeFixture({ status }, overrides), NOW)).toBe(expected);
   });
 });

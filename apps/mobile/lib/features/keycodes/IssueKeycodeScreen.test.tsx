@@ -1,0 +1,50 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { queryClient } from "@/lib/api";
+import { createKeycodeFixture } from "@/testing/keycode-fixtures";
+import { renderApp } from "@/testing/render-app";
+import { createStayFixture } from "@/testing/stay-fixtures";
+import { createSignedInSession } from "@/testing/test-session";
+
+const STAY = createStayFixture({
+  id: "00000000-0000-0000-0000-000000000001",
+  roomId: "00000000-0000-0000-0000-000000000002",
+  guestEmail: "elena@mail.example",
+  checkOutAt: "2099-06-13T11:00:00.000+02:00",
+});
+
+async function issueKeycode(smsAvailability = "available") {
+  const session = await createSignedInSession();
+  session.server.setHandler(`GET /stays/${STAY.id}/keycode-options`, () => ({
+    body: {
+      stay: STAY,
+      spaces: [{ id: STAY.roomId, name: "101", kind: "room", isDefaultKeycodeSpace: false, locks: [] }],
+      occupant: null,
+      activeKeycodeCount: 0,
+      messagePreviews: [
+        { channel: "sms", availability: smsAvailability, subject: "", body: "Hi Elena" },
+        { channel: "email", availability: "available", subject: "Your code", body: "Dear Elena" },
+      ],
+    },
+  }));
+  session.server.setHandler("POST /keycodes", () => ({
+    status: 201,
+    body: { ...createKeycodeFixture(), code: "004947" },
+  }));
+  await renderApp(session, `/keycodes/new?stayId=${STAY.id}`);
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Issue and send" }));
+  await screen.findByText("Keycode issued");
+  return session.server.getRequests("POST /keycodes");
+}
+
+it("shows the code with its leading zeros and keeps it out of the query cache", async () => {
+  await issueKeycode();
+
+  expect(screen.getByText("004 947")).toBeOnTheScreen();
+  expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain("004947");
+});
+
+it("defaults to e-mail when SMS is not configured", async () => {
+  const [request] = await issueKeycode("not_configured");
+
+  expect(request?.body).toEqual({ stayId: STAY.id, spaceIds: [STAY.roomId], channels: ["email"] });
+});
