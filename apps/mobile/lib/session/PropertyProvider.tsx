@@ -1,5 +1,5 @@
 import type { Property } from "@innlatch/contracts";
-import { useIsRestoring, useQuery } from "@tanstack/react-query";
+import { focusManager, useIsRestoring, useQuery } from "@tanstack/react-query";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { defineQuery, useIsOnline } from "@/lib/api";
 import { startLiveUpdates } from "@/lib/api/live-updates";
@@ -18,6 +18,20 @@ const SKELETON = (
   </>
 );
 
+function prefetchTabs(): void {
+  TAB_PREFETCHES.forEach((prefetchTab) => void prefetchTab());
+}
+
+/** Repeats on each return to the foreground, or an app left open overnight would go offline with yesterday's lists. */
+function startTabPrefetching(): () => void {
+  prefetchTabs();
+  return focusManager.subscribe((isFocused) => {
+    if (isFocused) {
+      prefetchTabs();
+    }
+  });
+}
+
 /** Loads the current property for useProperty, prefetches the tabs and keeps the property's data live. */
 export function PropertyProvider({ children }: { children: ReactNode }): ReactElement {
   const { propertyId } = useMembership();
@@ -30,8 +44,12 @@ export function PropertyProvider({ children }: { children: ReactNode }): ReactEl
     if (!isOnline || isRestoringCache) {
       return undefined;
     }
-    TAB_PREFETCHES.forEach((prefetchTab) => void prefetchTab());
-    return startLiveUpdates(propertyId);
+    const stopPrefetching = startTabPrefetching();
+    const stopLiveUpdates = startLiveUpdates(propertyId);
+    return () => {
+      stopPrefetching();
+      stopLiveUpdates();
+    };
   }, [propertyId, isOnline, isRestoringCache]);
 
   if (query.data === undefined) {
