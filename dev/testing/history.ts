@@ -1,6 +1,7 @@
-import type { Operation, Verification } from "@innlatch/contracts";
+import type { Operation, OperationExportQuery, Verification } from "@innlatch/contracts";
 import { createSystemActor, type Actor } from "@innlatch/server/features/auth/actor";
 import { recordOperations, type NewOperation } from "@innlatch/server/features/operations/record-operation";
+import { parse } from "csv-parse/sync";
 import { getResponseData } from "./api-client";
 import { fetchOperations, type ClientOwner } from "./queries";
 import type { TestProperty } from "./test-hotel";
@@ -35,6 +36,15 @@ export async function verifyTestHistory({ client }: ClientOwner): Promise<Verifi
     () => getResponseData(client.get<Verification>("/operations/verifications/latest")),
     (verification) => !verification.isRunning,
   );
+}
+
+/** The rows of the export, by column header. Like LibreOffice, this also splits at semicolons and tabs. */
+export async function fetchCsvRecords(
+  { client }: ClientOwner,
+  params: Partial<OperationExportQuery> = {},
+): Promise<Record<string, string>[]> {
+  const text = await getResponseData(client.get<string>("/operations.csv", { params }));
+  return parse<Record<string, string>>(text, { bom: true, columns: true, delimiter: [",", ";", "\t"] });
 }
 
 /** fetchOperations, resolving once at least one operation matches. */

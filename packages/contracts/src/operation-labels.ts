@@ -18,14 +18,14 @@ export const OPERATION_RESULT_LABELS: Record<OperationResult, string> = {
   pending: "Pending",
 };
 
-const UNLOCK_REASON_PHRASES: Record<UnlockReason, string> = {
+export const UNLOCK_REASON_PHRASES: Record<UnlockReason, string> = {
   guest_locked_out: "guest locked out",
   housekeeping: "housekeeping",
   maintenance: "maintenance",
   emergency: "emergency",
 };
 
-const CAUSE_PHRASES: Record<OperationCause, string> = {
+export const OPERATION_CAUSE_PHRASES: Record<OperationCause, string> = {
   issue: "new keycode",
   resend: "keycode resent",
   revocation: "keycode revoked",
@@ -45,7 +45,7 @@ const CAUSE_PHRASES: Record<OperationCause, string> = {
   late_result: "happened after the timeout",
 };
 
-const ERROR_PHRASES: Record<OperationError, string> = {
+export const OPERATION_ERROR_PHRASES: Record<OperationError, string> = {
   timeout: `no answer in ${COMMAND_TIMEOUT_MS / 1000} seconds`,
   refused: "the device refused",
   device_offline: "the device was offline",
@@ -69,12 +69,12 @@ const ANONYMOUS_ACTOR_LABELS: Partial<Record<OperationAction, string>> = {
 };
 
 /** For a guest this names the credential, such as "Elena Rossi's keycode", because anyone may have held it. */
-export function formatOperationActor({ action, params, actorType, actorName }: DescribedOperation): string {
+export function formatOperationActor({ action, actorType, actorName }: DescribedOperation): string {
   switch (actorType) {
     case "member":
       return actorName ?? "A staff member";
     case "guest": {
-      const isKeycodeUse = action === "keypad_entry" || params.cause === "keypad_entry";
+      const isKeycodeUse = action === "keypad_entry" || action === "check_in";
       return `${actorName ?? "A guest"}'s ${isKeycodeUse ? "keycode" : "guest page"}`;
     }
     case "system":
@@ -87,7 +87,7 @@ export function formatOperationReason({ action, params: { reason, cause } }: Des
   if (action === "keycode_suspend") {
     return "room still occupied";
   }
-  const phrases = [reason && UNLOCK_REASON_PHRASES[reason], cause && CAUSE_PHRASES[cause]];
+  const phrases = [reason && UNLOCK_REASON_PHRASES[reason], cause && OPERATION_CAUSE_PHRASES[cause]];
   return phrases.filter((phrase) => phrase !== undefined).join(", ") || null;
 }
 
@@ -99,6 +99,6 @@ export function formatOperationError({ action, error }: DescribedOperation): str
     case "jam":
       return "the bolt couldn't move";
     default:
-      return error && ERROR_PHRASES[error];
+      return error && OPERATION_ERROR_PHRASES[error];
   }
 }

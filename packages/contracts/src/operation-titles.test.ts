@@ -35,7 +35,7 @@ it.each([
   [{ action: "unlock", deviceName: "Balcony door" }, "Room 203 balcony door unlocked"],
   [{ action: "keycode_remove", result: "pending" }, "Remove ••••07 from Room 203"],
   [{ action: "keypad_entry" }, "Room 203 opened with ••••07"],
-  [{ action: "keypad_entry", keycodeLast2: null }, "Room 203 opened with a code set on the lock"],
+  [{ action: "keypad_entry", actorType: "system" }, "Room 203 opened with a code set on the lock"],
   [{ action: "turn_on", result: "failed", deviceName: null }, "Turn on a device"],
   [{ action: "stay_change", params: { previousSpaceId: "1" } }, "Elena Rossi moved to Room 203"],
   [{ action: "stay_change", params: { changedFields: ["checkOutAt"] } }, "Elena Rossi's dates changed"],

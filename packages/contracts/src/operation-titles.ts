@@ -55,7 +55,7 @@ function formatStayChange({ guest, space }: TitleTerms, { params }: DescribedOpe
     return `${guest} moved to ${space}`;
   }
   const hasNewDates = params.changedFields?.some((field) => field === "checkInAt" || field === "checkOutAt");
-  return `${guest}'s ${hasNewDates ? "dates" : "details"} changed`;
+  return `${guest}'s ${hasNewDates ? "dates" : "stay"} changed`;
 }
 
 const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
@@ -79,9 +79,9 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
     ({ device }, operation) => `${device} set to ${formatSetpoint(operation)}`,
     ({ device }, operation) => `Set ${device || "temperature"} to ${formatSetpoint(operation)}`,
   ),
-  keypad_entry: ({ door, code }, { keycodeLast2 }) =>
-    `${door} opened with ${keycodeLast2 === null ? "a code set on the lock" : code}`,
-  wrong_code: ({ door }) => `Wrong code entered ${formatPhrase("at", door)}`,
+  keypad_entry: ({ door, code }, { actorType }) =>
+    `${door} opened with ${actorType === "system" ? "a code set on the lock" : code}`,
+  wrong_code: ({ door }) => `Wrong code ${formatPhrase("at", door)}`,
   manual_unlock: ({ door }) => `${door} unlocked by hand`,
   manual_lock: ({ door }) => `${door} locked by hand`,
   jam: ({ device }) => `${device} jammed`,
@@ -165,8 +165,8 @@ function getTitleTerms(operation: DescribedOperation): TitleTerms {
     device,
     door: deviceName === DEFAULT_DEVICE_NAMES.lock ? space : device,
     space,
-    guest: guestName ?? "A guest",
-    member: memberName ?? "A staff member",
+    guest: guestName ?? "a guest",
+    member: memberName ?? "a staff member",
     code: keycodeLast2 === null ? "a keycode" : formatMaskedKeycode(keycodeLast2),
   };
 }
@@ -174,7 +174,7 @@ function getTitleTerms(operation: DescribedOperation): TitleTerms {
 function formatTitle(operation: DescribedOperation, terms: TitleTerms): string {
   // An installed app can be older than its server.
   return operation.action in TITLE_FORMATTERS
-    ? TITLE_FORMATTERS[operation.action](terms, operation).trim()
+    ? capitalizePhrase(TITLE_FORMATTERS[operation.action](terms, operation).trim())
     : "Other activity";
 }
 
@@ -185,5 +185,5 @@ export function formatOperationTitle(operation: DescribedOperation): string {
 
 /** formatOperationTitle for the device's own screen, such as "Opened with ••••47". */
 export function formatOperationTitleWithoutDevice(operation: DescribedOperation): string {
-  return capitalizePhrase(formatTitle(operation, { ...getTitleTerms(operation), device: "", door: "" }));
+  return formatTitle(operation, { ...getTitleTerms(operation), device: "", door: "" });
 }

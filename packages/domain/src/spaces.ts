@@ -1,7 +1,8 @@
 export const SPACE_KINDS = ["room", "common"] as const;
 export type SpaceKind = (typeof SPACE_KINDS)[number];
 
-const ROOM_NUMBER_PATTERN = /^[a-z]?-?\d\S*$/i;
+/** Also valid as a PostgreSQL regular expression, which the CSV export relies on. */
+export const ROOM_NUMBER_PATTERN = /^[a-z]?-?\d\S*$/i;
 
 /** Returns "Room 101" for a room named by number, and any other name ("Garden suite", "Gym") unchanged. */
 export function formatSpaceName(space: { name: string; kind: SpaceKind }): string {

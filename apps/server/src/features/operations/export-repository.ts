@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
-import { joinNames, type DescribedOperationQuery } from "./operation-repository";
 import {
   limitToNewest,
   selectMatchingOperations,
   selectOperationRange,
   selectOperationsById,
   type OperationCriteria,
+  type OperationCursor,
   type OperationQuery,
   type OperationRange,
 } from "./operation-selection";
@@ -19,18 +19,33 @@ export interface ExportSelection {
   additionalIds: readonly string[];
 }
 
-export function selectExportBatch(
+function selectExportRange(
   database: Database,
   { propertyId, criteria, additionalIds }: ExportSelection,
   range: OperationRange,
-): DescribedOperationQuery {
+): OperationQuery {
   const matches = selectOperationRange(database, propertyId, criteria, range);
   if (additionalIds.length === 0) {
-    return joinNames(database, matches);
+    return matches;
   }
   const additions = selectOperationsById(database, propertyId, additionalIds, range.cursor);
   const union = additions.union(({ parens }) => parens(matches));
-  return joinNames(database, limitToNewest(union, range.rowCount));
+  return limitToNewest(union, range.rowCount);
+}
+
+/** The ids in `range`, newest first, and the cursor of the next range. */
+export async function listExportIds(
+  database: Database,
+  selection: ExportSelection,
+  range: OperationRange,
+): Promise<{ ids: string[]; nextCursor: OperationCursor | null }> {
+  const { ids, oldestAt } = await database
+    .selectFrom(selectExportRange(database, selection, range).as("operations"))
+    .select(sql<string[]>`coalesce(json_agg(id::text ORDER BY at DESC, id DESC), '[]')`.as("ids"))
+    .select(sql<Date>`min(at)`.as("oldestAt"))
+    .executeTakeFirstOrThrow();
+  const lastId = ids[range.rowCount - 1];
+  return { ids, nextCursor: lastId === undefined ? null : { at: oldestAt, id: lastId } };
 }
 
 async function countRows(query: OperationQuery): Promise<number> {

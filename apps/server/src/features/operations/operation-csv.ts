@@ -1,42 +1,141 @@
-import {
-  formatOperationActor,
-  formatOperationError,
-  formatOperationReason,
-  formatOperationSpace,
-  formatOperationTitle,
-} from "@innlatch/contracts";
-import { formatMaskedKeycode } from "@innlatch/domain";
-import { stringify, type Options } from "csv-stringify/sync";
-import type { InstantFormatter } from "../../time/instant-formatter";
-import type { DescribedOperationRow } from "./operation-repository";
+// PostgreSQL writes the CSV lines. Parsing each row and formatting it in Node takes several times as long, occupies the
+// event loop and grows the heap.
 
-type CellFormatter = (row: DescribedOperationRow, formatInstant: InstantFormatter) => string | null | undefined;
+import { OPERATION_CAUSE_PHRASES, OPERATION_ERROR_PHRASES, UNLOCK_REASON_PHRASES } from "@innlatch/contracts";
+import { formatMaskedKeycode, ROOM_NUMBER_PATTERN } from "@innlatch/domain";
+import { sql, type RawBuilder } from "kysely";
+import type { Database } from "../../database/database";
+import { listOffsetPeriods } from "../../time/offset-periods";
+import { LABEL_TABLE } from "./csv-labels";
 
-const CELL_FORMATTERS_BY_HEADER: Record<string, CellFormatter> = {
-  Time: ({ at }, formatInstant) => formatInstant(at),
-  Event: formatOperationTitle,
-  User: formatOperationActor,
-  Reason: formatOperationReason,
-  Result: ({ result }) => result,
-  "Cause of failure": formatOperationError,
-  "Room or area": formatOperationSpace,
-  Device: ({ deviceName }) => deviceName,
-  Guest: ({ guestName }) => guestName,
-  Keycode: ({ keycodeLast2 }) => keycodeLast2 && formatMaskedKeycode(keycodeLast2),
-  From: ({ params }, formatInstant) => params.startsAt && formatInstant(new Date(params.startsAt)),
-  Until: ({ params }, formatInstant) => params.endsAt && formatInstant(new Date(params.endsAt)),
-  Action: ({ action }) => action,
-  Record: ({ id }) => id,
-};
-const CELL_FORMATTERS = Object.values(CELL_FORMATTERS_BY_HEADER);
+type SqlValue = RawBuilder<unknown>;
 
-// Every value is quoted, because some spreadsheets also split unquoted text at semicolons and tabs.
-const CSV_OPTIONS: Options = { quoted: true, escape_formulas: true, record_delimiter: "windows" };
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = "\ufeff";
+/** The characters that can start a spreadsheet formula, including their full-width forms. */
+const FORMULA_PREFIXES = ["=", "+", "-", "@", "\t", "\r", "\n", "＝", "＋", "－", "＠"];
 
-/** Starts with the byte order mark, without which Excel does not read the file as UTF-8. */
-export const CSV_HEADER = stringify([Object.keys(CELL_FORMATTERS_BY_HEADER)], { ...CSV_OPTIONS, bom: true });
+/** A chunk of 200 lines is small enough for V8's young generation. Larger strings would accumulate in the heap. */
+const CHUNK_INDEX = sql`ordinality / 200`;
 
-export function formatCsvRows(rows: readonly DescribedOperationRow[], formatInstant: InstantFormatter): string {
-  const records = rows.map((row) => CELL_FORMATTERS.map((formatCell) => formatCell(row, formatInstant)));
-  return stringify(records, CSV_OPTIONS);
+const HEADERS = [
+  "Time",
+  "Event",
+  "User",
+  "Room or area",
+  "Device",
+  "Guest",
+  "Keycode",
+  "Reason",
+  "Result",
+  "Cause of failure",
+  "Detail",
+  "From",
+  "Until",
+  "Action",
+  "Record",
+] as const;
+
+export const CSV_HEADER = `${BYTE_ORDER_MARK}${HEADERS.join(",")}\r\n`;
+
+/** Text is always quoted, because some spreadsheets also split unquoted text at semicolons and tabs. */
+function quoteText(text: SqlValue): SqlValue {
+  return sql`'"' || (${text}) || '"'`;
+}
+
+/** Makes text that users typed safe between quotes, and keeps a spreadsheet from running it as a formula. */
+function escapeText(column: string): SqlValue {
+  const text = sql.ref(column);
+  return sql`CASE WHEN left(${text}, 1) = ANY(${FORMULA_PREFIXES}) THEN '''' ELSE '' END || replace(${text}, '"', '""')`;
+}
+
+function lookUpPhrase(phrases: Record<string, string>, key: SqlValue): SqlValue {
+  return sql`${JSON.stringify(phrases)}::jsonb ->> (${key})`;
+}
+
+/** The SQL equivalent of formatInstant. */
+function formatLocalTime(instant: SqlValue, timeZone: string): SqlValue {
+  const periods = listOffsetPeriods(timeZone);
+  const offsets = periods.map((period) => period.offset);
+  const index = sql`greatest(width_bucket(${instant}, ${periods.map((period) => period.startsAt)}::timestamptz[]), 1)`;
+  const localTime = sql`${instant} AT TIME ZONE (${offsets}::interval[])[${index}]`;
+  return sql`to_char(${localTime}, 'YYYY-MM-DD"T"HH24:MI:SS.MS') || (${offsets}::text[])[${index}]`;
+}
+
+function createCells(timeZone: string): Record<(typeof HEADERS)[number], SqlValue> {
+  const reason = lookUpPhrase(UNLOCK_REASON_PHRASES, sql`params ->> 'reason'`);
+  const cause = lookUpPhrase(OPERATION_CAUSE_PHRASES, sql`params ->> 'cause'`);
+  return {
+    Time: formatLocalTime(sql`at`, timeZone),
+    Event: quoteText(sql`labels.title`),
+    User: quoteText(sql`format(labels.actor_format, coalesce(actors.name, guests.name))`),
+    "Room or area": quoteText(sql`spaces.name`),
+    Device: quoteText(sql`devices.name`),
+    Guest: quoteText(sql`guests.name`),
+    Keycode: quoteText(sql`keycodes.name`),
+    Reason: quoteText(sql`coalesce(labels.reason, nullif(concat_ws(', ', ${reason}, ${cause}), ''))`),
+    Result: sql`result`,
+    "Cause of failure": quoteText(
+      sql`coalesce(labels.error, ${lookUpPhrase(OPERATION_ERROR_PHRASES, sql`batch.error`)})`,
+    ),
+    Detail: quoteText(sql`CASE
+      WHEN params ? 'temperatureC' THEN (params ->> 'temperatureC') || ' °C'
+      WHEN params ? 'slotIndex' THEN 'Slot ' || (params ->> 'slotIndex')
+      WHEN params ? 'memberId' THEN (
+        SELECT concat_ws(', ', ${escapeText("name")}, params ->> 'role') FROM members WHERE id = (params ->> 'memberId')::uuid
+      )
+    END`),
+    From: formatLocalTime(sql`starts_at`, timeZone),
+    Until: formatLocalTime(sql`ends_at`, timeZone),
+    Action: sql`batch.action`,
+    Record: sql`batch.id`,
+  };
+}
+
+/** Reads and escapes each distinct name in the batch once. OFFSET 0 keeps the planner from doing so for every row. */
+function joinNames(alias: string, idColumn: string, source: SqlValue): SqlValue {
+  return sql`LEFT JOIN (
+    SELECT id, ${escapeText("name")} AS name FROM (${source}) AS source (id, name)
+    WHERE id IN (SELECT ${sql.ref(idColumn)} FROM batch)
+    OFFSET 0
+  ) AS ${sql.id(alias)} ON ${sql.id(alias)}.id = ${sql.ref(idColumn)}`;
+}
+
+/** The CSV lines of `operationIds`, in that order, as chunks of several lines. */
+export async function fetchCsvChunks(
+  database: Database,
+  operationIds: readonly string[],
+  timeZone: string,
+): Promise<string[]> {
+  const cells = createCells(timeZone);
+  const line = sql`concat(${sql.join(
+    HEADERS.map((header) => cells[header]),
+    sql`, ',', `,
+  )}, E'\\r\\n')`;
+  const spaceName = sql`CASE WHEN kind = 'room' AND name ~* ${ROOM_NUMBER_PATTERN.source} THEN 'Room ' || name ELSE name END`;
+  const query = sql<{ text: string }>`
+    WITH batch AS MATERIALIZED (
+      SELECT ordinality, id, at, action, actor_type, actor_id, space_id, device_id, stay_id, keycode_id, result, error,
+        nullif(params, '{}') AS params,
+        (params ->> 'startsAt')::timestamptz AS starts_at,
+        (params ->> 'endsAt')::timestamptz AS ends_at
+      FROM unnest(${operationIds}::bigint[]) WITH ORDINALITY AS requested (id)
+      JOIN operations USING (id)
+    )
+    SELECT string_agg(${line}, '' ORDER BY ordinality) AS text
+    FROM batch
+    LEFT JOIN ${LABEL_TABLE}
+      ON (labels.action, labels.actor_type, labels.is_done) = (batch.action, batch.actor_type, result = 'done')
+    ${joinNames("actors", "actorId", sql`SELECT id, name FROM members`)}
+    ${joinNames("spaces", "spaceId", sql`SELECT id, ${spaceName} FROM spaces`)}
+    ${joinNames("devices", "deviceId", sql`SELECT id, name FROM devices`)}
+    ${joinNames("guests", "stayId", sql`SELECT id, guest_name FROM stays`)}
+    ${joinNames("keycodes", "keycodeId", sql`SELECT id, format(${formatMaskedKeycode("%s")}, last2) FROM keycodes`)}
+    GROUP BY ${CHUNK_INDEX}
+    ORDER BY ${CHUNK_INDEX}
+  `.compile(database);
+  // The driver's result reaches V8's old generation, and its rows would stay there until a full collection. Without
+  // plugins `rows` is not a copy, so emptying it releases them.
+  const { rows } = await database.withoutPlugins().executeQuery(query);
+  return rows.splice(0).map((row) => row.text);
 }

@@ -1,22 +1,20 @@
 import { Readable } from "node:stream";
-import { setImmediate } from "node:timers/promises";
 import type { OperationExportQuery } from "@innlatch/contracts";
+import { chunk, without } from "es-toolkit";
 import PQueue from "p-queue";
 import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { HttpError } from "../../http/errors";
-import { createInstantFormatter } from "../../time/instant-formatter";
 import type { Member } from "../auth/actor";
 import type { PropertyRow } from "../properties/property-repository";
-import { countExportRows, selectExportBatch, type ExportSelection } from "./export-repository";
-import { CSV_HEADER, formatCsvRows } from "./operation-csv";
+import { countExportRows, listExportIds, type ExportSelection } from "./export-repository";
+import { CSV_HEADER, fetchCsvChunks } from "./operation-csv";
 import { resolveOperationFilter } from "./operation-filter";
-import type { DescribedOperationRow } from "./operation-repository";
-import type { OperationCriteria, OperationCursor } from "./operation-selection";
+import type { OperationCriteria, OperationRange } from "./operation-selection";
 import { listOutageRows } from "./outage-repository";
 import { recordOperation } from "./record-operation";
 
-export const EXPORT_BATCH_SIZE = 1000;
+export const EXPORT_BATCH_SIZE = 4000;
 export const MAX_OPEN_EXPORTS_PER_MEMBER = 3;
 /** All exports of a server process share this many database connections. */
 const MAX_CONCURRENT_QUERY_COUNT = 2;
@@ -40,7 +38,7 @@ export class OperationExporter {
       const selection = await this.resolveSelection(member.property, query);
       const exportOperationId = await this.recordExport(member, selection.criteria);
       const chunks = this.generateChunks(selection, exportOperationId, member.property.timeZone);
-      return Readable.from(chunks, { objectMode: false }).once("close", releaseSlot);
+      return Readable.from(chunks).once("close", releaseSlot);
     } catch (error) {
       releaseSlot();
       throw error;
@@ -77,36 +75,23 @@ export class OperationExporter {
     );
   }
 
-  private fetchBatch(selection: ExportSelection, cursor: OperationCursor | null): Promise<DescribedOperationRow[]> {
-    return this.queryQueue.add(() =>
-      selectExportBatch(this.database, selection, { cursor, rowCount: EXPORT_BATCH_SIZE }).execute(),
-    );
-  }
-
+  /** Each round fetches one batch on each connection. The export's own operation is left out. */
   private async *generateChunks(
     selection: ExportSelection,
     exportOperationId: string,
     timeZone: string,
   ): AsyncGenerator<string> {
-    const formatInstant = createInstantFormatter(timeZone);
-
-    async function formatBatch(batch: DescribedOperationRow[]): Promise<string> {
-      // Lets the next query reach PostgreSQL first, so that it runs during the formatting.
-      await setImmediate();
-      const rows = batch.filter((row) => row.id !== exportOperationId);
-      return formatCsvRows(rows, formatInstant);
-    }
-
-    let batch = await this.fetchBatch(selection, null);
+    const { database, queryQueue } = this;
+    const range: OperationRange = { cursor: null, rowCount: EXPORT_BATCH_SIZE * MAX_CONCURRENT_QUERY_COUNT };
     yield CSV_HEADER;
-    while (batch.length > 0) {
-      const cursor = batch[EXPORT_BATCH_SIZE - 1];
-      const [nextBatch, text] = await Promise.all([
-        cursor ? this.fetchBatch(selection, cursor) : [],
-        formatBatch(batch),
-      ]);
-      batch = nextBatch;
-      yield text;
-    }
+    do {
+      const { ids, nextCursor } = await queryQueue.add(() => listExportIds(database, selection, range));
+      const idBatches = chunk(without(ids, exportOperationId), EXPORT_BATCH_SIZE);
+      const chunkBatches = await queryQueue.addAll(
+        idBatches.map((idBatch) => () => fetchCsvChunks(database, idBatch, timeZone)),
+      );
+      yield* chunkBatches.flat();
+      range.cursor = nextCursor;
+    } while (range.cursor !== null);
   }
 }

@@ -1,7 +1,6 @@
-import type { DescribedOperation, Operation, OperationActor } from "@innlatch/contracts";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import type { Operation, OperationActor } from "@innlatch/contracts";
+import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/database";
-import type { DB } from "../../database/generated-schema";
 import {
   selectOperationRange,
   selectOperationsById,
@@ -12,10 +11,6 @@ import {
 
 export type OperationRow = Omit<Operation, "at" | "finishedAt"> & { at: Date; finishedAt: Date | null };
 
-export type DescribedOperationRow = DescribedOperation & Pick<OperationRow, "id" | "at">;
-
-export type DescribedOperationQuery = SelectQueryBuilder<DB, "operations", DescribedOperationRow>;
-
 function selectParamName(
   table: "members" | "spaces",
   param: "memberId" | "previousSpaceId",
@@ -25,49 +20,28 @@ function selectParamName(
 }
 
 /** Joins after `query` has applied its limit, so the cost depends on the page size alone. Newest first. */
-export function joinNames(database: Database, query: OperationQuery): DescribedOperationQuery {
+function queryOperationRows(database: Database, query: OperationQuery): Promise<OperationRow[]> {
   return database
-    .with("operations", () => query)
-    .selectFrom("operations")
+    .selectFrom(query.as("operations"))
     .leftJoin("members", "members.id", "operations.actorId")
     .leftJoin("devices", "devices.id", "operations.deviceId")
     .leftJoin("spaces", "spaces.id", "operations.spaceId")
     .leftJoin("stays", "stays.id", "operations.stayId")
     .leftJoin("keycodes", "keycodes.id", "operations.keycodeId")
+    .selectAll("operations")
     .select([
-      "operations.id",
-      "operations.at",
-      "operations.action",
-      "operations.params",
-      "operations.result",
-      "operations.error",
-      "operations.actorType",
       sql<string | null>`CASE actor_type WHEN 'guest' THEN stays.guest_name ELSE members.name END`.as("actorName"),
       selectParamName("members", "memberId").as("memberName"),
+      selectParamName("spaces", "previousSpaceId").as("previousSpaceName"),
       "devices.name as deviceName",
+      "devices.type as deviceType",
       "spaces.name as spaceName",
       "spaces.kind as spaceKind",
       "stays.guestName",
       "keycodes.last2 as keycodeLast2",
     ])
     .orderBy("operations.at", "desc")
-    .orderBy("operations.id", "desc");
-}
-
-function queryOperationRows(database: Database, query: OperationQuery): Promise<OperationRow[]> {
-  return joinNames(database, query)
-    .select([
-      "operations.propertyId",
-      "operations.kind",
-      "operations.finishedAt",
-      "operations.actorId",
-      "operations.deviceId",
-      "operations.spaceId",
-      "operations.stayId",
-      "operations.keycodeId",
-      sql<Operation["deviceType"]>`devices.type`.as("deviceType"),
-      selectParamName("spaces", "previousSpaceId").as("previousSpaceName"),
-    ])
+    .orderBy("operations.id", "desc")
     .execute();
 }
 
