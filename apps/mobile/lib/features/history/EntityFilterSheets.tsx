@@ -7,11 +7,11 @@ import {
 } from "@innlatch/domain";
 import { keepPreviousData, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
-import type { Device, Page } from "@innlatch/contracts";
-import { definePagedQuery, useApiQuery, usePagedQuery } from "@/lib/api";
+import { useApiQuery, usePagedQuery } from "@/lib/api";
 import { ROLE_LABELS } from "@/lib/session";
 import { formatDateRange } from "@/lib/time";
 import { useDebouncedValue } from "@/lib/ui";
+import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 import { FilterOptionSheet, type FilterOption, type FilterSheetProps } from "./FilterOptionSheet";
@@ -61,7 +61,7 @@ export function DeviceFilterSheet(props: FilterSheetProps): ReactElement {
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText) || undefined;
   const query = usePagedQuery({
-    ...definePagedQuery<Page<Device>>({ path: "/devices", params: { search }, dependsOn: ["devices"] }),
+    ...defineDevicesQuery({ search, spaceId: props.filter.spaceId }),
     enabled: props.isOpen,
     placeholderData: keepPreviousData,
   });

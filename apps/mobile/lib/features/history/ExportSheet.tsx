@@ -27,7 +27,7 @@ import { useFilterLabel } from "./use-filter-label";
 import { useHistoryExport } from "./use-history-export";
 
 /** The server streams the file without a length, so progress is estimated from the row count. */
-const AVERAGE_ROW_BYTES = 200;
+const AVERAGE_ROW_BYTES = 175;
 const MAX_ESTIMATED_PROGRESS = 0.97;
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;

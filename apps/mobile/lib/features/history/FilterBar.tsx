@@ -8,6 +8,7 @@ import {
   FILTER_NAMES,
   FILTER_TITLES,
   listSelectedFilterNames,
+  toOperationFilter,
   type FilterName,
   type FilterSelection,
   type FilterSelections,
@@ -74,6 +75,7 @@ export function FilterBar({ selections, onChange }: FilterBarProps): ReactElemen
             isOpen={openName === name}
             onClose={() => setOpenName(null)}
             selection={selections[name]}
+            filter={toOperationFilter(selections)}
             onChange={(selection) => onChange({ ...selections, [name]: selection })}
           />
         );

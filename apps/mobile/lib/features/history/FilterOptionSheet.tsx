@@ -1,9 +1,12 @@
+import type { OperationFilter } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { OptionSheet, type Option, type OptionListProps, type SheetProps } from "@/lib/ui";
 import type { FilterSelection } from "./history-filters";
 
 export interface FilterSheetProps extends SheetProps {
   selection: FilterSelection | undefined;
+  /** All the filters in use, by which a sheet may narrow its options. */
+  filter: OperationFilter;
   /** Receives undefined when the user clears the filter. */
   onChange: (selection: FilterSelection | undefined) => void;
 }
@@ -24,7 +27,7 @@ function getOptionValue({ params = {} }: Pick<FilterOption, "params"> = {}): str
 
 export function FilterOptionSheet(props: FilterOptionSheetProps): ReactElement {
   const { anyLabel, options, selection, onChange, ...sheetProps } = props;
-  const anyOptions: FilterOption[] = props.search?.value ? [] : [{ label: anyLabel, icon: "apps-outline" }];
+  const anyOptions: FilterOption[] = props.search?.value ? [] : [{ label: anyLabel, icon: "list-outline" }];
   const allOptions = options === undefined ? [] : [...anyOptions, ...options];
 
   function selectValue(value: string): void {

@@ -1,4 +1,4 @@
-import type { Operation, OperationFilter } from "@innlatch/contracts";
+import { formatOperationTitleWithoutDevice, type Operation, type OperationFilter } from "@innlatch/contracts";
 import type { FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
@@ -48,6 +48,7 @@ export function OperationList({ filter, onClearFilters }: OperationListProps): R
         renderItem={(operation) => (
           <OperationRow
             operation={operation}
+            title={filter.deviceId && formatOperationTitleWithoutDevice(operation)}
             time={formatTime(operation.at)}
             onPress={() => setSelectedOperation(operation)}
           />

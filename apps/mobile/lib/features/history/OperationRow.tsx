@@ -1,8 +1,9 @@
-import { formatOperationTitle, type Operation } from "@innlatch/contracts";
+import { formatOperationActor, formatOperationTitle, type Operation } from "@innlatch/contracts";
+import { capitalizePhrase } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { ListRow, StatusPill } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
-import { formatOperationSubtitle, formatResultLabel } from "./operation-text";
+import { formatOperationContext, formatOperationSubtitle, formatResultLabel, joinPhrases } from "./operation-text";
 
 interface OperationRowProps {
   operation: Operation;
@@ -13,18 +14,23 @@ interface OperationRowProps {
   onPress?: () => void;
 }
 
-export function OperationRow({ operation, time, title, onPress }: OperationRowProps): ReactElement {
-  const isDone = operation.result === "done";
+export function OperationRow({
+  operation,
+  time,
+  title = formatOperationTitle(operation),
+  onPress,
+}: OperationRowProps): ReactElement {
+  const rowProps = { icon: getOperationIcon(operation), tone: getOperationTone(operation), title, onPress };
+  if (operation.result === "done") {
+    return <ListRow {...rowProps} subtitle={formatOperationSubtitle(operation)} trailing={time} />;
+  }
+  const context = formatOperationContext(operation);
   return (
     <ListRow
-      icon={getOperationIcon(operation)}
-      tone={getOperationTone(operation)}
-      title={title ?? formatOperationTitle(operation)}
-      subtitle={formatOperationSubtitle(operation, isDone ? undefined : time)}
-      trailing={
-        isDone ? time : <StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />
-      }
-      onPress={onPress}
+      {...rowProps}
+      subtitle={joinPhrases([formatOperationActor(operation), time])}
+      details={context === "" ? [] : [capitalizePhrase(context)]}
+      trailing={<StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />}
     />
   );
 }

@@ -51,7 +51,7 @@ function FirstViolation({ verification }: { verification: Verification }): React
     <>
       {violation === "altered" && <ReferencedOperation title="It now reads" operationId={firstInvalidOperationId} />}
       {violation === "removed" && precedingOperationId !== null && (
-        <ReferencedOperation title="It came after" operationId={precedingOperationId} />
+        <ReferencedOperation title="Recorded just before it" operationId={precedingOperationId} />
       )}
       <Text>
         The first {violation} record is number {firstInvalidOperationId}. Look it up in a backup or an earlier export.

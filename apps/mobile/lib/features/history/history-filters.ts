@@ -1,5 +1,5 @@
 import type { Operation, OperationFilter } from "@innlatch/contracts";
-import { addLocalTime, formatDateRange, toLocalDate } from "@/lib/time";
+import { addLocalTime, formatDateRange, parseLocalTime, toLocalDate } from "@/lib/time";
 import type { HistoryLink } from "./history-navigation";
 
 export const FILTER_NAMES = ["date", "space", "device", "user", "kind", "result", "stay"] as const;
@@ -70,5 +70,7 @@ export function listDatePresets(now: string): Required<FilterSelection>[] {
 
 export function formatDateFilter({ from, to }: OperationFilter, now: string): string {
   const preset = listDatePresets(now).find(({ params }) => params.from === from && params.to === to);
-  return preset?.label ?? formatDateRange(from ?? now, to ?? now);
+  const rangeText = formatDateRange(from ?? now, to ?? now);
+  const year = parseLocalTime(to ?? now).format("YYYY");
+  return preset?.label ?? (now.startsWith(year) || rangeText.endsWith(year) ? rangeText : `${rangeText} ${year}`);
 }

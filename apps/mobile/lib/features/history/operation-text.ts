@@ -41,19 +41,21 @@ export function formatResultLabel({ action, result }: Operation): string {
   return action === "wrong_code" ? "Refused" : OPERATION_RESULT_LABELS[result];
 }
 
-/** Who did it, for whom and why. `time` follows the actor when the row has no other room for it. */
-export function formatOperationSubtitle(operation: Operation, time?: string): string {
+/** For whom and why the operation happened, and why it failed. Empty when its title says it all. */
+export function formatOperationContext(operation: Operation): string {
   const { action, kind, guestName, params } = operation;
   const isForGuest = kind === "keycode" || action === "access_allow" || action === "access_deny";
   const isReasonImplied = IMPLIED_CAUSES.includes(params.cause) && action !== "keycode_suspend";
   return joinPhrases([
-    formatOperationActor(operation),
-    time,
     isForGuest && guestName !== null && `for ${guestName}`,
     !isReasonImplied && formatOperationReason(operation),
     params.outageDurationMs !== undefined && `offline for ${formatElapsedTime(params.outageDurationMs)}`,
     kind !== "door_event" && formatOperationError(operation),
   ]);
+}
+
+export function formatOperationSubtitle(operation: Operation): string {
+  return joinPhrases([formatOperationActor(operation), formatOperationContext(operation)]);
 }
 
 /** "08:02" today, "Thu 23:14" within a week, and otherwise "3 June" or "3 June 2026". */

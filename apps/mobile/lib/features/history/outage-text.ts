@@ -6,10 +6,10 @@ function formatFrequency(count: number): string {
 }
 
 export function formatOutageMessage({ gatewayOutageCount, deviceOutageCount }: OutageSummary): string {
-  const gatewayClause = `the gateway was offline ${formatFrequency(gatewayOutageCount)}`;
+  const gatewayClause = `gateway offline ${formatFrequency(gatewayOutageCount)}`;
   const deviceFrequency = formatFrequency(deviceOutageCount);
   if (gatewayOutageCount === 0) {
-    return `Possible gaps: a device was offline ${deviceFrequency}`;
+    return `Possible gaps: a device offline ${deviceFrequency}`;
   }
   return `Possible gaps: ${gatewayClause}${deviceOutageCount > 0 ? ` and a device ${deviceFrequency}` : ""}`;
 }

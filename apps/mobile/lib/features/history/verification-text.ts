@@ -50,7 +50,7 @@ export function summarizeVerification(verification: Verification, now: string): 
   return {
     tone: "danger",
     icon: "alert-circle",
-    message: `${finding}. Checked ${checkTime}`,
+    message: `Verification failed: ${finding.toLowerCase()}`,
     title: finding,
     description: `The check ${checkTime} found a change that wasn't made through Innlatch. Tell whoever runs your server.`,
   };
