@@ -21,7 +21,7 @@ export function MessageRow({ stay, message, onResend }: MessageRowProps): ReactE
   const now = useHotelNow();
   const title = formatMessageTitle(message);
   const failure = formatMessageFailure(message);
-  const formerRecipient = hasCurrentRecipient(message, stay) ? "" : ` · to ${message.to}`;
+  const formerRecipient = message.to === null || hasCurrentRecipient(message, stay) ? "" : ` · to ${message.to}`;
   const summary = formatRelativeDateTime(message.at, now) + formerRecipient;
   const failureTone = message.isResendable ? "danger" : "neutral";
 
