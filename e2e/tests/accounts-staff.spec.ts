@@ -69,7 +69,7 @@ test("erases a guest from a request recorded on Stay detail", async ({ page, hot
   const stay = await createTestStay(hotel);
   await hotel.client.post(`/stays/${stay.id}/cancel`);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
-  await confirmAction(page, "Request data deletion", "Record request");
+  await confirmAction(page, /^Request data deletion/, "Record request");
 
   await confirmAction(page, /^Data deletion requested Waiting/, "Erase data");
 

@@ -10,7 +10,8 @@ const LOCK_TITLE = "Innlatch is locked";
 
 /** The returned `authenticate` mock fails unless a test says otherwise. */
 async function renderLockedApp() {
-  const { services } = await createSignedInSession();
+  const { server, services } = await createSignedInSession();
+  server.setHandler("POST /auth/logout", () => ({ body: {} }));
   const authenticate = jest.spyOn(services.biometrics, "authenticate").mockResolvedValue(false);
   setAppLockEnabled(true);
   jest.mocked(AppState.addEventListener).mockClear();
@@ -20,11 +21,11 @@ async function renderLockedApp() {
     </AppProviders>,
   );
   await waitFor(() => expect(authenticate).toHaveBeenCalledTimes(1));
-  return authenticate;
+  return { server, authenticate };
 }
 
 async function renderUnlockedApp() {
-  const authenticate = await renderLockedApp();
+  const { authenticate } = await renderLockedApp();
   authenticate.mockResolvedValueOnce(true);
   await fireEventAsync.press(screen.getByRole("button", { name: "Unlock" }));
   await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
@@ -79,10 +80,11 @@ it.each([LOCK_GRACE_PERIOD_MS, -LOCK_GRACE_PERIOD_MS])(
 );
 
 it("signs out and removes the lock without authentication", async () => {
-  await renderLockedApp();
+  const { server } = await renderLockedApp();
 
   await fireEventAsync.press(screen.getByRole("button", { name: /^Sign out/ }));
 
+  await waitFor(() => expect(server.getRequests("POST /auth/logout")).toHaveLength(1));
   expect(useSessionStore.getState()).toMatchObject({ account: null, isAppLockEnabled: false });
   expect(screen.queryByText(LOCK_TITLE)).toBeNull();
 });
