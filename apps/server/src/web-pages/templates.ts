@@ -22,7 +22,6 @@ const eta = new Eta({ rmWhitespace: true, autoTrim: false });
  * Compiles an Eta template. `<%= %>` escapes its value, and `<%~ %>` is only for HTML from another template.
  * Every template can call `it.renderIcon(name)` and `it.renderNotice(notice)`.
  */
-// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- Data cannot be inferred from the source.
 export function compileTemplate<Data extends object>(source: string): (data: Data) => string {
   const template = eta.compile(source);
   return (data) => eta.render(template, { ...data, renderIcon, renderNotice });

@@ -5,7 +5,7 @@ export function defineGrantsQuery(stayId: string): QueryDefinition<Grant[]> {
   return defineAllItemsQuery({
     path: "/grants",
     params: { stayId },
-    dependsOn: ["grants", "keycodes", "stays", "devices", "spaces"],
+    dependsOn: ["grants", "keycodes", "stays", "devices", "spaces", "operations"],
   });
 }
 

@@ -7,7 +7,6 @@ import {
   createSpaceWithLock,
   createTestDevice,
   createTestKeycode,
-  createTestSpace,
   createTestStay,
   setDeviceOnline,
   setGrant,
