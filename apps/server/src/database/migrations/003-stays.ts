@@ -31,8 +31,8 @@ CREATE TABLE stays (
 CREATE UNIQUE INDEX stays_one_in_house_per_room ON stays (room_id) WHERE status = 'in_house';
 CREATE INDEX ON stays (guest_link_hash) WHERE guest_link_hash IS NOT NULL;
 CREATE INDEX ON stays (room_id, status DESC, check_in_at) WHERE status IN ('booked', 'in_house');
-CREATE INDEX ON stays (property_id, check_in_at, id) WHERE status = 'booked';
-CREATE INDEX ON stays (property_id, check_out_at, id) WHERE status = 'in_house';
+CREATE INDEX ON stays (property_id, check_in_at, guest_search_name, id) WHERE status = 'booked';
+CREATE INDEX ON stays (property_id, check_out_at, guest_search_name, id) WHERE status = 'in_house';
 CREATE INDEX ON stays (property_id, ended_at, id) WHERE status IN ('checked_out', 'cancelled');
 CREATE INDEX ON stays (property_id, check_out_at, id);
 CREATE INDEX ON stays (room_id, check_out_at);

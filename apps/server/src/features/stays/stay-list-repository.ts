@@ -102,9 +102,21 @@ export function listStaySummaryRows(
   }
   if (cursor !== null) {
     const operator = direction === "asc" ? ">" : "<";
-    query = query.where(sql`(${sortInstant}, stays.id)`, operator, sql`(${cursor.instant}, ${cursor.id})`);
+    // The name is looked up so that it does not appear in the cursor, which is part of a URL.
+    const cursorName = sql`(SELECT guest_search_name FROM stays WHERE property_id = ${propertyId} AND id = ${cursor.id})`;
+    query = query.where(
+      sql`(${sortInstant}, guest_search_name, stays.id)`,
+      operator,
+      sql`(${cursor.instant}, ${cursorName}, ${cursor.id})`,
+    );
   }
-  return query.orderBy(sortColumn, direction).orderBy("stays.id", direction).limit(rowCount).execute();
+  // Most of a day's stays share the standard time, so the name decides their order.
+  return query
+    .orderBy(sortColumn, direction)
+    .orderBy("guestSearchName", direction)
+    .orderBy("stays.id", direction)
+    .limit(rowCount)
+    .execute();
 }
 
 export function countOpenStays(database: Database, propertyId: string): Promise<StayPage["counts"]> {

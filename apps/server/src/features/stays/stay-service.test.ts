@@ -127,4 +127,16 @@ describe("GET /stays", () => {
 
     expect(remainingNames).toEqual(["Guest 2", "Guest 3"]);
   });
+
+  it("pages stays with the same arrival time in name order", async ({ hotel }) => {
+    for (const guestName of ["Zoe Hart", "Émile Roux", "amara Okafor"]) {
+      const room = await createTestSpace(hotel, { name: guestName });
+      await postStay(hotel, { guestName, roomId: room.id });
+    }
+    const firstPage = await hotel.client.get("/stays", { params: { status: "booked", limit: 1 } });
+
+    const remainingNames = await listGuestNames(hotel, { status: "booked", cursor: firstPage.data.nextCursor });
+
+    expect(remainingNames).toEqual(["Émile Roux", "Zoe Hart"]);
+  });
 });
