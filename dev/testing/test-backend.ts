@@ -11,9 +11,11 @@ export type TestBackendOptions = Partial<
   Pick<DevBackendOptions, "logger" | "shouldPairGateways" | "rateLimits" | "senders">
 >;
 
-/** A backend with its own port and empty database. `stop` deletes its data. LOG_LEVEL shows more of its log. */
-export async function startTestBackend(options: TestBackendOptions = {}): Promise<DevBackend> {
-  const databaseUrl = await createTemporaryDatabase();
+/** A backend with its own port on an existing database. LOG_LEVEL shows more of its log. */
+export async function startBackendOnDatabase(
+  databaseUrl: string,
+  options: TestBackendOptions = {},
+): Promise<DevBackend> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "innlatch-test-"));
   const host = "127.0.0.1";
   const port = await getPort({ host });
@@ -30,8 +32,19 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
     ...backend,
     async stop() {
       await backend.stop();
-      await dropDatabase(databaseUrl);
       await rm(dataDirectory, { recursive: true });
+    },
+  };
+}
+
+/** A backend with its own empty database, which `stop` deletes. */
+export async function startTestBackend(options: TestBackendOptions = {}): Promise<DevBackend> {
+  const backend = await startBackendOnDatabase(await createTemporaryDatabase(), options);
+  return {
+    ...backend,
+    async stop() {
+      await backend.stop();
+      await dropDatabase(backend.databaseUrl);
     },
   };
 }
