@@ -16,7 +16,7 @@ const ROOMS = [1, 2, 3].flatMap((floor) =>
       DOOR,
       ["thermostat", "Thermostat"],
       ["light", "Ceiling light"],
-      floor === 1 ? ["socket", "Bedside socket"] : ["ac", "Air con"],
+      floor === 1 ? ["socket", "Socket"] : ["ac", "Air con"],
     ],
   })),
 );

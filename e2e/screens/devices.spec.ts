@@ -48,6 +48,8 @@ test("device list request states", async ({ page, hotel }) => {
 
 test("device detail request states", async ({ page, hotel }) => {
   const path = `/devices/${hotel.lock.id}`;
+  // The screen would otherwise start from the prefetched list.
+  await page.route("**/devices?*", () => undefined);
   await captureRequestStates(page, { name: "device", member: hotel.admin, screenPath: path, requestPath: path });
 });
 

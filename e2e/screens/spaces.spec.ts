@@ -8,7 +8,7 @@ import { getButton } from "../support/stay-actions";
 test("rooms and areas", async ({ page, demoAdmin }) => {
   await openApp(page, demoAdmin, "/spaces");
   await page.getByRole("tab", { name: "Common areas" }).click();
-  await expect(page.getByText("Sauna")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sauna" })).toBeVisible();
   await captureScreen(page, "spaces-areas");
 
   await page.getByRole("tab", { name: "Rooms" }).click();

@@ -11,7 +11,6 @@ import { openDevice } from "./device-navigation";
 interface Reading {
   icon: IconName;
   label: string;
-  accessibleLabel: string;
   color: ColorName;
 }
 
@@ -24,17 +23,16 @@ function listReadings({ online, lastSeenAt, batteryPct, rssiDbm }: Device, now: 
     readings.push({
       icon: isLow ? "battery-dead-outline" : "battery-full",
       label: `${batteryPct}%`,
-      accessibleLabel: `${isLow ? "low battery" : "battery"} ${batteryPct}%`,
       color: isLow ? "danger" : "muted",
     });
   }
   if (rssiDbm !== null && (online || isWeak)) {
     const label = formatSignalStrength(rssiDbm) + (isWeak ? " · weak" : "");
-    readings.push({ icon: "wifi", label, accessibleLabel: `signal ${label}`, color: isWeak ? "warning" : "muted" });
+    readings.push({ icon: "wifi", label, color: isWeak ? "warning" : "muted" });
   }
   if (!online && lastSeenAt !== null) {
     const label = `Seen ${formatTimeAgo(lastSeenAt, now)}`;
-    readings.push({ icon: "time-outline", label, accessibleLabel: label, color: "muted" });
+    readings.push({ icon: "time-outline", label, color: "muted" });
   }
   return readings;
 }
@@ -43,9 +41,9 @@ export function DeviceTile({ device }: { device: Device }): ReactElement {
   const isNarrow = useIsNarrow();
   const readings = listReadings(device, useHotelNow());
   const { label, icon, tone } = getDeviceAppearance(device);
-  const accessibleName = [formatDeviceName(device), label, ...readings.map((reading) => reading.accessibleLabel)].join(
-    ", ",
-  );
+  // Voice control requires the visible text, in order, inside the name.
+  const visibleTexts = [formatDeviceName(device), label, ...readings.map((reading) => reading.label)];
+  const accessibleName = visibleTexts.join(", ") + (isBatteryLow(device.batteryPct) ? ", low battery" : "");
 
   return (
     <Card variant="tile" gap="sm" label={accessibleName} onPress={() => openDevice(device.id)} style={styles.tile}>

@@ -42,6 +42,10 @@ function selectFilter(filter: DeviceFilter): void {
   router.setParams({ filter });
 }
 
+function clearFilters(): void {
+  router.setParams({ filter: "all", isSearching: "false" });
+}
+
 function SpaceHeader({ device: { spaceName, spaceKind, currentStay } }: { device: Device }): ReactElement {
   const now = useHotelNow();
   return (
@@ -55,20 +59,22 @@ function SpaceHeader({ device: { spaceName, spaceKind, currentStay } }: { device
 export function DevicesScreen(): ReactElement {
   const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
-  const filter = deviceFilterSchema.catch("all").parse(useLocalSearchParams().filter);
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText?.trim() ?? "");
+  const params = useLocalSearchParams();
+  const filter = deviceFilterSchema.catch("all").parse(params.filter);
+  // A route parameter, so that a link to a filter closes the search.
+  const isSearching = params.isSearching === "true";
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(isSearching ? searchText.trim() : "");
   const query = usePagedQuery({
     ...defineDevicesQuery({ filter, search: search === "" ? undefined : search }),
     // Offline, another filter's devices would stay on screen indefinitely.
     placeholderData: isOnline ? keepPreviousData : undefined,
   });
-  const isSearching = searchText !== null;
   const hasNoDevices = query.data?.counts.all === 0;
 
-  function clearFilters(): void {
-    setSearchText(null);
-    selectFilter("all");
+  function toggleSearch(): void {
+    setSearchText("");
+    router.setParams({ isSearching: String(!isSearching) });
   }
 
   const actions = (
@@ -78,7 +84,7 @@ export function DevicesScreen(): ReactElement {
           variant="surface"
           icon={isSearching ? "close" : "search-outline"}
           label={isSearching ? "Close search" : "Search"}
-          onPress={() => setSearchText(isSearching ? null : "")}
+          onPress={toggleSearch}
         />
       )}
       {isAdmin && (

@@ -85,6 +85,7 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
         label="Gateway device ID"
         kind="identifier"
         icon="hardware-chip-outline"
+        placeholder="Pick one above, or type it"
       />
       <Text aria-hidden variant="captionStrong">
         Type
