@@ -9,3 +9,7 @@ export function addMilliseconds(date: Date, durationMs: number): Date {
 export function getEarliestDate(first: Date, second: Date): Date {
   return first < second ? first : second;
 }
+
+export function getLatestDate(first: Date, second: Date): Date {
+  return first > second ? first : second;
+}

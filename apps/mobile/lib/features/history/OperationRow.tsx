@@ -1,7 +1,7 @@
 import { formatOperationActor, formatOperationTitle, type Operation } from "@innlatch/contracts";
 import { capitalizePhrase } from "@innlatch/domain";
 import type { ReactElement } from "react";
-import { ListRow, StatusPill } from "@/lib/ui";
+import { ListRow, StatusPill, useIsNarrow } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
 import { formatOperationContext, formatOperationSubtitle, formatResultLabel, joinPhrases } from "./operation-text";
 
@@ -21,7 +21,9 @@ export function OperationRow({
   onPress,
 }: OperationRowProps): ReactElement {
   const rowProps = { icon: getOperationIcon(operation), tone: getOperationTone(operation), title, onPress };
-  if (operation.result === "done") {
+  const isNarrow = useIsNarrow();
+  const isDone = operation.result === "done";
+  if (isDone && !isNarrow) {
     return <ListRow {...rowProps} subtitle={formatOperationSubtitle(operation)} trailing={time} />;
   }
   const context = formatOperationContext(operation);
@@ -30,7 +32,7 @@ export function OperationRow({
       {...rowProps}
       subtitle={joinPhrases([formatOperationActor(operation), time])}
       details={context === "" ? [] : [capitalizePhrase(context)]}
-      trailing={<StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />}
+      trailing={!isDone && <StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />}
     />
   );
 }

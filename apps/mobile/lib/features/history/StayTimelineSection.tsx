@@ -1,7 +1,7 @@
 import { formatOperationTitle, type Operation, type Stay } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SIZE, SPACING, useTheme } from "@/lib/theme";
+import { SIZE, SPACING, useTheme } from "@/lib/theme";
 import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
 import { Card, Column, IconBadge, StatusPill, Text, Touchable } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
@@ -26,7 +26,7 @@ function TimelineEntry({ operation, isLast, onPress }: TimelineEntryProps): Reac
     <Touchable onPress={onPress} style={styles.entry}>
       <Column gap="none" align="center">
         <IconBadge icon={getOperationIcon(operation)} tone={getOperationTone(operation)} />
-        {!isLast && <View style={[styles.connector, { backgroundColor: colors.divider }]} />}
+        {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
       </Column>
       <Column gap="xxs" align="flex-start" isFlexible style={isLast ? styles.lastTexts : styles.texts}>
         <Text variant="bodyStrong">{formatOperationTitle(operation)}</Text>
@@ -62,7 +62,7 @@ export function StayTimelineSection({ stay }: { stay: Stay }): ReactElement {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: SPACING.gap },
-  connector: { flex: 1, width: 2 * SIZE.border, marginVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  connector: { flex: 1, width: 2 * SIZE.border },
   texts: { paddingBottom: SPACING.gutter },
   lastTexts: { paddingBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { sql, type SqlBool } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { ChainEntry, ChainHead, ChainLink } from "./chain-signature";
@@ -54,7 +54,7 @@ export function listUnsignedOperations(
     .execute();
 }
 
-/** Stores `entries` and `head`, and removes their operations from the signing queue. */
+/** Stores `entries`, which are in id order, and `head`, and removes their operations from the signing queue. */
 export async function appendChainEntries(
   transaction: Transaction,
   propertyId: string,
@@ -79,6 +79,8 @@ export async function appendChainEntries(
   await transaction
     .deleteFrom("unsignedOperations")
     .where("propertyId", "=", propertyId)
+    // The queue's statistics usually describe an empty table. Without a range, each batch would scan a whole backlog.
+    .where(sql<SqlBool>`operation_id BETWEEN ${operationIds[0]} AND ${operationIds.at(-1)}`)
     .where(isAnyOf("operationId", operationIds))
     .execute();
 }

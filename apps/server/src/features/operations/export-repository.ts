@@ -1,6 +1,7 @@
-import { sql } from "kysely";
+import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
+import { getLatestDate } from "../../time/date-arithmetic";
 import {
   limitToNewest,
   selectMatchingOperations,
@@ -29,23 +30,46 @@ function selectExportRange(
     return matches;
   }
   const additions = selectOperationsById(database, propertyId, additionalIds, range.cursor);
-  const union = additions.union(({ parens }) => parens(matches));
-  return limitToNewest(union, range.rowCount);
+  const union = additions.union((expressionBuilder) => expressionBuilder.parens(matches));
+  return limitToNewest(database.selectFrom(union.as("operations")).selectAll(), range.rowCount);
 }
 
-/** The ids in `range`, newest first, and the cursor of the next range. */
-export async function listExportIds(
+/** The operations after `after`, up to and including `last`. Null is the respective end of the export. */
+export interface ExportBatch {
+  after: OperationCursor | null;
+  last: OperationCursor | null;
+}
+
+/** The last operation of `range`, or null when fewer than `range.rowCount` are left. */
+export async function findBatchEnd(
   database: Database,
   selection: ExportSelection,
   range: OperationRange,
-): Promise<{ ids: string[]; nextCursor: OperationCursor | null }> {
-  const { ids, oldestAt } = await database
-    .selectFrom(selectExportRange(database, selection, range).as("operations"))
-    .select(sql<string[]>`coalesce(json_agg(id::text ORDER BY at DESC, id DESC), '[]')`.as("ids"))
-    .select(sql<Date>`min(at)`.as("oldestAt"))
-    .executeTakeFirstOrThrow();
-  const lastId = ids[range.rowCount - 1];
-  return { ids, nextCursor: lastId === undefined ? null : { at: oldestAt, id: lastId } };
+): Promise<OperationCursor | null> {
+  const row = await selectExportRange(database, selection, range)
+    .clearSelect()
+    .select(["at", "id"])
+    .offset(range.rowCount - 1)
+    .limit(1)
+    .executeTakeFirst();
+  return row ?? null;
+}
+
+/** Bounded by cursors and not by a count, so a late event inside the batch cannot push another operation out of it. */
+export function selectExportBatch(
+  database: Database,
+  selection: ExportSelection,
+  { after, last }: ExportBatch,
+): OperationQuery {
+  const { criteria } = selection;
+  // `from` also bounds the index scans inside a compound range.
+  const from = last === null ? criteria.from : getLatestDate(last.at, criteria.from ?? last.at);
+  const query = selectExportRange(
+    database,
+    { ...selection, criteria: { ...criteria, from } },
+    { cursor: after, rowCount: Number.MAX_SAFE_INTEGER },
+  );
+  return last === null ? query : query.where(sql<SqlBool>`(at, id) >= (${last.at}, ${last.id})`);
 }
 
 async function countRows(query: OperationQuery): Promise<number> {

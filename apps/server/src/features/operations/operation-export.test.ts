@@ -29,7 +29,7 @@ it("sends a CSV attachment that starts with a UTF-8 byte order mark", async ({ h
   expect([...response.data.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
-it.for([0, 2 * EXPORT_BATCH_SIZE + 1])(
+it.for([0, 3 * EXPORT_BATCH_SIZE + 1])(
   "exports each of %i matching rows once, newest first",
   async (count, { hotel }) => {
     const ids = await insertSimultaneousOperations(hotel, count);
@@ -39,6 +39,21 @@ it.for([0, 2 * EXPORT_BATCH_SIZE + 1])(
     expect(records.map((record) => record.Record)).toEqual(ids.toReversed());
   },
 );
+
+it("exports each row once across batches with several filters and outages", async ({ hotel }) => {
+  const outageIds = await insertTestOperations(hotel, [{ action: "gateway_offline", at: "2025-06-10T12:00Z" }]);
+  const ids = await insertSimultaneousOperations(hotel, EXPORT_BATCH_SIZE + 1);
+
+  const records = await fetchCsvRecords(hotel, {
+    kind: "door_event",
+    result: "done",
+    includeOutages: true,
+    to: "2999-01-01",
+  });
+
+  const exportedIds = records.filter((record) => record.Action !== "gateway_pair").map((record) => record.Record);
+  expect(exportedIds).toEqual([...outageIds, ...ids].toReversed());
+});
 
 it("records who exported which filter", async ({ hotel }) => {
   const staff = await createTestMember(hotel);

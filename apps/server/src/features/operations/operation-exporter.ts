@@ -1,23 +1,28 @@
 import { Readable } from "node:stream";
 import type { OperationExportQuery } from "@innlatch/contracts";
-import { chunk, without } from "es-toolkit";
 import PQueue from "p-queue";
 import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { HttpError } from "../../http/errors";
 import type { Member } from "../auth/actor";
 import type { PropertyRow } from "../properties/property-repository";
-import { countExportRows, listExportIds, type ExportSelection } from "./export-repository";
+import {
+  countExportRows,
+  findBatchEnd,
+  selectExportBatch,
+  type ExportBatch,
+  type ExportSelection,
+} from "./export-repository";
 import { CSV_HEADER, fetchCsvChunks } from "./operation-csv";
 import { resolveOperationFilter } from "./operation-filter";
-import type { OperationCriteria, OperationRange } from "./operation-selection";
+import type { OperationCriteria, OperationCursor } from "./operation-selection";
 import { listOutageRows } from "./outage-repository";
 import { recordOperation } from "./record-operation";
 
 export const EXPORT_BATCH_SIZE = 4000;
 export const MAX_OPEN_EXPORTS_PER_MEMBER = 3;
 /** All exports of a server process share this many database connections. */
-const MAX_CONCURRENT_QUERY_COUNT = 2;
+const MAX_CONCURRENT_QUERY_COUNT = 3;
 
 /** Streams the history as CSV. Each batch is its own query, so no connection is held while a client reads. */
 export class OperationExporter {
@@ -75,23 +80,40 @@ export class OperationExporter {
     );
   }
 
-  /** Each round fetches one batch on each connection. The export's own operation is left out. */
+  /** The next batches after `cursor`: one for each connection, or fewer at the end. */
+  private async listBatches(selection: ExportSelection, cursor: OperationCursor | null): Promise<ExportBatch[]> {
+    const batches: ExportBatch[] = [];
+    let after = cursor;
+    do {
+      const range = { cursor: after, rowCount: EXPORT_BATCH_SIZE };
+      const last = await this.queryQueue.add(() => findBatchEnd(this.database, selection, range));
+      batches.push({ after, last });
+      after = last;
+    } while (after !== null && batches.length < MAX_CONCURRENT_QUERY_COUNT);
+    return batches;
+  }
+
   private async *generateChunks(
     selection: ExportSelection,
     exportOperationId: string,
     timeZone: string,
   ): AsyncGenerator<string> {
-    const { database, queryQueue } = this;
-    const range: OperationRange = { cursor: null, rowCount: EXPORT_BATCH_SIZE * MAX_CONCURRENT_QUERY_COUNT };
+    const fetchBatch = (batch: ExportBatch): Promise<string[]> => {
+      const operations = selectExportBatch(this.database, selection, batch).where("id", "<>", exportOperationId);
+      return this.queryQueue.add(() => fetchCsvChunks(this.database, operations, timeZone));
+    };
+
     yield CSV_HEADER;
+    let cursor: OperationCursor | null = null;
     do {
-      const { ids, nextCursor } = await queryQueue.add(() => listExportIds(database, selection, range));
-      const idBatches = chunk(without(ids, exportOperationId), EXPORT_BATCH_SIZE);
-      const chunkBatches = await queryQueue.addAll(
-        idBatches.map((idBatch) => () => fetchCsvChunks(database, idBatch, timeZone)),
-      );
-      yield* chunkBatches.flat();
-      range.cursor = nextCursor;
-    } while (range.cursor !== null);
+      const batches = await this.listBatches(selection, cursor);
+      for (const chunks of await Promise.all(batches.map(fetchBatch))) {
+        // Removing each chunk lets it be collected before the next batches arrive.
+        while (chunks.length > 0) {
+          yield* chunks.splice(0, 1);
+        }
+      }
+      cursor = batches.at(-1)?.last ?? null;
+    } while (cursor !== null);
   }
 }
