@@ -29,10 +29,13 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "010-energy": ENERGY_MIGRATION,
 };
 
+/** A migration, and the wait for another process's migration, may take any time. */
+const DISABLE_TIMEOUTS = "SET LOCAL lock_timeout = 0; SET LOCAL statement_timeout = 0;";
+
 function createMigration(script: string): Migration {
   return {
     async up(database) {
-      await sql.raw(script).execute(database);
+      await sql.raw(DISABLE_TIMEOUTS + script).execute(database);
     },
   };
 }
@@ -49,7 +52,7 @@ export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void>
 
   const lockClient = await pool.connect();
   try {
-    await lockClient.query("SELECT pg_advisory_lock(hashtext('innlatch_migrations'))");
+    await lockClient.query(`${DISABLE_TIMEOUTS} SELECT pg_advisory_lock(hashtext('innlatch_migrations'))`);
     await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
     const { error, results = [] } = await migrator.migrateToLatest();
     if (error !== undefined) {

@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import { EVENT_CHANNEL, type PropertyEvent } from "./property-events";
 
 const RECONNECT_DELAY_MS = 250;
+const PROBE_INTERVAL_MS = 5000;
 const ALL_PROPERTIES = "*";
 
 export interface EventSubscriber {
@@ -18,6 +19,7 @@ export class EventBus {
   private readonly events = new EventEmitter<Record<string, [PropertyEvent]>>().setMaxListeners(0);
   private readonly lifecycle = new EventEmitter<{ reconnect: [] }>().setMaxListeners(0);
   private client: PoolClient | null = null;
+  private probeTimer: NodeJS.Timeout | undefined;
   private reconnection = Promise.resolve();
   private isStopped = false;
 
@@ -41,10 +43,8 @@ export class EventBus {
       throw error;
     }
     this.client = client;
-    client.once("error", () => {
-      this.releaseClient();
-      this.reconnection = this.reconnect();
-    });
+    client.once("error", () => this.replaceClient(client));
+    this.startProbes(client);
   }
 
   async stop(): Promise<void> {
@@ -69,7 +69,33 @@ export class EventBus {
     return this.subscribe(ALL_PROPERTIES, subscriber);
   }
 
+  /** A connection that only listens gets no error when the network drops it silently. */
+  private startProbes(client: PoolClient): void {
+    let isProbePending = false;
+    this.probeTimer = setInterval(() => {
+      if (isProbePending) {
+        this.logger.warn(`LISTEN connection did not answer within ${PROBE_INTERVAL_MS} ms; reconnecting`);
+        this.replaceClient(client);
+        return;
+      }
+      isProbePending = true;
+      client.query("SELECT 1").then(
+        () => (isProbePending = false),
+        () => this.replaceClient(client),
+      );
+    }, PROBE_INTERVAL_MS);
+  }
+
+  /** Changes nothing when `client` has already been released. */
+  private replaceClient(client: PoolClient): void {
+    if (this.client === client) {
+      this.releaseClient();
+      this.reconnection = this.reconnect();
+    }
+  }
+
   private releaseClient(): void {
+    clearInterval(this.probeTimer);
     this.client?.release(true);
     this.client = null;
   }

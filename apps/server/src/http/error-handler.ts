@@ -1,6 +1,7 @@
 import type { ConflictCode, ErrorResponse } from "@innlatch/contracts";
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from "fastify";
 import pg from "pg";
+import { isTransientDatabaseError } from "../database/transient-errors";
 import { ConflictError, HttpError, ValidationError } from "./errors";
 
 /** Services check these rules first. The constraints are the guarantee under concurrency. */
@@ -47,6 +48,13 @@ export function toHttpError(error: FastifyError, request: FastifyRequest): HttpE
     );
   }
   request.log.error({ err: error }, "Request failed");
+  if (isTransientDatabaseError(error)) {
+    return new HttpError(
+      503,
+      "service_unavailable",
+      `The database is unreachable or busy; retry request ${request.id}`,
+    );
+  }
   return new HttpError(500, "internal_error", `Unexpected error; see the server log for request ${request.id}`);
 }
 
