@@ -9,12 +9,23 @@ import { startPeriodicTask } from "./jobs/periodic-task";
 import { JOBS, PERIODIC_TASKS } from "./jobs/registry";
 import type { ServerContext, ServerDependencies } from "./server-context";
 
+const SHUTDOWN_GRACE_PERIOD_MS = 8000;
+
 export interface Server {
   /** The caller starts it with `app.listen`. */
   app: HttpApp;
   context: ServerContext;
   /** Finishes the requests and jobs in progress. The caller still owns the pool. */
   stop(): Promise<void>;
+}
+
+/** After the grace period, closes what is still open: downloads, keep-alive connections and unresponsive gateways. */
+async function closeHttpApp(app: HttpApp): Promise<void> {
+  const deadlineTimer = setTimeout(() => {
+    app.server.closeAllConnections();
+    app.websocketServer.clients.forEach((socket) => socket.terminate());
+  }, SHUTDOWN_GRACE_PERIOD_MS);
+  await app.close().finally(() => clearTimeout(deadlineTimer));
 }
 
 /** Starts the event bus and the jobs on a migrated database. */
@@ -41,7 +52,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
         stopPeriodicTask();
       }
       stopAlertMonitor();
-      await app.close();
+      await closeHttpApp(app);
       await context.eventBus.stop();
       await jobRunner.stop();
       await context.backgroundTasks.waitForTasks();

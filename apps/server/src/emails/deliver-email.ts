@@ -1,4 +1,4 @@
-import { DeliveryError } from "../integrations/delivery-error";
+import { attemptDelivery, type DeliveryError } from "../integrations/delivery-error";
 import type { ServerContext } from "../server-context";
 import { renderEmailHtml, renderEmailText, type EmailContent } from "./email-layout";
 
@@ -18,14 +18,11 @@ export async function deliverEmail(
     logger.warn("An e-mail was not sent because SMTP_URL is not set");
     return "not_configured";
   }
-  try {
-    await mailer.send({ to, subject, text: renderEmailText(content), html: renderEmailHtml(content) });
+  const email = { to, subject, text: renderEmailText(content), html: renderEmailHtml(content) };
+  const error = await attemptDelivery(() => mailer.send(email));
+  if (error === null) {
     return "sent";
-  } catch (error) {
-    if (!(error instanceof DeliveryError)) {
-      throw error;
-    }
-    logger.warn(error.message);
-    return error.code;
   }
+  logger.warn(error.message);
+  return error.code;
 }

@@ -28,3 +28,16 @@ export function startPeriodicTask(context: ServerContext, task: PeriodicTask): (
   }, task.intervalMs);
   return () => clearInterval(timer);
 }
+
+/** Runs one property's part of a periodic task. A failure is logged, so that the task continues with the others. */
+export async function runPropertyStep(
+  { logger }: ServerContext,
+  propertyId: string,
+  runStep: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await runStep();
+  } catch (error) {
+    logger.error({ err: error, propertyId }, "A periodic task failed for the property; its next run retries");
+  }
+}

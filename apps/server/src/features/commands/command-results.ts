@@ -1,5 +1,6 @@
 import type { CommandError } from "@innlatch/contracts";
 import type { Transaction } from "../../database/database";
+import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
 import { finishOperations, recordOperation } from "../operations/record-operation";
 import { findCommandRow, listExpiredCommandsByProperty } from "./command-repository";
@@ -32,8 +33,11 @@ export async function applyCommandResult(
   }
 }
 
-export async function failExpiredCommands({ database }: ServerContext): Promise<void> {
+export async function failExpiredCommands(context: ServerContext): Promise<void> {
+  const { database } = context;
   for (const { propertyId, ids } of await listExpiredCommandsByProperty(database)) {
-    await database.transaction().execute((transaction) => finishOperations(transaction, propertyId, ids, "timeout"));
+    await runPropertyStep(context, propertyId, () =>
+      database.transaction().execute((transaction) => finishOperations(transaction, propertyId, ids, "timeout")),
+    );
   }
 }

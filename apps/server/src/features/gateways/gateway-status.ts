@@ -2,6 +2,7 @@ import { CONNECTION_IDLE_TIMEOUT_MS } from "@innlatch/contracts/gateway";
 import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
+import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
 import { addMilliseconds } from "../../time/date-arithmetic";
 import { createSystemActor } from "../auth/actor";
@@ -55,9 +56,12 @@ export async function markGatewayDisconnected(database: Database, key: Connectio
 }
 
 /** Covers a network that dropped silently and a server process that was killed while it held the socket. */
-export async function disconnectSilentGateways({ database }: ServerContext): Promise<void> {
+export async function disconnectSilentGateways(context: ServerContext): Promise<void> {
+  const { database } = context;
   const lastSeenBefore = addMilliseconds(new Date(), -CONNECTION_IDLE_TIMEOUT_MS);
   for (const connection of await listSilentConnections(database, lastSeenBefore)) {
-    await markGatewayDisconnected(database, connection, connection.lastSeenAt);
+    await runPropertyStep(context, connection.propertyId, () =>
+      markGatewayDisconnected(database, connection, connection.lastSeenAt),
+    );
   }
 }

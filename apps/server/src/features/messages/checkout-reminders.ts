@@ -1,4 +1,6 @@
+import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
+import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
 import { toHotelTime } from "../../time/hotel-time";
 import { updateStay, type StayRow } from "../stays/stay-repository";
@@ -13,15 +15,19 @@ function hasReminderForDepartureDay({ remindedCheckOutAt, checkOutAt }: StayRow,
 }
 
 /** The due stays are read and marked under the property's lock, so concurrent processes queue one reminder. */
-export async function queueCheckoutReminders({ database }: ServerContext): Promise<void> {
-  for (const property of await listPropertiesWithDueReminders(database)) {
-    await runPropertyTransaction(database, property.id, async (transaction) => {
-      for (const stay of await listStayRowsWithDueReminders(transaction, property.id)) {
-        if (!hasReminderForDepartureDay(stay, property.timeZone)) {
-          await queueStayMessages(transaction, stay, { event: "checkout_reminder" });
-        }
-        await updateStay(transaction, stay.id, { remindedCheckOutAt: stay.checkOutAt });
+function queuePropertyReminders(database: Database, property: { id: string; timeZone: string }): Promise<void> {
+  return runPropertyTransaction(database, property.id, async (transaction) => {
+    for (const stay of await listStayRowsWithDueReminders(transaction, property.id)) {
+      if (!hasReminderForDepartureDay(stay, property.timeZone)) {
+        await queueStayMessages(transaction, stay, { event: "checkout_reminder" });
       }
-    });
+      await updateStay(transaction, stay.id, { remindedCheckOutAt: stay.checkOutAt });
+    }
+  });
+}
+
+export async function queueCheckoutReminders(context: ServerContext): Promise<void> {
+  for (const property of await listPropertiesWithDueReminders(context.database)) {
+    await runPropertyStep(context, property.id, () => queuePropertyReminders(context.database, property));
   }
 }

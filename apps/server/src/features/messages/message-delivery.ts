@@ -2,7 +2,7 @@ import { idSchema, type IssuedKeycode, type MessageError } from "@innlatch/contr
 import { formatMessageMaskedCode, type MessageChannel } from "@innlatch/domain";
 import { z } from "zod";
 import { publishEntityChange } from "../../events/property-events";
-import { DeliveryError } from "../../integrations/delivery-error";
+import { attemptDelivery, DeliveryError } from "../../integrations/delivery-error";
 import type { Job } from "../../jobs/job";
 import type { ServerContext } from "../../server-context";
 import { getGuestUrl } from "../guest-link/guest-link";
@@ -50,23 +50,20 @@ async function transmitMessage(
     ...codeValues,
   };
   const { subject, body } = renderMessage(message, values);
-  const delivery =
-    message.channel === "sms"
-      ? smsSender?.send(to, body)
-      : mailer?.send({ to, subject, text: body, html: renderMessageHtml(message.event, { subject, body }, values) });
-  if (delivery === undefined) {
+  let error: DeliveryError | null;
+  if (message.channel === "sms" && smsSender !== null) {
+    error = await attemptDelivery(() => smsSender.send(to, body));
+  } else if (message.channel === "email" && mailer !== null) {
+    const html = renderMessageHtml(message.event, { subject, body }, values);
+    error = await attemptDelivery(() => mailer.send({ to, subject, text: body, html }));
+  } else {
     return "not_configured";
   }
-  try {
-    await delivery;
+  if (error === null) {
     return null;
-  } catch (error) {
-    if (!(error instanceof DeliveryError)) {
-      throw error;
-    }
-    logger.warn({ messageId: message.id, channel: message.channel }, error.message);
-    return error.code;
   }
+  logger.warn({ messageId: message.id, channel: message.channel }, error.message);
+  return error.code;
 }
 
 async function finishMessage(

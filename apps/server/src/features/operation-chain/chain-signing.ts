@@ -1,4 +1,5 @@
 import type { Transaction } from "../../database/database";
+import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
 import {
   appendChainEntries,
@@ -58,6 +59,8 @@ export async function signPropertyOperations(
 
 export async function signFinishedOperations(context: ServerContext): Promise<void> {
   for (const propertyId of await listPropertyIdsWithUnsignedOperations(context.database)) {
-    await signPropertyOperations(context, propertyId, MAX_BATCH_COUNT_PER_RUN);
+    await runPropertyStep(context, propertyId, () =>
+      signPropertyOperations(context, propertyId, MAX_BATCH_COUNT_PER_RUN),
+    );
   }
 }
