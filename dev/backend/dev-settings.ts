@@ -17,6 +17,7 @@ export function createDevSettings(publicUrl: string): ServerSettings {
       signInPerIpAddress: DEV_RATE_LIMIT,
       signInPerAccount: DEV_RATE_LIMIT,
       perGuestLink: DEV_RATE_LIMIT,
+      perGateway: DEV_RATE_LIMIT,
     },
     trustedProxies: [],
     tls: null,

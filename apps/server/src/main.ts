@@ -8,7 +8,13 @@ import { createKannelSmsSender } from "./integrations/kannel-sms-sender";
 import { createSmtpMailer } from "./integrations/smtp-mailer";
 import type { RateLimits, ServerDependencies, ServerSettings } from "./server-context";
 
-const RATE_LIMITS: RateLimits = { perIpAddress: 6000, signInPerIpAddress: 60, signInPerAccount: 10, perGuestLink: 60 };
+const RATE_LIMITS: RateLimits = {
+  perIpAddress: 6000,
+  signInPerIpAddress: 60,
+  signInPerAccount: 10,
+  perGuestLink: 60,
+  perGateway: 6000,
+};
 
 function createSettings(configuration: Configuration): ServerSettings {
   const { TLS_CERT_FILE, TLS_KEY_FILE } = configuration;

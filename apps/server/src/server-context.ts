@@ -20,6 +20,8 @@ export interface RateLimits {
   signInPerIpAddress: number;
   signInPerAccount: number;
   perGuestLink: number;
+  /** Socket messages, over all of a gateway's connections. */
+  perGateway: number;
 }
 
 export interface ServerSettings {

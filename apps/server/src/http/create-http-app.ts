@@ -2,7 +2,7 @@ import fastifyHelmet from "@fastify/helmet";
 import fastifyRateLimit from "@fastify/rate-limit";
 import fastifySse from "@fastify/sse";
 import fastifyWebsocket from "@fastify/websocket";
-import { GATEWAY_SUBPROTOCOL, MAX_GATEWAY_MESSAGE_BYTES } from "@innlatch/contracts/gateway";
+import { GATEWAY_SOCKET_PATH, GATEWAY_SUBPROTOCOL, MAX_GATEWAY_MESSAGE_BYTES } from "@innlatch/contracts/gateway";
 import Fastify, { type FastifyBaseLogger, type FastifyRequest } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { ServerContext } from "../server-context";
@@ -59,6 +59,13 @@ export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
       delete request.headers["content-type"];
     }
     done();
+  });
+  app.addHook("onRequest", (request, _reply, done) => {
+    // The WebSocket plugin would accept the upgrade on any route, and log its URL.
+    const isMisdirected = request.ws && request.routeOptions.url !== GATEWAY_SOCKET_PATH;
+    done(
+      isMisdirected ? new HttpError(400, "bad_request", `Only ${GATEWAY_SOCKET_PATH} accepts an upgrade`) : undefined,
+    );
   });
   registerAccessControl(app, context);
   registerRoutes(app, context);

@@ -2,6 +2,7 @@ import { ALERT_EMAIL_JOB } from "../features/alerts/alert-email";
 import { PASSWORD_RESET_JOB } from "../features/auth/password-reset-job";
 import { SESSION_CLEANUP_JOB } from "../features/auth/session-cleanup-job";
 import { failExpiredCommands } from "../features/commands/command-results";
+import { GATEWAY_EVENT_RETRY_JOB } from "../features/gateways/gateway-events";
 import { disconnectSilentGateways } from "../features/gateways/gateway-status";
 import { expireKeycodes } from "../features/keycodes/keycode-expiry";
 import { INVITATION_JOB } from "../features/members/invitation-job";
@@ -15,6 +16,7 @@ import type { PeriodicTask } from "./periodic-task";
 // prettier-ignore
 export const JOBS: readonly Job[] = [
   ALERT_EMAIL_JOB,
+  GATEWAY_EVENT_RETRY_JOB,
   INVITATION_JOB,
   MESSAGE_DELIVERY_JOB,
   PASSWORD_RESET_JOB,

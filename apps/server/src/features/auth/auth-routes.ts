@@ -11,7 +11,7 @@ import {
 import { z } from "zod";
 import { getSession } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
-import { createRateLimitHook, type RateLimitHook } from "../../http/rate-limit";
+import { createRateLimitHook, getClientAddress, type RateLimitHook } from "../../http/rate-limit";
 import type { RateLimits, ServerContext } from "../../server-context";
 import { getAccount } from "./authentication";
 import { requestPasswordReset } from "./password-reset-job";
@@ -26,7 +26,7 @@ function createEmailRateLimitHooks(app: HttpApp, rateLimits: RateLimits): RateLi
     createRateLimitHook(
       app,
       rateLimits.signInPerAccount,
-      (request) => `${request.ip} ${forgotPasswordBodySchema.parse(request.body).email}`,
+      (request) => `${getClientAddress(request)} ${forgotPasswordBodySchema.parse(request.body).email}`,
     ),
     createRateLimitHook(app, rateLimits.signInPerIpAddress),
   ];

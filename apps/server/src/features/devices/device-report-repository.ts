@@ -18,6 +18,15 @@ export function listDeviceReportRows(
     .execute();
 }
 
+export async function countDeviceReportRows(database: Database, propertyId: string): Promise<number> {
+  const { rowCount } = await database
+    .selectFrom("deviceReports")
+    .select(sql<number>`count(*)::integer`.as("rowCount"))
+    .where("propertyId", "=", propertyId)
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}
+
 export function listStaleOnlineReportRows(
   database: Database,
   propertyId: string,

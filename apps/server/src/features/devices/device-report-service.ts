@@ -1,5 +1,5 @@
 import { MAX_GATEWAY_BATCH_SIZE, type DeviceReport } from "@innlatch/contracts/gateway";
-import { chunk, isEqual, pick } from "es-toolkit";
+import { chunk, difference, isEqual, pick } from "es-toolkit";
 import type { Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import { publishEntityChange } from "../../events/property-events";
@@ -7,6 +7,7 @@ import { createSystemActor } from "../auth/actor";
 import { recordEnergyConsumption } from "../energy/energy-recording";
 import { recordOperations, type NewOperation } from "../operations/record-operation";
 import {
+  countDeviceReportRows,
   listDeviceReportRows,
   listStaleOnlineReportRows,
   upsertDeviceReportRows,
@@ -14,6 +15,7 @@ import {
 } from "./device-report-repository";
 import { queryDeviceRows } from "./device-repository";
 
+const MAX_REPORTED_DEVICE_COUNT = 10_000;
 const BATTERY_RANGE_PCT = { min: 0, max: 100 };
 const RSSI_RANGE_DBM = { min: -120, max: -1 };
 const DISPLAYED_COLUMNS = ["online", "state", "batteryPct", "rssiDbm"] as const;
@@ -72,17 +74,40 @@ async function recordDeviceOutages(
   await recordOperations(transaction, createSystemActor(propertyId), operations);
 }
 
+/** Those of `newIds` that are beyond the property's limit. A device that an admin has added is exempt. */
+async function listExcessDeviceIds(transaction: Transaction, propertyId: string, newIds: string[]): Promise<string[]> {
+  if (newIds.length === 0) {
+    return [];
+  }
+  const excessIds = newIds.slice(
+    Math.max(0, MAX_REPORTED_DEVICE_COUNT - (await countDeviceReportRows(transaction, propertyId))),
+  );
+  if (excessIds.length === 0) {
+    return [];
+  }
+  const devices = await queryDeviceRows(transaction, propertyId, [isAnyOf("devices.gatewayDeviceId", excessIds)]);
+  return difference(
+    excessIds,
+    devices.map((device) => device.gatewayDeviceId),
+  );
+}
+
 export async function storeDeviceReports(
   transaction: Transaction,
   propertyId: string,
   reports: readonly DeviceReport[],
 ): Promise<void> {
   const latestReports = new Map(reports.map((report) => [report.gatewayDeviceId, report]));
+  const previousRows = await listDeviceReportRows(transaction, propertyId, [...latestReports.keys()]);
+  const previousRowsById = new Map(previousRows.map((row) => [row.gatewayDeviceId, row]));
+  const newIds = [...latestReports.keys()].filter((id) => !previousRowsById.has(id));
+  for (const id of await listExcessDeviceIds(transaction, propertyId, newIds)) {
+    latestReports.delete(id);
+  }
   if (latestReports.size === 0) {
     return;
   }
-  const previousRows = await listDeviceReportRows(transaction, propertyId, [...latestReports.keys()]);
-  const previousRowsById = new Map(previousRows.map((row) => [row.gatewayDeviceId, row]));
+
   const changes = [...latestReports.values()].map((report): ReportChange => {
     const previous = previousRowsById.get(report.gatewayDeviceId);
     return { previous, current: toReportRow(propertyId, report, previous) };

@@ -1,16 +1,23 @@
 import { randomUUID } from "node:crypto";
-import { CONNECTION_IDLE_TIMEOUT_MS, gatewayMessageSchema, type GatewayMessage } from "@innlatch/contracts/gateway";
+import {
+  CONNECTION_IDLE_TIMEOUT_MS,
+  gatewayMessageSchema,
+  HEARTBEAT_INTERVAL_MS,
+  type GatewayEvent,
+  type GatewayMessage,
+} from "@innlatch/contracts/gateway";
 import { chunk } from "es-toolkit";
 import PQueue from "p-queue";
 import type { WebSocket } from "@fastify/websocket";
 import type { Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
+import { isTransientDatabaseError } from "../../database/transient-errors";
 import type { PropertyEvent } from "../../events/property-events";
 import type { ServerContext } from "../../server-context";
 import { listPendingCommandRows } from "../commands/command-repository";
 import { markUnreportedDevicesOffline, storeDeviceReports } from "../devices/device-report-service";
 import { updateKeycodes } from "../keycodes/keycode-repository";
-import { applyGatewayEvents } from "./gateway-events";
+import { applyGatewayEvents, deferEvent } from "./gateway-events";
 import {
   findGatewayByConnection,
   findGatewayByProperty,
@@ -46,11 +53,14 @@ export class GatewayConnection {
   private readonly outboundQueue = new PQueue({ concurrency: 1, autoStart: false });
   private readonly connectedAt = new Date();
   private lastMessageAt = new Date();
+  private idleTimer: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly context: ServerContext,
     private readonly gateway: GatewayRow,
     private readonly socket: WebSocket,
+    /** Resolves with null while the gateway is within its message rate. */
+    private readonly countMessage: () => Promise<number | null>,
   ) {
     this.key = { propertyId: gateway.propertyId, connectionId: randomUUID() };
     this.sender = new GatewaySender(context.database, gateway.propertyId, socket);
@@ -58,7 +68,7 @@ export class GatewayConnection {
 
   start(): void {
     const { context, socket } = this;
-    const idleTimer = setTimeout(() => socket.terminate(), CONNECTION_IDLE_TIMEOUT_MS);
+    this.idleTimer = setTimeout(() => socket.terminate(), CONNECTION_IDLE_TIMEOUT_MS);
     const unsubscribe = context.eventBus.subscribe(this.key.propertyId, {
       onEvent: (event) => this.handlePropertyEvent(event),
       onReconnect: () => this.sendFullState(),
@@ -67,7 +77,7 @@ export class GatewayConnection {
 
     socket.on("message", (data: Buffer) => {
       this.lastMessageAt = new Date();
-      idleTimer.refresh();
+      this.idleTimer?.refresh();
       // Backpressure: reading resumes when the queue is idle.
       socket.pause();
       this.enqueueTask(this.inboundQueue, () => this.handleMessage(parseGatewayMessage(data)));
@@ -76,7 +86,7 @@ export class GatewayConnection {
 
     context.backgroundTasks.startTask("gateway_connection", async () => {
       await new Promise((resolve) => socket.once("close", resolve));
-      clearTimeout(idleTimer);
+      clearTimeout(this.idleTimer);
       unsubscribe();
       await Promise.all([this.inboundQueue.onIdle(), this.outboundQueue.start().onIdle()]);
       await markGatewayDisconnected(context.database, this.key, this.lastMessageAt);
@@ -140,9 +150,36 @@ export class GatewayConnection {
   private runTransaction(
     runStatements: (transaction: Transaction, gateway: GatewayRow) => Promise<void>,
   ): Promise<void> {
-    return runPropertyTransaction(this.context.database, this.key.propertyId, async (transaction) =>
-      runStatements(transaction, await this.getCurrentGateway(transaction)),
-    );
+    return runPropertyTransaction(this.context.database, this.key.propertyId, async (transaction) => {
+      const gateway = await this.getCurrentGateway(transaction);
+      // Heartbeats wait behind a backlog, so progress on the backlog counts as activity.
+      this.idleTimer?.refresh();
+      if (Date.now() - Number(gateway.lastSeenAt) > HEARTBEAT_INTERVAL_MS) {
+        await updateGateway(transaction, gateway.id, { lastSeenAt: new Date() });
+      }
+      await runStatements(transaction, gateway);
+    });
+  }
+
+  /** An event that fails by itself is deferred, because the gateway would resend it ahead of every later event. */
+  private async storeEvents(events: GatewayEvent[]): Promise<void> {
+    try {
+      await this.runTransaction((transaction, gateway) => applyGatewayEvents(transaction, gateway, events));
+    } catch (error) {
+      if (error instanceof ProtocolError || isTransientDatabaseError(error)) {
+        throw error;
+      }
+      if (events.length === 1) {
+        this.context.logger.error({ gatewayId: this.gateway.id, events, err: error }, "A gateway event failed");
+        await this.runTransaction((transaction, gateway) =>
+          applyGatewayEvents(transaction, gateway, events, deferEvent),
+        );
+        return;
+      }
+      for (const event of events) {
+        await this.storeEvents([event]);
+      }
+    }
   }
 
   private async acceptHandshake(storeId: string, softwareVersion: string): Promise<void> {
@@ -161,6 +198,11 @@ export class GatewayConnection {
 
   private async handleMessage(message: GatewayMessage): Promise<void> {
     const { propertyId } = this.key;
+    if ((await this.countMessage()) !== null) {
+      throw new ProtocolError(
+        `Exceeded the limit of ${this.context.settings.rateLimits.perGateway} messages per minute`,
+      );
+    }
     const isAwaitingHandshake = this.outboundQueue.isPaused;
     if (isAwaitingHandshake !== (message.type === "handshake")) {
       throw new ProtocolError("handshake must be the first message and must be sent once");
@@ -191,12 +233,9 @@ export class GatewayConnection {
       }
       case "events":
         for (const events of chunk(message.events, MAX_EVENTS_PER_TRANSACTION)) {
-          await this.runTransaction((transaction, gateway) => applyGatewayEvents(transaction, gateway, events));
+          await this.storeEvents(events);
+          this.sender.sendMessage({ type: "events_ack", sequence: Math.max(...events.map((event) => event.sequence)) });
         }
-        this.sender.sendMessage({
-          type: "events_ack",
-          sequence: Math.max(...message.events.map((event) => event.sequence)),
-        });
         break;
     }
   }

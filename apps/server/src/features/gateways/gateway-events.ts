@@ -1,5 +1,9 @@
-import type { GatewayEvent } from "@innlatch/contracts/gateway";
+import { idSchema } from "@innlatch/contracts";
+import { gatewayEventSchema, type GatewayEvent } from "@innlatch/contracts/gateway";
+import { z } from "zod";
 import type { Transaction } from "../../database/database";
+import { runPropertyTransaction } from "../../database/property-transaction";
+import { enqueueJob, type Job } from "../../jobs/job";
 import { getEarliestDate } from "../../time/date-arithmetic";
 import { applyCommandResult } from "../commands/command-results";
 import { applyLockSyncReport } from "../lock-sync/lock-sync-reports";
@@ -22,16 +26,33 @@ function applyEvent(transaction: Transaction, propertyId: string, event: Gateway
   }
 }
 
-/** Applies each event exactly once: the last sequence commits with the events, and a repeat is skipped. */
+export const GATEWAY_EVENT_RETRY_JOB: Job<{ propertyId: string; event: GatewayEvent }> = {
+  name: "retry_gateway_event",
+  payloadSchema: z.object({ propertyId: idSchema, event: gatewayEventSchema }),
+  // About four days. After that the job, and with it the event, stays in the queue as permanently failed.
+  maxAttempts: 25,
+  run: ({ database }, { propertyId, event }) =>
+    runPropertyTransaction(database, propertyId, (transaction) => applyEvent(transaction, propertyId, event)),
+};
+
+/** Moves an event that failed to the job queue, except a sync state, which would overwrite a newer one. */
+export async function deferEvent(transaction: Transaction, propertyId: string, event: GatewayEvent): Promise<void> {
+  if (event.payload.type !== "lock_sync") {
+    await enqueueJob(transaction, GATEWAY_EVENT_RETRY_JOB, { propertyId, event });
+  }
+}
+
+/** Handles each event exactly once: the last sequence commits with the events, and a repeat is skipped. */
 export async function applyGatewayEvents(
   transaction: Transaction,
   gateway: GatewayRow,
   events: readonly GatewayEvent[],
+  handleEvent = applyEvent,
 ): Promise<void> {
   let lastEventSequence = Number(gateway.lastEventSequence);
   for (const event of events) {
     if (event.sequence > lastEventSequence) {
-      await applyEvent(transaction, gateway.propertyId, event);
+      await handleEvent(transaction, gateway.propertyId, event);
       lastEventSequence = event.sequence;
     }
   }

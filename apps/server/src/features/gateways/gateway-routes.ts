@@ -6,14 +6,20 @@ import {
   pairGatewayBodySchema,
   pairGatewayResponseSchema,
 } from "@innlatch/contracts/gateway";
+import type { FastifyRequest } from "fastify";
 import { getBearerToken, getMember } from "../../http/access-control";
 import { HttpError, UnauthorizedError } from "../../http/errors";
 import type { HttpApp } from "../../http/http-app";
+import { createRateLimiter } from "../../http/rate-limit";
 import { hashToken } from "../../security/tokens";
 import type { ServerContext } from "../../server-context";
 import { GatewayConnection } from "./gateway-connection";
 import { createPairingToken, pairGateway } from "./gateway-pairing";
 import { findGatewayBySecret, type GatewayRow } from "./gateway-repository";
+
+function getGateway(request: FastifyRequest): GatewayRow {
+  return request.getDecorator<GatewayRow>("gateway");
+}
 
 export function registerGatewayRoutes(app: HttpApp, context: ServerContext): void {
   app.post(
@@ -31,6 +37,11 @@ export function registerGatewayRoutes(app: HttpApp, context: ServerContext): voi
     async (request, reply) => reply.code(201).send(await pairGateway(context.database, request.body)),
   );
 
+  const countMessage = createRateLimiter(
+    app,
+    context.settings.rateLimits.perGateway,
+    (request) => getGateway(request).id,
+  );
   app.decorateRequest("gateway", null);
   app.get(
     GATEWAY_SOCKET_PATH,
@@ -50,6 +61,7 @@ export function registerGatewayRoutes(app: HttpApp, context: ServerContext): voi
         request.setDecorator("gateway", gateway);
       },
     },
-    (socket, request) => new GatewayConnection(context, request.getDecorator<GatewayRow>("gateway"), socket).start(),
+    (socket, request) =>
+      new GatewayConnection(context, getGateway(request), socket, () => countMessage(request)).start(),
   );
 }
