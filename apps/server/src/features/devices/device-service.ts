@@ -13,6 +13,7 @@ import { createOffsetPage, createPage, parseCursor } from "../../http/pagination
 import { parseSearchTerms } from "../../http/search-terms";
 import { formatOptionalInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
+import { getSpaceRow } from "../spaces/space-repository";
 import { getCurrentStaysByRoom } from "../stays/room-occupancy";
 import { listUnassignedReportRows } from "./device-report-repository";
 import { countDevicesByFilter, getDeviceRow, listDeviceRows, type DeviceRow } from "./device-repository";
@@ -39,10 +40,11 @@ export async function listDevices(
   property: PropertyRow,
   { filter, spaceId, search, cursor, limit }: DeviceListQuery,
 ): Promise<DevicePage> {
+  const space = spaceId === undefined ? undefined : await getSpaceRow(database, property.id, spaceId);
   const [rows, counts] = await Promise.all([
     listDeviceRows(database, property.id, {
       filter,
-      spaceId,
+      spaceId: space?.id,
       searchTerms: parseSearchTerms(search),
       cursor: parseCursor(cursor, deviceCursorSchema),
       rowCount: limit + 1,

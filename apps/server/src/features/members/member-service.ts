@@ -2,7 +2,7 @@ import type { Page, PropertyMember, UpdateMemberBody } from "@innlatch/contracts
 import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
-import { ConflictError } from "../../http/errors";
+import { ConflictError, ForbiddenError } from "../../http/errors";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
 import type { Member } from "../auth/actor";
@@ -58,6 +58,10 @@ export function updateMember(
     const { role = member.role, active = member.active } = body;
     if (role !== "admin" || !active) {
       await assertNotLastAdmin(transaction, member);
+    }
+    // Verified again under the lock, so that a request in progress cannot undo its own admin's removal.
+    if (!(await listActiveAdminIds(transaction, admin.propertyId)).includes(admin.id)) {
+      throw new ForbiddenError(`Member ${admin.id} is no longer an active admin`);
     }
 
     const updatedMember = await updateMemberRow(transaction, memberId, { role, active });

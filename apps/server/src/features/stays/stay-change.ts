@@ -89,11 +89,16 @@ export async function changeStay(
     assertStayStatus(stay, ["booked", "in_house"]);
     const values = parseStayValues(property, stay, body);
     const { roomId, checkInAt, checkOutAt } = values;
-    validateStayDates(checkInAt, checkOutAt);
-    validateCheckInChange(stay, checkInAt);
     const changedFields = EDITABLE_FIELDS.filter((field) => !isEqual(values[field], stay[field]));
     if (changedFields.length === 0) {
       return;
+    }
+
+    // An early check-in can make a stay longer than the limit, which must not block other changes.
+    const isDateChange = changedFields.includes("checkInAt") || changedFields.includes("checkOutAt");
+    if (isDateChange) {
+      validateStayDates(checkInAt, checkOutAt);
+      validateCheckInChange(stay, checkInAt);
     }
 
     const isRoomMove = changedFields.includes("roomId");
@@ -117,7 +122,7 @@ export async function changeStay(
     });
 
     const changedStay = { ...stay, ...values };
-    if (changedFields.includes("checkInAt") || changedFields.includes("checkOutAt")) {
+    if (isDateChange) {
       await updateKeycodeWindows(transaction, member, stay, values);
       await reconcileEarlyRequest(transaction, property, changedStay);
     }

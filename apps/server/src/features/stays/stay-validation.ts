@@ -1,9 +1,13 @@
 import type { StayStatus } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { ConflictError, ValidationError } from "../../http/errors";
+import { DAY_MS } from "../../time/date-arithmetic";
 import { parseInstant } from "../../time/hotel-time";
 import { getSpaceRow } from "../spaces/space-repository";
 import type { StayRow } from "./stay-repository";
+
+/** A mistyped year would otherwise hold the room and keep its keycodes valid. */
+const MAX_STAY_DAY_COUNT = 365;
 
 export function assertStayStatus(stay: StayRow, expectedStatuses: readonly StayStatus[]): void {
   if (!expectedStatuses.includes(stay.status)) {
@@ -27,6 +31,12 @@ export function validateStayDates(checkInAt: Date, checkOutAt: Date): void {
     throw new ValidationError(
       `checkInAt (${checkInAt.toISOString()}) must be before checkOutAt (${checkOutAt.toISOString()})`,
       { checkOutAt: "Check-out must be after check-in." },
+    );
+  }
+  if (checkOutAt.getTime() - checkInAt.getTime() > MAX_STAY_DAY_COUNT * DAY_MS) {
+    throw new ValidationError(
+      `checkOutAt (${checkOutAt.toISOString()}) must be at most ${MAX_STAY_DAY_COUNT} days after checkInAt (${checkInAt.toISOString()})`,
+      { checkOutAt: `A stay can last at most ${MAX_STAY_DAY_COUNT} days. Check the dates.` },
     );
   }
 }
