@@ -25,6 +25,8 @@ export class FakeDeviceDriver extends FakeHardware implements DeviceDriver {
 
   readonly lockSlots: LockSlotDriver = {
     isSlotOccupied: async (gatewayDeviceId, slotIndex) => slotIndex in (await this.queryLock(gatewayDeviceId)).slots,
+    readCodeSuffix: async (gatewayDeviceId, slotIndex) =>
+      (await this.queryLock(gatewayDeviceId)).slots[slotIndex]?.slice(-2) ?? null,
     writeSlot: async (gatewayDeviceId, slotIndex, code) => {
       const { slots, slotCount } = await this.queryLock(gatewayDeviceId);
       const isInRange = slotIndex >= 1 && slotIndex <= (slotCount ?? 0);

@@ -71,6 +71,8 @@ export const snapshotLockSchema = z.object({
   version: versionSchema,
   /** The slot that a gateway last reported. Only a gateway with no record of the keycode adopts it. */
   slotIndex: slotIndexSchema.nullable(),
+  /** The code's last two digits, when an earlier gateway may have written it to a slot that it never reported. */
+  unlocatedCodeSuffix: z.string().nullish(),
 });
 export type SnapshotLock = z.infer<typeof snapshotLockSchema>;
 

@@ -13,8 +13,11 @@ export const lockSyncStatusSchema = z.enum([
 ]);
 export type LockSyncStatus = z.infer<typeof lockSyncStatusSchema>;
 
-/** `code_missing`: the gateway does not have the digits, because it was replaced or lost its disk. */
-export const lockSyncErrorSchema = z.enum(["no_free_slot", "refused", "code_missing"]);
+/**
+ * The last two follow a gateway's replacement or lost disk. `code_missing`: the gateway does not have the digits.
+ * `slot_unknown`: the code may be in a slot that the gateway does not own, so it has to be deleted at the lock.
+ */
+export const lockSyncErrorSchema = z.enum(["no_free_slot", "refused", "code_missing", "slot_unknown"]);
 export type LockSyncError = z.infer<typeof lockSyncErrorSchema>;
 
 export const lockSyncSchema = z.object({

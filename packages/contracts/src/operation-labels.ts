@@ -52,6 +52,7 @@ export const OPERATION_ERROR_PHRASES: Record<OperationError, string> = {
   unknown_device: "the gateway didn't know the device",
   no_free_slot: "the lock had no room for another code",
   code_missing: "the gateway no longer had the code",
+  slot_unknown: "the gateway couldn't tell where the lock kept the code",
   gateway_offline: "the gateway was offline",
   superseded: "overtaken by a later change",
   device_deleted: "the lock was deleted before it confirmed",

@@ -26,6 +26,7 @@ const CAUSE_TEXTS: Record<KeycodeAlertCause, string> = {
   no_free_slot: "the lock is full",
   refused: "the lock refused",
   code_missing: "resend the keycode",
+  slot_unknown: "delete it at the lock",
   lock_offline: "the lock is offline",
   timeout: "the lock isn't answering",
 };

@@ -14,7 +14,14 @@ export const ALERT_TYPES = [
 ] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];
 
-export const KEYCODE_ALERT_CAUSES = ["no_free_slot", "refused", "code_missing", "lock_offline", "timeout"] as const;
+export const KEYCODE_ALERT_CAUSES = [
+  "no_free_slot",
+  "refused",
+  "code_missing",
+  "slot_unknown",
+  "lock_offline",
+  "timeout",
+] as const;
 export type KeycodeAlertCause = (typeof KEYCODE_ALERT_CAUSES)[number];
 
 export interface AlertParams {

@@ -28,6 +28,8 @@ export interface DriverListener {
 /** Each method resolves only after the lock has answered, and otherwise rejects with a DriverError. */
 export interface LockSlotDriver {
   isSlotOccupied(gatewayDeviceId: string, slotIndex: number): Promise<boolean>;
+  /** The last two digits of the slot's code, "" when the lock does not reveal them, or null for an empty slot. */
+  readCodeSuffix(gatewayDeviceId: string, slotIndex: number): Promise<string | null>;
   /** Overwrites the slot, so the caller must own it. Repeating a write with the same code succeeds. */
   writeSlot(gatewayDeviceId: string, slotIndex: number, code: string): Promise<void>;
   /** Clearing an empty slot succeeds. */

@@ -101,9 +101,9 @@ export class KeycodeSynchronizer {
 
   private setDesiredCodes({ id, isActive, validFrom, validTo, code, locks }: StoredKeycode): void {
     const keycode = { keycodeId: id, code, validFromMs: Date.parse(validFrom), validToMs: Date.parse(validTo) };
-    for (const { gatewayDeviceId, version, shouldInstall, slotIndex } of locks) {
+    for (const { gatewayDeviceId, version, shouldInstall, ...snapshotSlot } of locks) {
       const desiredCode = { ...keycode, version, shouldInstall: isActive && shouldInstall };
-      this.getReconciler(gatewayDeviceId).setDesiredCode(desiredCode, slotIndex);
+      this.getReconciler(gatewayDeviceId).setDesiredCode(desiredCode, snapshotSlot);
     }
   }
 

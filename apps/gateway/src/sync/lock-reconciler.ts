@@ -1,3 +1,4 @@
+import type { SnapshotLock } from "@innlatch/contracts/gateway";
 import PQueue from "p-queue";
 import { describeDriverFailure } from "../devices/driver-failure";
 import type { LockSlotDriver } from "../drivers/device-driver";
@@ -6,14 +7,17 @@ import { computeBackoffDelayMs, type BackoffPolicy } from "../time/backoff";
 import type { ClockTimer } from "../time/server-clock";
 import { LockSlots } from "./lock-slots";
 import {
+  computeSearchState,
   computeSyncState,
   findNextTransitionMs,
+  hasCodeEnded,
   isInstallationDue,
   listUnsyncedKeycodeIds,
   type DesiredCode,
   type SyncFailure,
 } from "./sync-state";
 import { SyncStateReporter } from "./sync-state-reporter";
+import { UnlocatedCodes } from "./unlocated-codes";
 
 export const SYNC_RETRY_BACKOFF: BackoffPolicy = { initialDelayMs: 2_000, maxDelayMs: 120_000 };
 
@@ -26,6 +30,7 @@ interface OnlineLock {
 export class LockReconciler {
   readonly slots: LockSlots;
   private readonly desiredCodes = new Map<string, DesiredCode>();
+  private readonly unlocatedCodes: UnlocatedCodes;
   private readonly stateReporter: SyncStateReporter;
   private readonly passQueue = new PQueue({ concurrency: 1 });
   /** The failures of the current or last pass, by keycode id. */
@@ -40,22 +45,32 @@ export class LockReconciler {
     private readonly gatewayDeviceId: string,
   ) {
     this.slots = new LockSlots(context.journal, gatewayDeviceId);
+    this.unlocatedCodes = new UnlocatedCodes(context.journal, gatewayDeviceId, this.slots);
     this.stateReporter = new SyncStateReporter(context, gatewayDeviceId);
   }
 
-  setDesiredCode(desiredCode: DesiredCode, snapshotSlotIndex: number | null): void {
+  setDesiredCode(
+    desiredCode: DesiredCode,
+    { slotIndex, unlocatedCodeSuffix }: Pick<SnapshotLock, "slotIndex" | "unlocatedCodeSuffix">,
+  ): void {
     const { keycodeId } = desiredCode;
     this.desiredCodes.set(keycodeId, desiredCode);
     this.failures.delete(keycodeId);
     // Once this gateway has reported on a keycode, the server's slot index is only a possibly stale copy of its own.
-    if (snapshotSlotIndex !== null && !this.stateReporter.hasReportedState(keycodeId)) {
-      this.slots.adoptSlot(keycodeId, snapshotSlotIndex);
+    if (this.stateReporter.hasReportedState(keycodeId)) {
+      return;
+    }
+    if (slotIndex !== null) {
+      this.slots.adoptSlot(keycodeId, slotIndex);
+    } else if (unlocatedCodeSuffix) {
+      this.unlocatedCodes.suffixes.set(keycodeId, unlocatedCodeSuffix);
     }
   }
 
   /** The keycode's slot is still cleared, but without `lock_sync` events. */
   deleteDesiredCode(keycodeId: string): void {
     this.desiredCodes.delete(keycodeId);
+    this.unlocatedCodes.suffixes.delete(keycodeId);
     this.stateReporter.deleteReportedState(keycodeId);
   }
 
@@ -116,7 +131,8 @@ export class LockReconciler {
       return null;
     }
     const keycodeIds = listUnsyncedKeycodeIds(this.desiredCodes, this.slots.records, this.context.clock.getTimeMs());
-    const keycodeId = keycodeIds.find((id) => !this.failures.has(id));
+    const searchedIds = [...this.unlocatedCodes.suffixes.rows.keys()].filter((id) => this.needsSearch(id));
+    const keycodeId = [...keycodeIds, ...searchedIds].find((id) => !this.failures.has(id));
     return keycodeId === undefined ? null : { lock, keycodeId };
   }
 
@@ -126,6 +142,8 @@ export class LockReconciler {
     try {
       if (slot !== undefined && !this.isDue(keycodeId)) {
         await this.slots.clearCode(lock.driver, keycodeId, slot.slotIndex);
+      } else if (this.needsSearch(keycodeId)) {
+        await this.searchCode(lock, keycodeId);
       } else if (code !== null) {
         await this.installCode(lock, keycodeId, code);
       } else if (slot !== undefined) {
@@ -150,6 +168,22 @@ export class LockReconciler {
     }
   }
 
+  private async searchCode({ driver, slotCount }: OnlineLock, keycodeId: string): Promise<void> {
+    if (slotCount === null) {
+      this.failures.set(keycodeId, "unreachable");
+      return;
+    }
+    const slotIndex = await this.unlocatedCodes.searchNextSlot(driver, slotCount, keycodeId);
+    if (slotIndex !== null) {
+      const { context, gatewayDeviceId } = this;
+      context.logger.warn(
+        { gatewayDeviceId, keycodeId, slotIndex },
+        "Slot may hold an ended code; delete it at the lock",
+      );
+      this.failures.set(keycodeId, "slot_unknown");
+    }
+  }
+
   private scheduleNextPass(passStartedAtMs: number): void {
     const { clock } = this.context;
     let dueAtMs = findNextTransitionMs(this.desiredCodes.values(), passStartedAtMs);
@@ -167,9 +201,14 @@ export class LockReconciler {
     const lockFailure = this.findOnlineLock() === null ? "unreachable" : undefined;
     for (const keycodeId of keycodeIds) {
       const desiredCode = this.desiredCodes.get(keycodeId);
+      if (desiredCode === undefined) {
+        continue;
+      }
       const slot = this.slots.records.get(keycodeId);
       const failure = this.failures.get(keycodeId) ?? lockFailure;
-      const state = desiredCode && computeSyncState(desiredCode, slot, failure, nowMs);
+      const state = this.needsSearch(keycodeId)
+        ? computeSearchState(failure)
+        : computeSyncState(desiredCode, slot, failure, nowMs);
       if (state) {
         this.stateReporter.reportState(desiredCode, state, slot?.slotIndex ?? null);
       }
@@ -182,6 +221,12 @@ export class LockReconciler {
       return null;
     }
     return device.driver.lockSlots && { driver: device.driver.lockSlots, slotCount: device.report.slotCount };
+  }
+
+  private needsSearch(keycodeId: string): boolean {
+    const desiredCode = this.desiredCodes.get(keycodeId);
+    const isUnlocated = this.unlocatedCodes.suffixes.rows.has(keycodeId);
+    return isUnlocated && desiredCode !== undefined && hasCodeEnded(desiredCode, this.context.clock.getTimeMs());
   }
 
   private isDue(keycodeId: string): boolean {

@@ -28,6 +28,11 @@ export function isInstallationDue(desiredCode: DesiredCode | undefined, nowMs: n
   return desiredCode?.shouldInstall === true && desiredCode.validFromMs <= nowMs && nowMs < desiredCode.validToMs;
 }
 
+/** Neither due nor scheduled. */
+export function hasCodeEnded(desiredCode: DesiredCode, nowMs: number): boolean {
+  return !desiredCode.shouldInstall || nowMs >= desiredCode.validToMs;
+}
+
 /** Lists the keycodes that need a driver call, removals first. */
 export function listUnsyncedKeycodeIds(
   desiredCodes: ReadonlyMap<string, DesiredCode>,
@@ -65,7 +70,7 @@ export function computeSyncState(
 ): SyncState | null {
   const isDue = isInstallationDue(desiredCode, nowMs);
   if (slot === undefined) {
-    if (!desiredCode.shouldInstall || nowMs >= desiredCode.validToMs) {
+    if (hasCodeEnded(desiredCode, nowMs)) {
       return { status: "removed", error: null };
     }
     if (desiredCode.code === null) {
@@ -85,4 +90,12 @@ export function computeSyncState(
     return { status: "removing", error: null };
   }
   return failure === "unreachable" ? { status: "pending", error: null } : { status: "failed", error: failure };
+}
+
+/** The state of an ended code that may be in an unknown slot. Null while the search is in progress. */
+export function computeSearchState(failure: SyncFailure | undefined): SyncState | null {
+  if (failure === undefined) {
+    return null;
+  }
+  return { status: "removing", error: failure === "slot_unknown" ? failure : null };
 }

@@ -27,6 +27,7 @@ async function prepareTestLock(name = "userCodeLock") {
   return {
     lock,
     isSlotOccupied: (slotIndex) => lockSlots.isSlotOccupied(lockId, slotIndex),
+    readCodeSuffix: (slotIndex) => lockSlots.readCodeSuffix(lockId, slotIndex),
     writeSlot: (slotIndex, code) => lockSlots.writeSlot(lockId, slotIndex, code),
     clearSlot: (slotIndex) => lockSlots.clearSlot(lockId, slotIndex),
   };
@@ -69,6 +70,16 @@ describe.each(LOCK_NAMES)("%s", (name) => {
     await clearSlot(2);
 
     expect(await lock.readCodes()).toEqual({ 1: MASTER_CODE });
+  });
+
+  it.each([
+    [CODE, "13"],
+    ["999999", ""],
+  ])("reads the suffix of %s as '%s', and that of an empty slot as null", async (code, expectedSuffix) => {
+    const { lock, readCodeSuffix } = await prepareTestLock(name);
+    await lock.programCode(1, code);
+
+    expect([await readCodeSuffix(1), await readCodeSuffix(2)]).toEqual([expectedSuffix, null]);
   });
 
   it("reads a master code's slot as occupied and an empty slot as free", async () => {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { DriverError, type LockSlotDriver } from "../device-driver";
 import { RADIO_PRIORITY } from "./radio-queue";
 import type { ZwaveContext } from "./zwave-context";
-import { isSlotOccupied, isUserCodeStored, type SlotAddress } from "./zwave-slot-reader";
+import { isSlotOccupied, isUserCodeStored, readCodeSuffix, type SlotAddress } from "./zwave-slot-reader";
 
 /** The failure result 255 means either refused or unanswered, so each failure is followed by a query. */
 const RESULT_OK = 0;
@@ -74,6 +74,9 @@ export function createLockSlotDriver(context: ZwaveContext): LockSlotDriver {
   return {
     async isSlotOccupied(gatewayDeviceId, slotIndex) {
       return isSlotOccupied(context, getSlotAddress(gatewayDeviceId, slotIndex, RADIO_PRIORITY.slotWrite));
+    },
+    async readCodeSuffix(gatewayDeviceId, slotIndex) {
+      return readCodeSuffix(context, getSlotAddress(gatewayDeviceId, slotIndex, RADIO_PRIORITY.slotWrite));
     },
     async writeSlot(gatewayDeviceId, slotIndex, code) {
       await writeSlot(context, getSlotAddress(gatewayDeviceId, slotIndex, RADIO_PRIORITY.slotWrite), code);

@@ -6,9 +6,11 @@ import { COMMAND_CLASS } from "./zwave-values";
 
 const USER_ID_STATUS = { available: 0, enabled: 1, notAvailable: 254 };
 const MASKED_CODE_PATTERN = /^\*+$/;
+/** One repeated digit may be a mask too. */
+const REVEALED_CODE_PATTERN = /^(?!(\d)\1*$)\d+$/;
 
 const userCodeReportSchema = z.object({ userIdStatus: z.int(), userCode: z.string().catch("") });
-const presenceSchema = z.object({}).optional();
+const credentialSchema = z.object({ data: z.string().catch("") });
 
 /** On a User Credential lock, `slotIndex` is both the user id and the credential slot. */
 export interface SlotAddress extends SlotCapabilities {
@@ -41,36 +43,53 @@ function readUserCode(context: ZwaveContext, slot: SlotAddress): Promise<z.infer
 }
 
 /** The server omits the content of User Credential reports, so it is read from the cache that each report updates. */
-async function isCredentialSlotOccupied(context: ZwaveContext, slot: SlotAddress): Promise<boolean> {
-  const { nodeId, slotIndex, credentialType } = slot;
+async function hasCredentialUser(context: ZwaveContext, slot: SlotAddress): Promise<boolean> {
+  const { nodeId, slotIndex } = slot;
   const commandClass = COMMAND_CLASS.userCredential;
 
   await queryLock(context, slot, { commandClass, methodName: "getUser", args: [slotIndex] }, z.object({}));
   const { user } = await context.client.sendRequest(
     { command: "endpoint.access_control.get_user_cached", nodeId, userId: slotIndex },
-    z.object({ user: presenceSchema }),
+    z.object({ user: z.object({}).optional() }),
   );
-  if (user) {
-    return true;
-  }
+  return user !== undefined;
+}
+
+async function readCredentialCode(context: ZwaveContext, slot: SlotAddress): Promise<string | null> {
+  const { nodeId, slotIndex, credentialType } = slot;
+  const commandClass = COMMAND_CLASS.userCredential;
 
   // User id 0 matches any owner: another user's code may be in this credential slot.
   const args = [0, credentialType, slotIndex];
   await queryLock(context, slot, { commandClass, methodName: "getCredential", args }, z.object({}));
   const { credential } = await context.client.sendRequest(
     { command: "endpoint.access_control.get_credential_cached", nodeId, credentialType, credentialSlot: slotIndex },
-    z.object({ credential: presenceSchema }),
+    z.object({ credential: credentialSchema.optional() }),
   );
-  return credential !== undefined;
+  return credential?.data ?? null;
+}
+
+/** The code as the lock reports it, or null when the slot has none. */
+async function readSlotCode(context: ZwaveContext, slot: SlotAddress): Promise<string | null> {
+  if (slot.usesUserCredential) {
+    return readCredentialCode(context, slot);
+  }
+  // Only the status counts: some locks mask their codes, and some report a cleared slot's code as zeros.
+  const { userIdStatus, userCode } = await readUserCode(context, slot);
+  return userIdStatus === USER_ID_STATUS.available || userIdStatus === USER_ID_STATUS.notAvailable ? null : userCode;
 }
 
 export async function isSlotOccupied(context: ZwaveContext, slot: SlotAddress): Promise<boolean> {
-  if (slot.usesUserCredential) {
-    return isCredentialSlotOccupied(context, slot);
+  const hasUser = slot.usesUserCredential && (await hasCredentialUser(context, slot));
+  return hasUser || (await readSlotCode(context, slot)) !== null;
+}
+
+export async function readCodeSuffix(context: ZwaveContext, slot: SlotAddress): Promise<string | null> {
+  const code = await readSlotCode(context, slot);
+  if (code === null) {
+    return null;
   }
-  // Only the status counts: some locks mask their codes, and some report a cleared slot's code as zeros.
-  const { userIdStatus } = await readUserCode(context, slot);
-  return userIdStatus !== USER_ID_STATUS.available && userIdStatus !== USER_ID_STATUS.notAvailable;
+  return REVEALED_CODE_PATTERN.test(code) ? code.slice(-2) : "";
 }
 
 /** A masked code counts as a match, so the slot must have been empty before `code` was written. */

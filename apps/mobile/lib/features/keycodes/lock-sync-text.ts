@@ -39,6 +39,7 @@ export const SYNC_ERROR_TEXTS: Record<LockSyncError, string> = {
   no_free_slot: "lock is full",
   refused: "lock refused it",
   code_missing: "resend the keycode",
+  slot_unknown: "delete it at the lock",
 };
 
 export function formatLockName(lockSync: LockSync): string {

@@ -31,7 +31,7 @@ CREATE INDEX ON keycodes (valid_to) WHERE status = 'active' AND revocation_reque
 
 CREATE TYPE lock_sync_target AS ENUM ('present', 'suspended', 'absent');
 CREATE TYPE lock_sync_status AS ENUM ('scheduled', 'pending', 'confirmed', 'suspended', 'removing', 'removed', 'failed');
-CREATE TYPE lock_sync_error AS ENUM ('no_free_slot', 'refused', 'code_missing');
+CREATE TYPE lock_sync_error AS ENUM ('no_free_slot', 'refused', 'code_missing', 'slot_unknown');
 
 -- One keycode on one physical lock. The key is the hardware id, which survives deleting and re-adding the device.
 CREATE TABLE lock_syncs (
@@ -48,6 +48,8 @@ CREATE TABLE lock_syncs (
   error lock_sync_error,
   status_changed_at timestamptz(3) NOT NULL,
   slot_index integer,
+  -- An earlier gateway may have written the code without reporting the slot. Set at each pairing.
+  is_slot_unknown boolean NOT NULL DEFAULT false,
   is_installed boolean NOT NULL DEFAULT false,
   pending_operation_id bigint,
   PRIMARY KEY (keycode_id, gateway_device_id)

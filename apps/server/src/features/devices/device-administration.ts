@@ -96,6 +96,8 @@ export async function removeDevices(
     member,
     devices.map(({ id, spaceId }) => ({ action: "device_delete", deviceId: id, spaceId })),
   );
+  // The gateway does not report again on a change that the lock has already refused or left unanswered.
+  const unconfirmedOperationIds = await listPendingLockOperationIds(transaction, deviceIds);
   const hasLock = devices.some((device) => device.type === "lock");
   await propagateDeviceChange(transaction, member, hasLock);
 
@@ -104,7 +106,12 @@ export async function removeDevices(
     .filter((device) => !device.online || !gateway?.connectionId)
     .map((device) => device.id);
   const operationIds = await listPendingLockOperationIds(transaction, unreachableIds);
-  await finishOperations(transaction, member.propertyId, operationIds, "device_deleted");
+  await finishOperations(
+    transaction,
+    member.propertyId,
+    [...unconfirmedOperationIds, ...operationIds],
+    "device_deleted",
+  );
 }
 
 export function deleteDevice(database: Database, member: Member, deviceId: string): Promise<Device> {

@@ -10,6 +10,7 @@ import type { ServerContext } from "../../server-context";
 import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
 import { formatInstant } from "../../time/hotel-time";
 import type { Member } from "../auth/actor";
+import { markUnknownSlots } from "../lock-sync/lock-sync-repository";
 import { recordOperation } from "../operations/record-operation";
 import { getPropertyRow } from "../properties/property-repository";
 import {
@@ -82,6 +83,7 @@ export async function pairGateway(
     const { createdBy } = await verifyPairingToken(transaction, token);
     await deletePairingToken(transaction, propertyId);
     await deleteGateway(transaction, propertyId);
+    await markUnknownSlots(transaction, propertyId);
     const gateway = await insertGateway(transaction, { propertyId, secretHash: hashToken(secret), publicKey });
     await recordOperation(transaction, { type: "member", id: createdBy, propertyId }, { action: "gateway_pair" });
     await publishEntityChange(transaction, propertyId, ["property"]);

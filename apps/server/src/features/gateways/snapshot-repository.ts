@@ -9,7 +9,8 @@ const SNAPSHOT_LOCKS = sql<SnapshotLock[]>`(
     'gatewayDeviceId', gateway_device_id,
     'shouldInstall', target = 'present',
     'version', version,
-    'slotIndex', slot_index
+    'slotIndex', slot_index,
+    'unlocatedCodeSuffix', CASE WHEN is_slot_unknown THEN keycodes.last2 END
   )), '[]')
   FROM lock_syncs
   WHERE keycode_id = keycodes.id AND (target = 'present' OR lock_syncs.status = 'removing')

@@ -24,7 +24,7 @@ function getOperationOutcome(row: LockSyncRow, report: LockSyncReport): { error:
   switch (report.status) {
     case "pending":
     case "removing":
-      return null;
+      return row.deviceDeletedAt === null ? null : { error: "device_deleted" };
     case "failed":
       return { error: report.error ?? "refused" };
     case "scheduled":

@@ -5,7 +5,7 @@ import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { DB, LockSyncs } from "../../database/generated-schema";
 
-export type LockSyncRow = Selectable<LockSyncs> & { spaceId: string; stayId: string };
+export type LockSyncRow = Selectable<LockSyncs> & { spaceId: string; stayId: string; deviceDeletedAt: Date | null };
 export type KeycodeLockSync = LockSync & { keycodeId: string };
 
 interface LockSyncKey {
@@ -22,7 +22,7 @@ function selectLockSyncs(
     .innerJoin("devices", "devices.id", "lockSyncs.deviceId")
     .innerJoin("keycodes", "keycodes.id", "lockSyncs.keycodeId")
     .selectAll("lockSyncs")
-    .select(["devices.spaceId", "keycodes.stayId"])
+    .select(["devices.spaceId", "devices.deletedAt as deviceDeletedAt", "keycodes.stayId"])
     .where("keycodes.propertyId", "=", propertyId);
 }
 
@@ -120,14 +120,36 @@ export async function listPendingLockOperationIds(database: Database, deviceIds:
   return rows.flatMap((row) => row.pendingOperationId ?? []);
 }
 
-/** Moves the unconfirmed removals of a deleted lock to the device that now has its hardware id. */
+/**
+ * Marks each code that the property's previous gateway may have written without reporting the slot.
+ * Its successor confirms the removal of such a code only after it has searched the lock.
+ */
+export async function markUnknownSlots(transaction: Transaction, propertyId: string): Promise<void> {
+  await transaction
+    .updateTable("lockSyncs")
+    .from("keycodes")
+    .set({
+      isSlotUnknown: sql`slot_index IS NULL
+        AND lock_syncs.status NOT IN ('removed', 'suspended')
+        AND (lock_syncs.status <> 'scheduled' OR lock_syncs.valid_from <= statement_timestamp())`,
+    })
+    .whereRef("keycodes.id", "=", "lockSyncs.keycodeId")
+    .where("keycodes.propertyId", "=", propertyId)
+    .where(sql<SqlBool>`keycodes.is_in_use`)
+    .execute();
+}
+
+/**
+ * Moves the unconfirmed removals of a deleted lock to the device that now has its hardware id.
+ * The revocations that the deletion completed wait for the lock again.
+ */
 export async function reassignLockSyncs(
   transaction: Transaction,
   propertyId: string,
   gatewayDeviceId: string,
   deviceId: string,
 ): Promise<void> {
-  await transaction
+  const rows = await transaction
     .updateTable("lockSyncs")
     .from("devices")
     .set({ deviceId })
@@ -135,6 +157,14 @@ export async function reassignLockSyncs(
     .where("devices.propertyId", "=", propertyId)
     .where("devices.gatewayDeviceId", "=", gatewayDeviceId)
     .where("lockSyncs.status", "!=", sql.lit("removed"))
+    .returning("lockSyncs.keycodeId")
+    .execute();
+  const keycodeIds = rows.map((row) => row.keycodeId);
+  await transaction
+    .updateTable("keycodes")
+    .set({ status: "active" })
+    .where(isAnyOf("id", keycodeIds))
+    .where("status", "=", "revoked")
     .execute();
 }
 
