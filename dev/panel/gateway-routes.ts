@@ -41,6 +41,10 @@ export function createGatewayRouter(gateways: GatewayDirectory): Router {
     if (isConnected !== undefined) {
       propertyGateway.gateway.setConnected(isConnected);
     }
+    if (isConnected === true) {
+      // The client's next request may be a command, which fails at once while the handshake is incomplete.
+      await propertyGateway.gateway.waitUntilConnected();
+    }
     response.json(serializeGateway(propertyGateway));
   });
 

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import axios from "axios";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { FakeDeviceDriver } from "../fake-gateway/fake-device-driver";
 import { createPanelApp } from "./panel-app";
 
@@ -12,7 +12,12 @@ async function startTestPanel({ smsMessages = [], emailMessages = [] } = {}) {
   const driver = new FakeDeviceDriver();
   driver.addDevice({ gatewayDeviceId: "lock-1", type: "lock", slots: { 1: "048291" } });
   driver.addDevice({ gatewayDeviceId: "floor 1/light:0", type: "light", energyKwh: 2 });
-  const gateway = { driver, isConnected: true, setConnected: (isConnected) => Object.assign(gateway, { isConnected }) };
+  const gateway = {
+    driver,
+    isConnected: true,
+    setConnected: (isConnected) => Object.assign(gateway, { isConnected }),
+    waitUntilConnected: vi.fn(),
+  };
   const devices = [
     { gatewayDeviceId: "lock-1", name: "Door", spaceName: "10" },
     { gatewayDeviceId: "floor 1/light:0", name: "Light", spaceName: "2" },
@@ -46,6 +51,14 @@ it("disconnects the gateway", async () => {
   await client.patch(GATEWAY_PATH, { isConnected: false });
 
   expect(gateway.isConnected).toBe(false);
+});
+
+it("waits for the handshake when it connects the gateway", async () => {
+  const { client, gateway } = await startTestPanel();
+
+  await client.patch(GATEWAY_PATH, { isConnected: true });
+
+  expect(gateway.waitUntilConnected).toHaveBeenCalledOnce();
 });
 
 it("returns the state of a device whose id needs URL encoding", async () => {

@@ -9,7 +9,7 @@ export interface PanelDevice {
 export interface PropertyGateway {
   propertyId: string;
   propertyName: string;
-  gateway: Pick<FakeGateway, "driver" | "isConnected" | "setConnected">;
+  gateway: Pick<FakeGateway, "driver" | "isConnected" | "setConnected" | "waitUntilConnected">;
   devices: readonly PanelDevice[];
 }
 

@@ -22,6 +22,11 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url, ip: request.ip };
 }
 
+/** `?status=&search=` is how forms and URL templates write an unset parameter. */
+function omitEmptyParameters(query: unknown): object {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ""));
+}
+
 export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
   const { tls, trustedProxies, rateLimits } = context.settings;
   const loggerInstance: FastifyBaseLogger = context.logger.child({}, { serializers: { req: serializeRequest } });
@@ -66,6 +71,10 @@ export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
     done(
       isMisdirected ? new HttpError(400, "bad_request", `Only ${GATEWAY_SOCKET_PATH} accepts an upgrade`) : undefined,
     );
+  });
+  app.addHook("preValidation", (request, _reply, done) => {
+    request.query = omitEmptyParameters(request.query);
+    done();
   });
   registerAccessControl(app, context);
   registerRoutes(app, context);

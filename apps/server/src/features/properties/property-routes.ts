@@ -2,6 +2,7 @@ import {
   countryPageSchema,
   createPropertyBodySchema,
   idParamsSchema,
+  pageQuerySchema,
   propertyPageSchema,
   propertySchema,
   timeZonePageSchema,
@@ -9,6 +10,7 @@ import {
 } from "@innlatch/contracts";
 import { getMember, getSession } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
+import { createOffsetPage } from "../../http/pagination";
 import type { ServerContext } from "../../server-context";
 import { listCountries, listTimeZones } from "./locations";
 import { deleteProperty } from "./property-deletion";
@@ -29,8 +31,8 @@ export function registerPropertyRoutes(app: HttpApp, { database }: ServerContext
 
   app.get(
     "/properties",
-    { config: { access: "user" }, schema: { response: { 200: propertyPageSchema } } },
-    async (request) => ({ items: await listUserProperties(database, getSession(request).userId), nextCursor: null }),
+    { config: { access: "user" }, schema: { querystring: pageQuerySchema, response: { 200: propertyPageSchema } } },
+    async (request) => createOffsetPage(await listUserProperties(database, getSession(request).userId), request.query),
   );
 
   app.post(

@@ -1,12 +1,21 @@
-import { idParamsSchema, templatePageSchema, templateSchema, updateTemplateBodySchema } from "@innlatch/contracts";
+import {
+  idParamsSchema,
+  pageQuerySchema,
+  templatePageSchema,
+  templateSchema,
+  updateTemplateBodySchema,
+} from "@innlatch/contracts";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
+import { createOffsetPage } from "../../http/pagination";
 import type { ServerContext } from "../../server-context";
 import { listTemplates, updateTemplate } from "./template-service";
 
 export function registerTemplateRoutes(app: HttpApp, context: ServerContext): void {
-  app.get("/templates", { config: { access: "admin" }, schema: { response: { 200: templatePageSchema } } }, (request) =>
-    listTemplates(context, getMember(request).propertyId),
+  app.get(
+    "/templates",
+    { config: { access: "admin" }, schema: { querystring: pageQuerySchema, response: { 200: templatePageSchema } } },
+    async (request) => createOffsetPage(await listTemplates(context, getMember(request).propertyId), request.query),
   );
 
   app.patch(

@@ -1,4 +1,4 @@
-import type { Page, Template, UpdateTemplateBody } from "@innlatch/contracts";
+import type { Template, UpdateTemplateBody } from "@innlatch/contracts";
 import { validateTemplate } from "@innlatch/domain";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
@@ -20,12 +20,9 @@ function toTemplate(row: TemplateRow, settings: ServerSettings): Template {
   };
 }
 
-export async function listTemplates(
-  { database, settings }: ServerContext,
-  propertyId: string,
-): Promise<Page<Template>> {
+export async function listTemplates({ database, settings }: ServerContext, propertyId: string): Promise<Template[]> {
   const rows = await listTemplateRows(database, propertyId);
-  return { items: rows.map((row) => toTemplate(row, settings)), nextCursor: null };
+  return rows.map((row) => toTemplate(row, settings));
 }
 
 function assertValidTemplate(template: Template, propertyName: string): void {
