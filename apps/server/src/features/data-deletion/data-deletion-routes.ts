@@ -6,14 +6,12 @@ import {
   stayDetailSchema,
 } from "@innlatch/contracts";
 import { z } from "zod";
-import { runPropertyTransaction } from "../../database/property-transaction";
 import { getMember, getSession } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
 import { getAccount } from "../auth/authentication";
 import { MEMBER_ROUTE_OPTIONS } from "../members/member-routes";
-import { getStayRow } from "../stays/stay-repository";
-import { getStayDetail } from "../stays/stay-service";
+import { runStayTransaction } from "../stays/stay-transaction";
 import { listDeletionRequests } from "./deletion-request-service";
 import { cancelGuestDeletion, confirmGuestDeletion, requestGuestDeletion } from "./guest-deletion";
 import { confirmMemberDeletion, deleteOwnAccount, setUserDeletionRequest } from "./member-deletion";
@@ -63,12 +61,11 @@ export function registerDataDeletionRoutes(app: HttpApp, context: ServerContext)
       url,
       config: { access },
       schema: { params: idParamsSchema, response: { 200: stayDetailSchema } },
-      async handler(request) {
+      handler(request) {
         const member = getMember(request);
-        await runPropertyTransaction(database, member.propertyId, async (transaction) =>
-          applyChange(transaction, member, await getStayRow(transaction, member.propertyId, request.params.id)),
+        return runStayTransaction(context, member, request.params.id, (transaction, stay) =>
+          applyChange(transaction, member, stay),
         );
-        return getStayDetail(context, member.property, request.params.id);
       },
     });
   }

@@ -1,13 +1,12 @@
 import type { OperationCause, StayDetail } from "@innlatch/contracts";
 import type { Transaction } from "../../database/database";
-import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { ConflictError } from "../../http/errors";
 import type { ServerContext, ServerSettings } from "../../server-context";
 import type { Member } from "../auth/actor";
 import { recordOperation } from "../operations/record-operation";
-import { getStayRow, updateStay, type StayRow } from "../stays/stay-repository";
-import { getStayDetail } from "../stays/stay-service";
+import { runStayTransaction } from "../stays/stay-transaction";
+import { updateStay, type StayRow } from "../stays/stay-repository";
 import { generateGuestLinkColumns } from "./guest-link";
 
 /** Gives the stay a new link. The previous one is invalid from the commit on. */
@@ -31,10 +30,8 @@ export async function replaceGuestLink(
   await publishEntityChange(transaction, stay.propertyId, ["stays"]);
 }
 
-export async function resetGuestLink(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
-  await runPropertyTransaction(context.database, member.propertyId, async (transaction) => {
-    const stay = await getStayRow(transaction, member.propertyId, stayId);
-    await replaceGuestLink(transaction, context.settings, member, stay);
-  });
-  return getStayDetail(context, member.property, stayId);
+export function resetGuestLink(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
+  return runStayTransaction(context, member, stayId, (transaction, stay) =>
+    replaceGuestLink(transaction, context.settings, member, stay),
+  );
 }

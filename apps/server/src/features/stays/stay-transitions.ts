@@ -1,6 +1,5 @@
 import type { StayDetail } from "@innlatch/contracts";
 import type { Transaction } from "../../database/database";
-import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import type { ServerContext } from "../../server-context";
 import { getEarliestDate } from "../../time/date-arithmetic";
@@ -13,8 +12,8 @@ import { syncRoomKeycodes } from "../lock-sync/lock-sync-service";
 import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
 import { assertNoOverlap, assertRoomUnoccupied } from "./room-occupancy";
-import { findInHouseStayRow, getStayRow, updateStay, type StayRow } from "./stay-repository";
-import { getStayDetail } from "./stay-service";
+import { runStayTransaction } from "./stay-transaction";
+import { findInHouseStayRow, updateStay, type StayRow } from "./stay-repository";
 import { assertStayStatus } from "./stay-validation";
 
 /** Moves the start of the stay and of its keycodes to an earlier `checkInAt`. The caller then syncs the room. */
@@ -54,9 +53,8 @@ async function withdrawAccess(
   await publishEntityChange(transaction, stay.propertyId, ["stays", "keycodes", "grants"]);
 }
 
-export async function checkInStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
-  await runPropertyTransaction(context.database, member.propertyId, async (transaction) => {
-    const stay = await getStayRow(transaction, member.propertyId, stayId);
+export function checkInStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
+  return runStayTransaction(context, member, stayId, async (transaction, stay) => {
     assertStayStatus(stay, ["booked"]);
     await assertRoomUnoccupied(transaction, member.property, stay.roomId);
 
@@ -67,7 +65,6 @@ export async function checkInStay(context: ServerContext, member: Member, stayId
     await recordOperation(transaction, member, { action: "check_in", stayId, spaceId: stay.roomId });
     await markInHouse(transaction, member, stay);
   });
-  return getStayDetail(context, member.property, stayId);
 }
 
 /** Checks the stay in if it is still booked in `spaceId` and that room is unoccupied. The dates do not change. */
@@ -92,9 +89,8 @@ export async function checkInOnKeypadEntry(
   await markInHouse(transaction, createSystemActor(stay.propertyId), stay);
 }
 
-export async function checkOutStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
-  await runPropertyTransaction(context.database, member.propertyId, async (transaction) => {
-    const stay = await getStayRow(transaction, member.propertyId, stayId);
+export function checkOutStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
+  return runStayTransaction(context, member, stayId, async (transaction, stay) => {
     assertStayStatus(stay, ["in_house"]);
 
     // An early departure shortens the stay, which frees the room. After a keypad check-in, checkInAt can be ahead too.
@@ -108,12 +104,10 @@ export async function checkOutStay(context: ServerContext, member: Member, stayI
     await recordOperation(transaction, member, { action: "check_out", stayId, spaceId: stay.roomId });
     await withdrawAccess(transaction, member, stay, "check_out");
   });
-  return getStayDetail(context, member.property, stayId);
 }
 
-export async function cancelStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
-  await runPropertyTransaction(context.database, member.propertyId, async (transaction) => {
-    const stay = await getStayRow(transaction, member.propertyId, stayId);
+export function cancelStay(context: ServerContext, member: Member, stayId: string): Promise<StayDetail> {
+  return runStayTransaction(context, member, stayId, async (transaction, stay) => {
     assertStayStatus(stay, ["booked", "in_house"]);
 
     await updateStay(transaction, stayId, { status: "cancelled", endedAt: new Date() });
@@ -121,5 +115,4 @@ export async function cancelStay(context: ServerContext, member: Member, stayId:
     await declineOvertakenEarlyRequest(transaction, stay, "cancellation");
     await withdrawAccess(transaction, member, stay, "cancellation");
   });
-  return getStayDetail(context, member.property, stayId);
 }
