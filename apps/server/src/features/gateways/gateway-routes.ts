@@ -8,14 +8,14 @@ import {
 } from "@innlatch/contracts/gateway";
 import type { FastifyRequest } from "fastify";
 import { getBearerToken, getMember } from "../../http/access-control";
-import { HttpError, UnauthorizedError } from "../../http/errors";
+import { HttpError } from "../../http/errors";
 import type { HttpApp } from "../../http/http-app";
 import { createRateLimiter } from "../../http/rate-limit";
-import { hashToken } from "../../security/tokens";
 import type { ServerContext } from "../../server-context";
+import { authenticateGateway } from "./gateway-authentication";
 import { GatewayConnection } from "./gateway-connection";
 import { createPairingToken, pairGateway } from "./gateway-pairing";
-import { findGatewayBySecret, type GatewayRow } from "./gateway-repository";
+import type { GatewayRow } from "./gateway-repository";
 
 function getGateway(request: FastifyRequest): GatewayRow {
   return request.getDecorator<GatewayRow>("gateway");
@@ -51,10 +51,7 @@ export function registerGatewayRoutes(app: HttpApp, context: ServerContext): voi
       schema: { hide: true },
       websocket: true,
       async preHandler(request) {
-        const gateway = await findGatewayBySecret(context.database, hashToken(getBearerToken(request)));
-        if (gateway === undefined) {
-          throw new UnauthorizedError("invalid_token", "The gateway secret is unknown or revoked");
-        }
+        const gateway = await authenticateGateway(context.database, getBearerToken(request));
         if (!request.headers["sec-websocket-protocol"]?.includes(GATEWAY_SUBPROTOCOL)) {
           throw new HttpError(400, "bad_request", `Sec-WebSocket-Protocol must offer ${GATEWAY_SUBPROTOCOL}`);
         }
