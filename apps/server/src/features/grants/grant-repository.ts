@@ -54,6 +54,15 @@ export async function deleteStayGrants(transaction: Transaction, stayId: string)
   await transaction.deleteFrom("accessGrants").where("stayId", "=", stayId).execute();
 }
 
+/** Deletes the stay's grants on the devices of `stay.roomId`. */
+export async function deleteRoomGrants(transaction: Transaction, stay: { id: string; roomId: string }): Promise<void> {
+  await transaction
+    .deleteFrom("accessGrants")
+    .where("stayId", "=", stay.id)
+    .where("deviceId", "in", transaction.selectFrom("devices").select("id").where("spaceId", "=", stay.roomId))
+    .execute();
+}
+
 /** By device id, the time of the guest's last keypad entry or successful command. */
 export async function getLastUsedTimes(
   database: Database,

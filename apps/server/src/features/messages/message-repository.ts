@@ -1,6 +1,7 @@
 import type { MessageError } from "@innlatch/contracts";
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
 import type { Database, Transaction } from "../../database/database";
+import { isAnyOf } from "../../database/expressions";
 import type { DB, MessageLogs } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 import type { InstantCursor } from "../../http/pagination";
@@ -79,6 +80,22 @@ export function listStayMessageRows(
     query = query.where(sql<SqlBool>`(at, message_logs.id) < (${cursor.instant}, ${cursor.id})`);
   }
   return query.orderBy("at", "desc").orderBy("messageLogs.id", "desc").limit(rowCount).execute();
+}
+
+/** Failed messages count too, because one that timed out may still have been delivered. */
+export async function hasMessagedRecipient(
+  transaction: Transaction,
+  stayId: string,
+  recipients: readonly string[],
+): Promise<boolean> {
+  const message = await transaction
+    .selectFrom("messageLogs")
+    .select("id")
+    .where("stayId", "=", stayId)
+    .where(isAnyOf("recipient", recipients))
+    .limit(1)
+    .executeTakeFirst();
+  return message !== undefined;
 }
 
 export function insertMessages(

@@ -1,8 +1,8 @@
 import type { Transaction } from "../../database/database";
 import type { Member } from "../auth/actor";
+import { deleteRoomGrants } from "../grants/grant-repository";
 import { listActiveKeycodeRows, updateKeycodes } from "../keycodes/keycode-repository";
 import { assertNoOverlap, assertRoomUnoccupied } from "./room-occupancy";
-import { deleteRoomGrants } from "./stay-change-repository";
 import { getStayRow, updateStay, type StayRow } from "./stay-repository";
 import { validateRoomId } from "./stay-validation";
 
