@@ -1,7 +1,8 @@
 import type { Role } from "@innlatch/contracts";
 import type { Member } from "@innlatch/server/features/auth/actor";
 import { hashPassword } from "@innlatch/server/features/auth/passwords";
-import { insertMember, insertUser } from "@innlatch/server/features/auth/user-repository";
+import { insertUser } from "@innlatch/server/features/auth/user-repository";
+import { insertMember } from "@innlatch/server/features/members/member-repository";
 import { insertProperty } from "@innlatch/server/features/properties/property-repository";
 import { insertDefaultTemplates } from "@innlatch/server/features/templates/template-repository";
 import type { ServerContext } from "@innlatch/server/server-context";

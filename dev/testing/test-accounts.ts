@@ -2,12 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { Role, SignInResponse } from "@innlatch/contracts";
 import { hashPassword } from "@innlatch/server/features/auth/passwords";
 import { startSession } from "@innlatch/server/features/auth/session-service";
-import {
-  findUserByEmail,
-  insertMember,
-  insertUser,
-  type UserRow,
-} from "@innlatch/server/features/auth/user-repository";
+import { findUserByEmail, insertUser, type UserRow } from "@innlatch/server/features/auth/user-repository";
+import { insertMember } from "@innlatch/server/features/members/member-repository";
 import type { AxiosInstance } from "axios";
 import type { DevBackend } from "../backend/dev-backend";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../demo/demo-logins";

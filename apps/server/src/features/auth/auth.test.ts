@@ -1,9 +1,14 @@
 import { DEMO_PASSWORD } from "@innlatch/dev/demo/demo-logins";
-import { createApiClient, createTestMember, createTestProperty, startTestBackend } from "@innlatch/dev/testing";
+import {
+  addTestMembership,
+  createApiClient,
+  createTestMember,
+  createTestProperty,
+  startTestBackend,
+} from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { SignJWT } from "jose";
 import { describe, expect, onTestFinished } from "vitest";
-import { insertMember } from "./user-repository";
 
 function postLogin(backend, email, password = DEMO_PASSWORD) {
   return createApiClient(backend.url).post("/auth/login", { email, password });
@@ -118,14 +123,7 @@ describe("access control", () => {
   it("keeps a user's other property after a deactivation", async ({ backend, hotel }) => {
     const member = await createTestMember(hotel);
     const { property } = await createTestProperty(backend);
-    const { id: userId, name } = member.session.user;
-    await insertMember(backend.context.database, {
-      propertyId: property.id,
-      userId,
-      name,
-      role: "staff",
-      joinedAt: new Date(),
-    });
+    await addTestMembership({ backend, property }, member.session.user);
     await deactivateMemberRow(backend, member);
 
     const response = await member.client.get("/me");

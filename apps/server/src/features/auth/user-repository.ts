@@ -1,7 +1,7 @@
 import type { Membership, Role } from "@innlatch/contracts";
 import type { Insertable, NotNull, Selectable, Updateable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
-import type { Members, Users } from "../../database/generated-schema";
+import type { Users } from "../../database/generated-schema";
 import type { PropertyRow } from "../properties/property-repository";
 import type { Session } from "./access-tokens";
 
@@ -41,10 +41,6 @@ export async function updateUser(database: Database, userId: string, changes: Up
 /** Cascades to the user's sessions, refresh tokens and account links. */
 export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
   await transaction.deleteFrom("users").where("id", "=", userId).execute();
-}
-
-export function insertMember(database: Database, member: Insertable<Members>): Promise<Selectable<Members>> {
-  return database.insertInto("members").values(member).returningAll().executeTakeFirstOrThrow();
 }
 
 /** The user's accepted memberships, including deactivated ones. */

@@ -1,24 +1,9 @@
-import type { LockSyncStatus, MessageLog, Space } from "@innlatch/contracts";
+import type { LockSyncStatus, MessageLog } from "@innlatch/contracts";
 import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
 import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
-
-/** Every room of the property, in natural name order. */
-export function listRoomRows(
-  database: Database,
-  propertyId: string,
-): Promise<Pick<Space, "id" | "name" | "floor" | "capacity">[]> {
-  return database
-    .selectFrom("spaces")
-    .select(["id", "name", "floor", "capacity"])
-    .where("propertyId", "=", propertyId)
-    .where("kind", "=", "room")
-    .where("deletedAt", "is", null)
-    .orderBy("name")
-    .execute();
-}
 
 export function listRoomLockRows(
   database: Database,

@@ -4,10 +4,11 @@ import type { ServerContext } from "../../server-context";
 import { listStayDeviceAccess } from "../grants/stay-access";
 import { listMessagePreviews } from "../messages/message-previews";
 import type { PropertyRow } from "../properties/property-repository";
+import { listKeycodeSpaceRows } from "../spaces/space-repository";
 import { toStayReference } from "../stays/room-occupancy";
 import { findInHouseStayRow, getStayRow, type StayRow } from "../stays/stay-repository";
 import { getStayDetail } from "../stays/stay-service";
-import { listActiveKeycodeRows, listKeycodeSpaceRows } from "./keycode-repository";
+import { listActiveKeycodeRows } from "./keycode-repository";
 
 async function listKeycodeSpaces(database: Database, stay: StayRow): Promise<KeycodeSpace[]> {
   const spaces = await listKeycodeSpaceRows(database, stay);

@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
-import type { DB, Keycodes, Spaces } from "../../database/generated-schema";
+import type { DB, Keycodes } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 import type { InstantCursor } from "../../http/pagination";
 
@@ -79,23 +79,6 @@ export function listKeycodeRows(
     query = query.where(sql<SqlBool>`(issued_at, keycodes.id) < (${cursor.instant}, ${cursor.id})`);
   }
   return query.orderBy("issuedAt", "desc").orderBy("keycodes.id", "desc").limit(rowCount).execute();
-}
-
-/** The spaces that a keycode of `stay` may list: its room, then the default common areas, then the others. */
-export function listKeycodeSpaceRows(
-  database: Database,
-  stay: { propertyId: string; roomId: string },
-): Promise<Selectable<Spaces>[]> {
-  return database
-    .selectFrom("spaces")
-    .selectAll()
-    .where("propertyId", "=", stay.propertyId)
-    .where("deletedAt", "is", null)
-    .where(sql<SqlBool>`(kind = 'common' OR id = ${stay.roomId})`)
-    .orderBy("kind")
-    .orderBy("isDefaultKeycodeSpace", "desc")
-    .orderBy("name")
-    .execute();
 }
 
 /** Returns undefined when another keycode of the property has the same digits and is still in use. */

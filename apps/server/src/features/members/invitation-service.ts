@@ -6,12 +6,11 @@ import { ConflictError } from "../../http/errors";
 import { enqueueJob } from "../../jobs/job";
 import { deleteOwnedAccountLinks } from "../auth/account-link-repository";
 import type { Member } from "../auth/actor";
-import { insertMember } from "../auth/user-repository";
 import { eraseMemberData } from "../data-deletion/member-deletion";
 import { recordOperation } from "../operations/record-operation";
 import { INVITATION_JOB } from "./invitation-job";
 import { hasOpenInvitation, type InvitedMemberRow } from "./invitation-status";
-import { findMemberByEmail, getMemberRow, updateMemberRow } from "./member-repository";
+import { findMemberByEmail, getMemberRow, insertMember, updateMemberRow } from "./member-repository";
 import { toPropertyMember } from "./member-service";
 
 async function queueInvitation(

@@ -1,4 +1,4 @@
-import { sql, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from "kysely";
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import type { DB, Members } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
@@ -61,6 +61,10 @@ export async function listActiveAdminIds(database: Database, propertyId: string)
     .where("joinedAt", "is not", null)
     .execute();
   return rows.map((row) => row.id);
+}
+
+export function insertMember(database: Database, member: Insertable<Members>): Promise<Selectable<Members>> {
+  return database.insertInto("members").values(member).returningAll().executeTakeFirstOrThrow();
 }
 
 export function updateMemberRow(

@@ -48,6 +48,38 @@ export function listSpaceRows(
   return query.orderBy("kind").orderBy("name").limit(rowCount).execute();
 }
 
+/** Every room of the property, in natural name order. */
+export function listRoomRows(
+  database: Database,
+  propertyId: string,
+): Promise<Pick<SpaceRow, "id" | "name" | "floor" | "capacity">[]> {
+  return database
+    .selectFrom("spaces")
+    .select(["id", "name", "floor", "capacity"])
+    .where("propertyId", "=", propertyId)
+    .where("kind", "=", "room")
+    .where("deletedAt", "is", null)
+    .orderBy("name")
+    .execute();
+}
+
+/** The spaces that a keycode of `stay` may list: its room, then the default common areas, then the others. */
+export function listKeycodeSpaceRows(
+  database: Database,
+  stay: { propertyId: string; roomId: string },
+): Promise<Selectable<Spaces>[]> {
+  return database
+    .selectFrom("spaces")
+    .selectAll()
+    .where("propertyId", "=", stay.propertyId)
+    .where("deletedAt", "is", null)
+    .where(sql<SqlBool>`(kind = 'common' OR id = ${stay.roomId})`)
+    .orderBy("kind")
+    .orderBy("isDefaultKeycodeSpace", "desc")
+    .orderBy("name")
+    .execute();
+}
+
 /** The existing names that equal one of `names`, ignoring case. */
 export async function listTakenSpaceNames(
   database: Database,
