@@ -4,7 +4,7 @@ import type { Database } from "../../database/database";
 import { NotFoundError, ValidationError } from "../../http/errors";
 import { parseInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
-import { hasPropertyRow } from "./operation-repository";
+import { belongsToProperty } from "./operation-repository";
 import type { OperationCriteria } from "./operation-selection";
 
 const ID_FILTERS = [
@@ -18,7 +18,7 @@ async function assertIdsExist(database: Database, propertyId: string, filter: Op
   for (const { field, entityName, tables } of ID_FILTERS) {
     const id = filter[field];
     if (id !== undefined) {
-      const matches = await Promise.all(tables.map((table) => hasPropertyRow(database, propertyId, table, id)));
+      const matches = await Promise.all(tables.map((table) => belongsToProperty(database, propertyId, table, id)));
       if (!matches.includes(true)) {
         throw new NotFoundError(entityName, id);
       }

@@ -1,6 +1,9 @@
-import type { Operation, OperationActor } from "@innlatch/contracts";
-import { sql, type RawBuilder } from "kysely";
-import type { Database } from "../../database/database";
+import type { Operation, OperationActor, OperationError } from "@innlatch/contracts";
+import { sql, type Insertable, type RawBuilder } from "kysely";
+import { splitIntoInsertBatches } from "../../database/batches";
+import type { Database, Transaction } from "../../database/database";
+import { isAnyOf } from "../../database/expressions";
+import type { Operations } from "../../database/generated-schema";
 import {
   selectOperationRange,
   selectOperationsById,
@@ -75,7 +78,7 @@ export function listActorRows(database: Database, propertyId: string): Promise<O
 }
 
 /** Includes soft-deleted rows, because their history remains. */
-export async function hasPropertyRow(
+export async function belongsToProperty(
   database: Database,
   propertyId: string,
   table: "members" | "stays" | "devices" | "spaces",
@@ -88,4 +91,35 @@ export async function hasPropertyRow(
     .where("propertyId", "=", propertyId)
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** Returns the ids in the order of `operations`. */
+export async function insertOperations(
+  transaction: Transaction,
+  operations: readonly Insertable<Operations>[],
+): Promise<string[]> {
+  const operationIds: string[] = [];
+  for (const batch of splitIntoInsertBatches(operations)) {
+    const rows = await transaction.insertInto("operations").values(batch).returning("id").execute();
+    operationIds.push(...rows.map((row) => row.id));
+  }
+  return operationIds;
+}
+
+/** Returns those of `operationIds` that were pending. */
+export async function markOperationsFinished(
+  transaction: Transaction,
+  propertyId: string,
+  operationIds: readonly string[],
+  error: OperationError | null,
+): Promise<string[]> {
+  const rows = await transaction
+    .updateTable("operations")
+    .set({ result: error === null ? "done" : "failed", error, finishedAt: new Date() })
+    .where(isAnyOf("id", operationIds))
+    .where("propertyId", "=", propertyId)
+    .where("result", "=", "pending")
+    .returning("id")
+    .execute();
+  return rows.map((row) => row.id);
 }

@@ -1,8 +1,6 @@
 import type { OperationError } from "@innlatch/contracts";
 import type { Insertable } from "kysely";
-import { splitIntoInsertBatches } from "../../database/batches";
 import type { Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
 import type { Operations } from "../../database/generated-schema";
 import { publishIds } from "../../events/property-events";
 import type { Actor } from "../auth/actor";
@@ -30,15 +28,8 @@ export async function recordOperations(
   actor: Actor,
   operations: readonly NewOperation[],
 ): Promise<string[]> {
-  const operationIds: string[] = [];
-  for (const batch of splitIntoInsertBatches(operations)) {
-    const rows = await transaction
-      .insertInto("operations")
-      .values(batch.map((operation) => toOperationRow(actor, operation)))
-      .returning("id")
-      .execute();
-    operationIds.push(...rows.map((row) => row.id));
-  }
+  const rows = operations.map((operation) => toOperationRow(actor, operation));
+  const operationIds = await insertOperations(transaction, rows);
   await publishIds(transaction, actor.propertyId, "operations_changed", operationIds);
   return operationIds;
 }
@@ -65,15 +56,7 @@ export async function finishOperations(
   if (operationIds.length === 0) {
     return 0;
   }
-  const rows = await transaction
-    .updateTable("operations")
-    .set({ result: error === null ? "done" : "failed", error, finishedAt: new Date() })
-    .where(isAnyOf("id", operationIds))
-    .where("propertyId", "=", propertyId)
-    .where("result", "=", "pending")
-    .returning("id")
-    .execute();
-  const finishedIds = rows.map((row) => row.id);
+  const finishedIds = await markOperationsFinished(transaction, propertyId, operationIds, error);
   await publishIds(transaction, propertyId, "operations_changed", finishedIds);
   return finishedIds.length;
 }
