@@ -2,7 +2,6 @@ import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { HttpError } from "../../http/errors";
 import { hashToken } from "../../security/tokens";
-import { GUEST_PAGE_PATH } from "../guest-link/guest-link";
 import { findGuestLinkRow } from "../guest-link/guest-link-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
@@ -12,10 +11,6 @@ export interface Guest {
   property: PropertyRow;
   stay: StayRow;
   pagePath: string;
-}
-
-export function getGuestPagePath(token: string): string {
-  return `${GUEST_PAGE_PATH}/${token}`;
 }
 
 export async function authenticateGuest(database: Database, token: string): Promise<Guest> {
