@@ -3,11 +3,7 @@ import type { Grant, Page, StayDetail } from "@innlatch/contracts";
 import type { CommandAction } from "@innlatch/domain";
 import type { AxiosResponse } from "axios";
 import { createApiClient, getResponseData } from "./api-client";
-import type { ClientOwner } from "./queries";
-
-interface Entity {
-  id: string;
-}
+import type { ClientOwner, Entity } from "./queries";
 
 export async function fetchGrants({ client }: ClientOwner, stay: Entity): Promise<Grant[]> {
   const page = await getResponseData(client.get<Page<Grant>>("/grants", { params: { stayId: stay.id } }));

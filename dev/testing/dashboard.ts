@@ -1,4 +1,4 @@
-import type { Alert, DashboardSummary, Device, Page } from "@innlatch/contracts";
+import type { Alert, DashboardSummary, Page } from "@innlatch/contracts";
 import type { AlertType } from "@innlatch/domain";
 import { publishEntityChange } from "@innlatch/server/events/property-events";
 import { upsertEnergyDayRows } from "@innlatch/server/features/energy/energy-repository";
@@ -6,8 +6,8 @@ import { getEarliestDate } from "@innlatch/server/time/date-arithmetic";
 import { toHotelTime } from "@innlatch/server/time/hotel-time";
 import { sql } from "kysely";
 import { getResponseData } from "./api-client";
-import { fetchDevice, type ClientOwner } from "./queries";
-import type { TestHotel, TestProperty } from "./test-hotel";
+import type { ClientOwner } from "./queries";
+import type { TestProperty } from "./test-hotel";
 import { waitUntil } from "./wait-until";
 
 type PropertyOwner = Pick<TestProperty, "backend" | "property">;
@@ -26,20 +26,6 @@ export function waitForAlerts(owner: ClientOwner, types: AlertType[]): Promise<A
   return waitUntil(
     () => fetchAlerts(owner),
     (alerts) => alerts.map((alert) => alert.type).join() === types.join(),
-  );
-}
-
-/** Resolves once the server shows the reading. */
-export async function setDeviceReading(
-  hotel: TestHotel,
-  device: Device,
-  field: "batteryPct" | "rssiDbm",
-  value: number | null,
-): Promise<void> {
-  hotel.gateway.driver.updateDevice(device.gatewayDeviceId, { [field]: value });
-  await waitUntil(
-    () => fetchDevice(hotel, device),
-    (reportedDevice) => reportedDevice[field] === value,
   );
 }
 

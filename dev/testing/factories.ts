@@ -6,20 +6,17 @@ import type {
   Device,
   IssuedKeycode,
   IssueKeycodeBody,
+  Property,
   Space,
   StayDetail,
 } from "@innlatch/contracts";
-import { HOUR_MS } from "@innlatch/server/time/date-arithmetic";
 import { getResponseData } from "./api-client";
-import { fetchDevice, waitForLockSyncStatus, type ClientOwner } from "./queries";
+import { fetchDevice, waitForLockSyncStatus, type ClientOwner, type Entity } from "./queries";
+import { getInstantInHours, getLocalTimeInDays } from "./test-times";
 import { waitUntil } from "./wait-until";
 
 type TestKeycode = Required<IssuedKeycode>;
-
-/** An ISO instant. Negative and fractional values are allowed. */
-export function getInstantInHours(hourCount: number): string {
-  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
-}
+type RoomOwner = ClientOwner & { property: Property; room: Space };
 
 /** The default kind is room. */
 export function createTestSpace(
@@ -68,12 +65,15 @@ export function createTestStay(
   );
 }
 
+function checkInTestStay({ client }: ClientOwner, stay: Entity): Promise<StayDetail> {
+  return getResponseData(client.post<StayDetail>(`/stays/${stay.id}/check-in`));
+}
+
 export async function createInHouseStay(
   hotel: ClientOwner & { room: Space },
   overrides: Partial<CreateStayBody> = {},
 ): Promise<StayDetail> {
-  const stay = await createTestStay(hotel, overrides);
-  return getResponseData(hotel.client.post<StayDetail>(`/stays/${stay.id}/check-in`));
+  return checkInTestStay(hotel, await createTestStay(hotel, overrides));
 }
 
 /** An in_house stay that should have left two hours ago, so a stay with the default dates can follow it. */
@@ -88,6 +88,44 @@ export function createOverdueStay(
     checkOutAt: getInstantInHours(-2),
     ...overrides,
   });
+}
+
+/** A booked two-night stay that starts at the standard check-in time, `dayCount` days from today. */
+export function createArrivingStay(
+  hotel: RoomOwner,
+  dayCount: number,
+  overrides: Partial<CreateStayBody> = {},
+): Promise<StayDetail> {
+  return createTestStay(hotel, {
+    guestName: "Ines Carvalho",
+    checkInAt: getLocalTimeInDays(hotel, dayCount, hotel.property.standardCheckIn),
+    checkOutAt: getLocalTimeInDays(hotel, dayCount + 2, hotel.property.checkOut),
+    ...overrides,
+  });
+}
+
+/** A booked stay that began yesterday and ends at the standard check-out time, `dayCount` days from today. */
+export function createPrecedingStay(
+  hotel: RoomOwner,
+  dayCount: number,
+  overrides: Partial<CreateStayBody> = {},
+): Promise<StayDetail> {
+  return createTestStay(hotel, {
+    guestName: "Priya Nair",
+    guestPhone: "+447700900377",
+    checkInAt: getLocalTimeInDays(hotel, -1, hotel.property.standardCheckIn),
+    checkOutAt: getLocalTimeInDays(hotel, dayCount, hotel.property.checkOut),
+    ...overrides,
+  });
+}
+
+/** createPrecedingStay, checked in. */
+export async function createOccupyingStay(
+  hotel: RoomOwner,
+  dayCount: number,
+  overrides: Partial<CreateStayBody> = {},
+): Promise<StayDetail> {
+  return checkInTestStay(hotel, await createPrecedingStay(hotel, dayCount, overrides));
 }
 
 /** By default the keycode lists the stay's room and is not sent. */

@@ -18,6 +18,20 @@ export async function setDeviceOnline(hotel: TestHotel, device: Device, online: 
   );
 }
 
+/** Resolves once the server shows the reading. */
+export async function setDeviceReading(
+  hotel: TestHotel,
+  device: Device,
+  field: "batteryPct" | "rssiDbm",
+  value: number | null,
+): Promise<void> {
+  hotel.gateway.driver.updateDevice(device.gatewayDeviceId, { [field]: value });
+  await waitUntil(
+    () => fetchDevice(hotel, device),
+    (reportedDevice) => reportedDevice[field] === value,
+  );
+}
+
 /** Resolves once the server shows the change. */
 export async function setGatewayConnected(hotel: TestHotel, isConnected: boolean): Promise<void> {
   hotel.gateway.setConnected(isConnected);

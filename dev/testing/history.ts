@@ -1,9 +1,9 @@
-import type { Operation, OperationExportQuery, Verification } from "@innlatch/contracts";
+import type { OperationExportQuery, Verification } from "@innlatch/contracts";
 import { createSystemActor, type Actor } from "@innlatch/server/features/auth/actor";
 import { recordOperations, type NewOperation } from "@innlatch/server/features/operations/record-operation";
 import { parse } from "csv-parse/sync";
 import { getResponseData } from "./api-client";
-import { fetchOperations, type ClientOwner } from "./queries";
+import type { ClientOwner } from "./queries";
 import type { TestProperty } from "./test-hotel";
 import { waitUntil } from "./wait-until";
 
@@ -45,12 +45,4 @@ export async function fetchCsvRecords(
 ): Promise<Record<string, string>[]> {
   const text = await getResponseData(client.get<string>("/operations.csv", { params }));
   return parse<Record<string, string>>(text, { bom: true, columns: true, delimiter: [",", ";", "\t"] });
-}
-
-/** fetchOperations, resolving once at least one operation matches. */
-export function waitForOperations(...fetchArguments: Parameters<typeof fetchOperations>): Promise<Operation[]> {
-  return waitUntil(
-    () => fetchOperations(...fetchArguments),
-    (operations) => operations.length > 0,
-  );
 }

@@ -17,7 +17,7 @@ export interface ClientOwner {
   client: AxiosInstance;
 }
 
-interface Entity {
+export interface Entity {
   id: string;
 }
 
@@ -46,6 +46,14 @@ export async function fetchOperations(
 ): Promise<Operation[]> {
   const page = await getResponseData(client.get<Page<Operation>>("/operations", { params: { ...filter, limit: 200 } }));
   return page.items.filter((operation) => action === undefined || operation.action === action);
+}
+
+/** fetchOperations, resolving once at least one operation matches. */
+export function waitForOperations(...fetchArguments: Parameters<typeof fetchOperations>): Promise<Operation[]> {
+  return waitUntil(
+    () => fetchOperations(...fetchArguments),
+    (operations) => operations.length > 0,
+  );
 }
 
 export function waitForOperationResult({ client }: ClientOwner, operation: Entity): Promise<Operation> {

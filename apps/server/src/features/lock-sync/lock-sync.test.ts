@@ -9,6 +9,7 @@ import {
   enterKeypadCode,
   fetchKeycode,
   fetchOperations,
+  getImminentInstant,
   getInstantInHours,
   setDeviceOnline,
   setGatewayConnected,
@@ -16,10 +17,6 @@ import {
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
-
-function getInstantInSeconds(secondCount) {
-  return getInstantInHours(secondCount / 3600);
-}
 
 describe("installation", () => {
   it("finishes the push operation when the lock confirms", async ({ hotel }) => {
@@ -39,7 +36,7 @@ describe("installation", () => {
   });
 
   it("appends a system operation when a scheduled code is installed", async ({ hotel }) => {
-    await createInstalledKeycode(hotel, await createTestStay(hotel), { validFrom: getInstantInSeconds(3) });
+    await createInstalledKeycode(hotel, await createTestStay(hotel), { validFrom: getImminentInstant() });
 
     expect(await fetchOperations(hotel, { action: "keycode_add" })).toMatchObject([
       { actorType: "system", result: "done", params: { cause: "schedule" } },
@@ -126,7 +123,7 @@ describe("removal", () => {
 
   it("expires a keycode after validTo and records one timed removal", async ({ hotel }) => {
     const keycode = await createInstalledKeycode(hotel, await createTestStay(hotel), {
-      validTo: getInstantInSeconds(3),
+      validTo: getImminentInstant(),
     });
 
     await expect

@@ -11,6 +11,7 @@ import {
   fetchKeycode,
   fetchMessageLogs,
   fetchOperations,
+  getImminentInstant,
   getInstantInHours,
   patchStay,
   setGatewayConnected,
@@ -21,10 +22,6 @@ import { it } from "@innlatch/dev/testing/api-test";
 import { afterEach, describe, expect, vi } from "vitest";
 
 const JUNE_DATES = { checkInAt: "2047-06-10T14:00", checkOutAt: "2047-06-12T11:00" };
-
-function getInstantInSeconds(secondCount) {
-  return getInstantInHours(secondCount / 3600);
-}
 
 function waitForCodeRemoval(hotel, code) {
   return waitUntil(
@@ -99,12 +96,12 @@ describe("locks", () => {
   it("keeps the same digits on the lock past the previous check-out", async ({ hotel }) => {
     const stay = await createInHouseStay(hotel);
     const keycode = await createInstalledKeycode(hotel, stay);
-    await patchStay(hotel, stay, { checkOutAt: getInstantInSeconds(4) });
+    await patchStay(hotel, stay, { checkOutAt: getImminentInstant() });
 
     await patchStay(hotel, stay, { checkOutAt: getInstantInHours(24) });
 
     // The gateway removes this keycode just after the previous check-out.
-    const markerKeycode = await createInstalledKeycode(hotel, stay, { validTo: getInstantInSeconds(4) });
+    const markerKeycode = await createInstalledKeycode(hotel, stay, { validTo: getImminentInstant() });
     await waitForCodeRemoval(hotel, markerKeycode.code);
     expect(enterKeypadCode(hotel, keycode.code)).toBe(true);
   });
@@ -114,7 +111,7 @@ describe("locks", () => {
   }) => {
     const stay = await createInHouseStay(hotel);
     const keycode = await createInstalledKeycode(hotel, stay);
-    await patchStay(hotel, stay, { checkOutAt: getInstantInSeconds(5) });
+    await patchStay(hotel, stay, { checkOutAt: getImminentInstant() });
     await waitForLockSyncStatus(hotel, keycode, "confirmed");
     await setGatewayConnected(hotel, false);
 
@@ -129,7 +126,7 @@ describe("locks", () => {
   it("removes the code at a shortened check-out and does not revive it on an extension", async ({ hotel }) => {
     const stay = await createInHouseStay(hotel);
     const keycode = await createInstalledKeycode(hotel, stay);
-    await patchStay(hotel, stay, { checkOutAt: getInstantInSeconds(3) });
+    await patchStay(hotel, stay, { checkOutAt: getImminentInstant() });
     await waitUntil(
       () => fetchKeycode(hotel, keycode),
       ({ status, lockSyncs }) => status === "expired" && lockSyncs[0].status === "removed",
