@@ -1,10 +1,10 @@
 import { describe, expect } from "vitest";
 import { signInTestMember, signInTestUser } from "../testing";
-import { it as apiTest } from "../testing/api-test";
+import { it as baseTest } from "../testing/api-test";
 import { DEMO_LOGINS } from "./demo-logins";
 import { seedDemoHotel } from "./seed-demo-hotel";
 
-const it = apiTest.extend("demoAdmin", { scope: "file" }, async ({ backend }) => {
+const it = baseTest.extend("demoAdmin", { scope: "file" }, async ({ backend }) => {
   await seedDemoHotel(backend);
   const { members } = await signInTestUser(backend, DEMO_LOGINS.admin.email);
   return signInTestMember(backend, DEMO_LOGINS.admin.email, members[0].propertyId);

@@ -112,7 +112,7 @@ describe("lock_jammed", () => {
 });
 
 describe("alert e-mail", () => {
-  it("goes to every admin and not to staff", async ({ hotel }) => {
+  it("is sent to every admin and not to staff", async ({ hotel }) => {
     const otherAdmin = await createTestMember(hotel, { role: "admin" });
     const staff = await createTestMember(hotel);
 

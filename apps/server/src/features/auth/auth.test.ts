@@ -1,14 +1,8 @@
 import { DEMO_PASSWORD } from "@innlatch/dev/demo/demo-logins";
-import {
-  addTestMembership,
-  createApiClient,
-  createTestMember,
-  createTestProperty,
-  startTestBackend,
-} from "@innlatch/dev/testing";
-import { it } from "@innlatch/dev/testing/api-test";
+import { addTestMembership, createApiClient, createTestMember, createTestProperty } from "@innlatch/dev/testing";
+import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
 import { SignJWT } from "jose";
-import { describe, expect, onTestFinished } from "vitest";
+import { describe, expect } from "vitest";
 
 function postLogin(backend, email, password = DEMO_PASSWORD) {
   return createApiClient(backend.url).post("/auth/login", { email, password });
@@ -48,8 +42,7 @@ describe("POST /auth/login", () => {
   });
 
   it("throttles one account without blocking another on the same IP address", async () => {
-    const backend = await startTestBackend({ rateLimits: { signInPerAccount: 2, signInPerIpAddress: 3 } });
-    onTestFinished(() => backend.stop());
+    const backend = await startScopedBackend({ rateLimits: { signInPerAccount: 2, signInPerIpAddress: 3 } });
     await postLogin(backend, "first@innlatch.example");
     await postLogin(backend, "first@innlatch.example");
 

@@ -10,10 +10,9 @@ import {
   openTestStream,
   requestPasswordLink,
   signInTestMember,
-  startTestBackend,
   submitAccountForm,
 } from "@innlatch/dev/testing";
-import { it } from "@innlatch/dev/testing/api-test";
+import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
 import { pino } from "pino";
 import { describe, expect, onTestFinished, vi } from "vitest";
 import { MINUTE_MS } from "../../time/date-arithmetic";
@@ -54,8 +53,7 @@ describe("POST /auth/forgot", () => {
   });
 
   it("returns 429 above the limit, for an unknown address too", async () => {
-    const backend = await startTestBackend({ rateLimits: { signInPerAccount: 1 } });
-    onTestFinished(() => backend.stop());
+    const backend = await startScopedBackend({ rateLimits: { signInPerAccount: 1 } });
     await postForgot(backend, "unknown@innlatch.example");
 
     expect((await postForgot(backend, "unknown@innlatch.example")).status).toBe(429);
@@ -160,10 +158,9 @@ describe("POST /me/password", () => {
 
 it("writes no link token or password to a table or the log", async () => {
   const logLines = [];
-  const backend = await startTestBackend({
+  const backend = await startScopedBackend({
     logger: pino({ level: "debug" }, { write: (line) => logLines.push(line) }),
   });
-  onTestFinished(() => backend.stop());
   const hotel = await createTestProperty(backend);
   const urls = [(await createTestInvitation(hotel)).url, await requestPasswordLink(backend, hotel.admin.email)];
   const secrets = [...urls.map((url) => url.split("/").at(-1)), NEW_TEST_PASSWORD];

@@ -3,6 +3,7 @@ import {
   createInHouseStay,
   createInstalledKeycode,
   createTestEarlyRequest,
+  createTestKeycode,
   createTestMember,
   createTestProperty,
   createTestSpace,
@@ -12,6 +13,7 @@ import {
   getResponseData,
   listTablesContaining,
   sendEarlyDecision,
+  verifyTestHistory,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
@@ -56,9 +58,7 @@ describe("POST /stays/:id/erase", () => {
     const personalTexts = ["Ottilie", "Brandvold", "7700900863", guest.guestEmail];
     await createCancelledStay(hotel, guest);
     const stay = await createArrivingStay(hotel, 2, guest);
-    await getResponseData(
-      hotel.client.post("/keycodes", { stayId: stay.id, spaceIds: [stay.roomId], channels: ["sms", "email"] }),
-    );
+    await createTestKeycode(hotel, stay, { channels: ["sms", "email"] });
     const request = await createTestEarlyRequest(hotel, stay);
     await sendEarlyDecision(hotel, request, { status: "declined", reason: "Sorry Ottilie, we are full" });
     await waitForMessageResults(hotel, stay);
@@ -75,11 +75,11 @@ describe("POST /stays/:id/erase", () => {
     const stay = await createInHouseStay(hotel);
     await createInstalledKeycode(hotel, stay);
     await hotel.client.post(`/stays/${stay.id}/check-out`);
-    await hotel.client.post("/operations/verifications");
+    await verifyTestHistory(hotel);
 
     await eraseGuest(hotel, stay);
 
-    expect((await hotel.client.post("/operations/verifications")).data).toMatchObject({ isValid: true });
+    expect(await verifyTestHistory(hotel)).toMatchObject({ isValid: true });
     expect(await fetchOperations(hotel, { action: "check_in" })).toMatchObject([{ guestName: "Deleted guest" }]);
   });
 

@@ -11,6 +11,7 @@ import {
   requestPasswordLink,
   signInTestMember,
   submitAccountForm,
+  verifyTestHistory,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
@@ -72,11 +73,11 @@ describe("POST /members/:id/erase", () => {
     const member = await createTestMember(hotel);
     await createInstalledKeycode(member, await createTestStay(hotel));
     await requestDeletion(member);
-    await hotel.client.post("/operations/verifications");
+    await verifyTestHistory(hotel);
 
     await eraseMember(hotel, member);
 
-    expect((await hotel.client.post("/operations/verifications")).data).toMatchObject({ isValid: true });
+    expect(await verifyTestHistory(hotel)).toMatchObject({ isValid: true });
     expect(await fetchOperations(hotel, { action: "keycode_issue" })).toMatchObject([{ actorName: "Deleted user" }]);
   });
 

@@ -7,14 +7,13 @@ import {
   createTestHotel,
   createTestKeycode,
   enterKeypadCode,
-  fetchOperations,
   getResponseData,
   getTimeZoneAtHour,
   sendEarlyDecision,
   setDeviceOnline,
   setGatewayConnected,
   waitForLockSyncStatus,
-  waitUntil,
+  waitForOperations,
   type TestHotel,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
@@ -49,10 +48,7 @@ describe("the keypad after an approval", () => {
     await sendEarlyDecision(hotel, request);
 
     await expect.poll(() => enterKeypadCode(hotel, keycode.code), { interval: 200 }).toBe(true);
-    const [entry] = await waitUntil(
-      () => fetchOperations(hotel, { action: "keypad_entry" }),
-      (entries) => entries.length > 0,
-    );
+    const [entry] = await waitForOperations(hotel, { action: "keypad_entry" });
     expect(Date.parse(entry?.at ?? "")).toBeGreaterThanOrEqual(requestedTime.getTime());
   });
 

@@ -94,7 +94,7 @@ describe("the early check-in decision", () => {
     expect((await fetchGuestPage(stay)).data).toMatch(/Declined.+&lt;b&gt;Fully booked/s);
   });
 
-  it("gives way to the form after the arrival moves to another day", async ({ hotel }) => {
+  it("is replaced by the form after the arrival moves to another day", async ({ hotel }) => {
     const stay = await createArrivingStay(hotel, 2);
     await sendEarlyDecision(hotel, await createTestEarlyRequest(hotel, stay));
 

@@ -4,18 +4,16 @@ import {
   createTestHotel,
   fetchGuestPage,
   getGuestPageUrl,
-  startTestBackend,
   submitGuestCommand,
   submitGuestForm,
   type TestBackendOptions,
 } from "@innlatch/dev/testing";
+import { startScopedBackend } from "@innlatch/dev/testing/api-test";
 import { pino } from "pino";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it } from "vitest";
 
 async function startHotel(options: TestBackendOptions) {
-  const backend = await startTestBackend(options);
-  onTestFinished(() => backend.stop());
-  return createTestHotel(backend);
+  return createTestHotel(await startScopedBackend(options));
 }
 
 it("answers with a 429 page once one link exceeds its rate limit", async () => {

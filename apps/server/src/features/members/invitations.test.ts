@@ -10,17 +10,15 @@ import {
   listTablesContaining,
   NEW_TEST_PASSWORD,
   signInTestUser,
-  startTestBackend,
   submitAccountForm,
   waitForAccountLink,
 } from "@innlatch/dev/testing";
-import { it } from "@innlatch/dev/testing/api-test";
-import { describe, expect, onTestFinished, vi } from "vitest";
+import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
+import { describe, expect, vi } from "vitest";
 import { DeliveryError } from "../../integrations/delivery-error";
 
 async function createPropertyWithMailer(mailer) {
-  const backend = await startTestBackend({ senders: { mailer }, shouldPairGateways: false });
-  onTestFinished(() => backend.stop());
+  const backend = await startScopedBackend({ senders: { mailer }, shouldPairGateways: false });
   return createTestProperty(backend);
 }
 

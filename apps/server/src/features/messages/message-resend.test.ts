@@ -5,6 +5,7 @@ import {
   disableTemplates,
   fetchMessageLogs,
   patchStay,
+  sendEarlyDecision,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
@@ -21,7 +22,7 @@ function createUnreachableStay(hotel) {
 async function createFailedDeclineMessage(hotel) {
   const stay = await createUnreachableStay(hotel);
   const request = await createTestEarlyRequest(hotel, stay, "10:00");
-  await hotel.client.patch(`/early-requests/${request.id}`, { status: "declined", reason: "Fully booked" });
+  await sendEarlyDecision(hotel, request, { status: "declined", reason: "Fully booked" });
   const [message] = await waitForMessageResults(hotel, stay);
   return { stay, resendPath: `/messages/${message?.id}/resend` };
 }

@@ -3,12 +3,12 @@ import {
   createTestHotel,
   createTestKeycode,
   createTestStay,
+  disableTemplates,
   fetchMessageLogs,
-  startTestBackend,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
-import { it } from "@innlatch/dev/testing/api-test";
-import { describe, expect, onTestFinished } from "vitest";
+import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
+import { describe, expect } from "vitest";
 
 const JUNE_DATES = { checkInAt: "2047-06-14T15:00", checkOutAt: "2047-06-15T11:00" };
 
@@ -64,21 +64,15 @@ describe("keycode messages", () => {
   });
 
   it("logs a channel that is not configured as failed", async () => {
-    const backend = await startTestBackend({ senders: { smsSender: null } });
-    onTestFinished(() => backend.stop());
+    const backend = await startScopedBackend({ senders: { smsSender: null } });
 
     const { messageLogs } = await sendKeycode(await createTestHotel(backend), "sms");
 
     expect(messageLogs).toMatchObject([{ status: "failed", error: "not_configured" }]);
   });
 
-  it("sends nothing when the template is disabled", async ({ backend, hotel }) => {
-    const { database } = backend.context;
-    await database
-      .updateTable("templates")
-      .set({ enabled: false })
-      .where("propertyId", "=", hotel.property.id)
-      .execute();
+  it("sends nothing when the template is disabled", async ({ hotel }) => {
+    await disableTemplates(hotel, "keycode_issued");
     const stay = await createTestStay(hotel);
 
     await createTestKeycode(hotel, stay, { channels: ["sms"] });

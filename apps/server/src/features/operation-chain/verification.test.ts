@@ -98,13 +98,20 @@ describe("POST /operations/verifications", () => {
     await expect.poll(() => fetchLatestVerification(owner)).toMatchObject({ isRunning: false, isValid: true });
   });
 
-  it("returns 403 to staff, who may still read the result", async ({ owner }) => {
+  it("returns 403 to staff", async ({ owner }) => {
     const staff = await createTestMember(owner);
-    await verifyTestHistory(owner);
 
     const response = await staff.client.post("/operations/verifications");
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe("GET /operations/verifications/latest", () => {
+  it("returns the result to staff", async ({ owner }) => {
+    const staff = await createTestMember(owner);
+    await verifyTestHistory(owner);
+
     expect(await fetchLatestVerification(staff)).toMatchObject({ isValid: true });
   });
 });

@@ -128,7 +128,7 @@ describe("unfinished downloads", () => {
     await expect(openExport()).rejects.toMatchObject({ statusCode: 429, code: "rate_limited" });
   });
 
-  it("frees the member's limit when a download is aborted", async ({ hotel }) => {
+  it("releases the member's export slot when a download is aborted", async ({ hotel }) => {
     await insertSimultaneousOperations(hotel, 2 * EXPORT_BATCH_SIZE);
     async function abortDownload() {
       const response = await hotel.client.get("/operations.csv", { responseType: "stream" });
@@ -141,7 +141,10 @@ describe("unfinished downloads", () => {
     }
   });
 
-  it("frees the member's limit when the client disconnects before the response starts", async ({ backend, hotel }) => {
+  it("releases the member's export slot when the client disconnects before the response starts", async ({
+    backend,
+    hotel,
+  }) => {
     const { database, pool } = backend.context;
     const countBlockedQueries = async () =>
       (await pool.query("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"))

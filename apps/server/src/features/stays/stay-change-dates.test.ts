@@ -123,7 +123,7 @@ describe("locks", () => {
     expect(enterKeypadCode(hotel, keycode.code)).toBe(true);
   });
 
-  it("removes the code at a shortened check-out and does not revive it on an extension", async ({ hotel }) => {
+  it("removes the code at a shortened check-out and does not reinstall it on an extension", async ({ hotel }) => {
     const stay = await createInHouseStay(hotel);
     const keycode = await createInstalledKeycode(hotel, stay);
     await patchStay(hotel, stay, { checkOutAt: getImminentInstant() });

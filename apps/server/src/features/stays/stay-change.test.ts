@@ -79,7 +79,7 @@ describe("a corrected phone number or address", () => {
   });
 
   it.for([{ guestEmail: "e.rossi@mail.example" }, { guestPhone: "07700 900142" }, { guestName: "Elena Marsh" }])(
-    "keeps the link that went by SMS after %j",
+    "keeps the link that was sent by SMS after %j",
     async (changes, { hotel }) => {
       const { stay } = await createMessagedStay(hotel, "sms");
 

@@ -12,13 +12,14 @@ import {
   getInstantInHours,
   patchStay,
   setDeviceOnline,
+  setGrant,
   waitForLockSyncStatus,
 } from "@innlatch/dev/testing";
-import { it as baseIt } from "@innlatch/dev/testing/api-test";
+import { it as baseTest } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
 import { listGrantRows } from "../grants/grant-repository";
 
-const it = baseIt.extend("target", ({ hotel }) => createSpaceWithLock(hotel, { name: "102" }));
+const it = baseTest.extend("target", ({ hotel }) => createSpaceWithLock(hotel, { name: "102" }));
 
 describe.for([
   ["booked", createTestStay],
@@ -166,8 +167,8 @@ describe("moving an in_house stay", () => {
   it("drops the grants of the previous room and keeps those of common areas", async ({ hotel, target }) => {
     const gym = await createSpaceWithLock(hotel, { name: "Gym", kind: "common" });
     const stay = await createInHouseStay(hotel);
-    await hotel.client.patch("/grants", { stayId: stay.id, deviceIds: [hotel.lock.id], allowed: false });
-    await hotel.client.patch("/grants", { stayId: stay.id, deviceIds: [gym.lock.id], allowed: true });
+    await setGrant(hotel, stay, hotel.lock, false);
+    await setGrant(hotel, stay, gym.lock, true);
 
     await patchStay(hotel, stay, { roomId: target.space.id });
 

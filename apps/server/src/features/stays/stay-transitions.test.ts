@@ -11,17 +11,10 @@ import {
   getInstantInHours,
   setDeviceOnline,
   waitForLockSyncStatus,
-  waitUntil,
+  waitForOperations,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
-
-function waitForKeypadEntry(hotel) {
-  return waitUntil(
-    () => fetchOperations(hotel, { action: "keypad_entry" }),
-    (operations) => operations.length > 0,
-  );
-}
 
 describe("check-in", () => {
   it("returns 409 invalid_status for a stay that is already in house", async ({ hotel }) => {
@@ -69,7 +62,7 @@ describe("keypad check-in", () => {
 
     enterKeypadCode(hotel, keycode.code);
 
-    await waitForKeypadEntry(hotel);
+    await waitForOperations(hotel, { action: "keypad_entry" });
     expect(await fetchStay(hotel, stay)).toMatchObject({ status: "in_house", checkInAt: stay.checkInAt });
   });
 
@@ -80,7 +73,7 @@ describe("keypad check-in", () => {
 
     enterKeypadCode(hotel, keycode.code, entrance.lock);
 
-    await waitForKeypadEntry(hotel);
+    await waitForOperations(hotel, { action: "keypad_entry" });
     expect(await fetchStay(hotel, stay)).toMatchObject({ status: "booked" });
   });
 
@@ -94,7 +87,7 @@ describe("keypad check-in", () => {
     enterKeypadCode(hotel, keycode.code);
     await setDeviceOnline(hotel, hotel.lock, true);
 
-    await waitForKeypadEntry(hotel);
+    await waitForOperations(hotel, { action: "keypad_entry" });
     expect(await fetchStay(hotel, stay)).toMatchObject({ status: "booked" });
   });
 });

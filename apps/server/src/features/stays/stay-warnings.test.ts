@@ -37,7 +37,7 @@ describe("GET /stays/:id/warnings", () => {
     });
   });
 
-  it("names the occupant and the stay that waits for the room to each other", async ({ hotel }) => {
+  it("links occupant and waitingStay when a keycode is suspended", async ({ hotel }) => {
     const occupant = await createOverdueStay(hotel);
     const waitingStay = await createTestStay(hotel);
     await createTestKeycode(hotel, waitingStay);
