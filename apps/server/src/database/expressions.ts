@@ -1,7 +1,13 @@
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
-/** `column = ANY(values)`. Unlike IN, it accepts an empty array and uses one parameter. */
+/** PostgreSQL assumes ten elements in an array parameter, and so would plan the statement anew for each shorter one. */
+const MAX_SEPARATE_PARAMETER_COUNT = 4;
+
+/** Whether `column` equals one of `values`, which may be empty or very long. */
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
+  if (values.length > 0 && values.length <= MAX_SEPARATE_PARAMETER_COUNT) {
+    return sql<SqlBool>`${sql.ref(column)} IN (${sql.join(values)})`;
+  }
   return sql<SqlBool>`${sql.ref(column)} = ANY(${values})`;
 }
 

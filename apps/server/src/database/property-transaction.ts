@@ -1,3 +1,4 @@
+import { batchEvents } from "../events/property-events";
 import { NotFoundError } from "../http/errors";
 import type { Database, Transaction } from "./database";
 
@@ -19,6 +20,6 @@ export function runPropertyTransaction<Result>(
       .where("deletedAt", "is", null)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new NotFoundError("Property", propertyId));
-    return runStatements(transaction);
+    return batchEvents(transaction, runStatements);
   });
 }

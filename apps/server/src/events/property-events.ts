@@ -1,7 +1,7 @@
 import type { EntityName } from "@innlatch/contracts";
 import { chunk } from "es-toolkit";
 import { sql } from "kysely";
-import type { Database } from "../database/database";
+import type { Database, Transaction } from "../database/database";
 
 export const EVENT_CHANNEL = "innlatch_events";
 /** Keeps each payload under NOTIFY's limit of 8,000 bytes. */
@@ -14,8 +14,34 @@ export type PropertyEvent = { propertyId: string } & (
   { type: "entities_changed"; entities: EntityName[] } | { type: IdEventType; ids: string[] }
 );
 
+const batchesByTransaction = new WeakMap<Database, PropertyEvent[]>();
+
+async function sendNotifications(database: Database, events: readonly PropertyEvent[]): Promise<void> {
+  if (events.length > 0) {
+    const payloads = events.map((event) => JSON.stringify(event));
+    await sql`SELECT pg_notify(${EVENT_CHANNEL}, unnest(${payloads}::text[]))`.execute(database);
+  }
+}
+
+/** Sends the events that `runStatements` publishes on `transaction` in one statement after it. */
+export async function batchEvents<Result>(
+  transaction: Transaction,
+  runStatements: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const events: PropertyEvent[] = [];
+  batchesByTransaction.set(transaction, events);
+  const result = await runStatements(transaction).finally(() => batchesByTransaction.delete(transaction));
+  await sendNotifications(transaction, events);
+  return result;
+}
+
 async function publishEvent(database: Database, event: PropertyEvent): Promise<void> {
-  await sql`SELECT pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(database);
+  const batch = batchesByTransaction.get(database);
+  if (batch === undefined) {
+    await sendNotifications(database, [event]);
+  } else {
+    batch.push(event);
+  }
 }
 
 /** Tells every open app of the property to refetch the queries that depend on `entities`. */

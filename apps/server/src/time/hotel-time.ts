@@ -1,11 +1,12 @@
 import { DateTime } from "luxon";
 import { ValidationError } from "../http/errors";
+import { getCachingZone } from "./caching-zone";
 
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d{2}:\d{2})$/;
 const LOCAL_MINUTE_FORMAT = "yyyy-MM-dd'T'HH:mm";
 
 export function toHotelTime(instant: Date, timeZone: string): DateTime<true> {
-  const hotelTime = DateTime.fromJSDate(instant, { zone: timeZone });
+  const hotelTime = DateTime.fromJSDate(instant, { zone: getCachingZone(timeZone) });
   if (!hotelTime.isValid) {
     throw new Error(`Cannot convert ${String(instant)} to timeZone ${timeZone}: ${hotelTime.invalidReason}`);
   }

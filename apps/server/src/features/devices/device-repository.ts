@@ -60,7 +60,7 @@ export function queryDeviceRows(
     .orderBy("spaces.name")
     .orderBy("devices.type")
     .orderBy("devices.id")
-    .limit(rowCount)
+    .$if(rowCount !== null, (query) => query.limit(rowCount))
     .execute();
 }
 
