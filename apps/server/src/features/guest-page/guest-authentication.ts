@@ -2,6 +2,7 @@ import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { HttpError } from "../../http/errors";
 import { hashToken } from "../../security/tokens";
+import { getGuestPagePath } from "../guest-link/guest-link";
 import { findGuestLinkRow } from "../guest-link/guest-link-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";

@@ -4,6 +4,7 @@ import type { Transaction } from "../../database/database";
 import type { Operations } from "../../database/generated-schema";
 import { publishIds } from "../../events/property-events";
 import type { Actor } from "../auth/actor";
+import { insertOperations, markOperationsFinished } from "./operation-repository";
 
 /** The result is `failed` with an `error`, `pending` with `isPending`, and otherwise `done`. */
 export type NewOperation = Omit<
