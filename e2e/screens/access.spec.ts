@@ -12,15 +12,12 @@ import {
   setGrant,
   submitGuestCommand,
 } from "@innlatch/dev/testing";
-import type { Page } from "@playwright/test";
-import { createAccessScene } from "../support/access-scene";
+import { scrollToHeading } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
-}
+import { createAccessScene } from "../support/scenes/access";
+import { LONG_GUEST_NAME } from "../support/scenes/stays";
 
 test("access of an in-house stay", async ({ page, hotel }) => {
   const { stay, code, devices } = await createAccessScene(hotel);
@@ -104,7 +101,7 @@ test("access request states", async ({ page, hotel }) => {
 
 test("who has access", async ({ page, hotel }) => {
   const { stay, devices } = await createAccessScene(hotel);
-  const guestNames = ["Maximiliane Featherstonehaugh-Okonkwo Jr", "Kenji Mori", "Amara Okafor", "Tomasz Wójcik"];
+  const guestNames = [LONG_GUEST_NAME, "Kenji Mori", "Amara Okafor", "Tomasz Wójcik"];
   for (const [index, guestName] of guestNames.entries()) {
     const room = await createTestSpace(hotel, { name: `20${index + 1}` });
     const otherStay = await createInHouseStay({ ...hotel, room }, { guestName });

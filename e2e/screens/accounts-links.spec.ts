@@ -1,5 +1,5 @@
 import { createTestInvitation, NEW_TEST_PASSWORD, requestPasswordLink } from "@innlatch/dev/testing";
-import { fillPasswordPage } from "../support/account-actions";
+import { fillPasswordPage } from "../support/actions/accounts";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 

@@ -10,6 +10,9 @@ import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
 
+// The default is a fixed-offset zone, which the time zone picker does not list.
+test.use({ hotelTimeZone: "Europe/London" });
+
 test("create property", async ({ page, backend }) => {
   const user = await createTestUser(backend, { canCreateProperty: true });
   await openApp(page, { session: await signInTestUser(backend, user.email) });

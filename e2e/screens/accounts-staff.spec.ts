@@ -4,7 +4,6 @@ import {
   createTestEarlyRequest,
   createTestMember,
   createTestSpace,
-  createTestStay,
   inviteTestMember,
   type TestHotel,
 } from "@innlatch/dev/testing";
@@ -13,7 +12,7 @@ import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
 
-async function createTeam(hotel: TestHotel): Promise<void> {
+async function createMembersInEachState(hotel: TestHotel): Promise<void> {
   await createTestMember(hotel, { name: "Daniel Reyes", email: "daniel@harbour.example" });
   const requester = await createTestMember(hotel, {
     name: "Maximiliana Featherstonehaugh-Villanueva",
@@ -26,7 +25,7 @@ async function createTeam(hotel: TestHotel): Promise<void> {
   await inviteTestMember(hotel, { name: "Jonas Weber", email: `jonas@${REJECTED_EMAIL_DOMAIN}` });
 }
 
-async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
+async function openAndCaptureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
   await page.getByRole("button", { name: buttonName }).click();
   await expect(page.getByRole("dialog")).toBeVisible();
   await captureScreen(page, name);
@@ -35,7 +34,7 @@ async function captureSheet(page: Page, buttonName: string | RegExp, name: strin
 }
 
 test("more and staff", async ({ page, hotel }) => {
-  await createTeam(hotel);
+  await createMembersInEachState(hotel);
   await createTestSpace(hotel, { name: "Gym", kind: "common" });
   const stay = await createArrivingStay(hotel, 2);
   await createTestEarlyRequest(hotel, stay);
@@ -48,7 +47,7 @@ test("more and staff", async ({ page, hotel }) => {
   await page.getByRole("button", { name: /^Staff/ }).click();
   await expect(page.getByText("Data deletion requests")).toBeVisible();
   await captureScreen(page, "staff-list");
-  await captureSheet(page, /Ines Carvalho/, "staff-guest-erasure");
+  await openAndCaptureSheet(page, /Ines Carvalho/, "staff-guest-erasure");
 
   await page.getByRole("button", { name: /Jonas Weber/ }).click();
   await expect(page.getByRole("alert")).toBeVisible();
@@ -58,7 +57,7 @@ test("more and staff", async ({ page, hotel }) => {
   await page.getByRole("button", { name: /Maximiliana.+Confirm/ }).click();
   await expect(page.getByText(/^Asked for data deletion/)).toBeVisible();
   await captureScreen(page, "staff-member-deletion");
-  await captureSheet(page, "Erase personal data", "staff-member-erasure");
+  await openAndCaptureSheet(page, "Erase personal data", "staff-member-erasure");
 });
 
 test("more for staff", async ({ page, hotel }) => {
@@ -89,7 +88,7 @@ test("settings", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, "/settings");
   await expect(page.getByText("Open with Face ID")).toBeVisible();
   await captureScreen(page, "settings");
-  await captureSheet(page, "Request data deletion", "settings-deletion");
+  await openAndCaptureSheet(page, "Request data deletion", "settings-deletion");
 
   await page.getByRole("button", { name: "Change password" }).click();
   await expect(page.getByRole("button", { name: "Save password" })).toBeVisible();

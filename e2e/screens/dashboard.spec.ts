@@ -4,9 +4,7 @@ import {
   createInstalledKeycode,
   createOccupyingStay,
   createOverdueStay,
-  createSpaceWithLock,
   createTestEarlyRequest,
-  createTestHotel,
   createTestKeycode,
   createTestProperty,
   getInstantInHours,
@@ -18,16 +16,13 @@ import {
   waitForAlerts,
 } from "@innlatch/dev/testing";
 import { MINUTE_MS } from "@innlatch/server/time/date-arithmetic";
+import { getAlertBanner } from "../support/actions/alerts";
+import { scrollToHeading } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-
-const LONG_GUEST_NAME = "Maximiliana Featherstonehaugh-Wintersbey";
-
-async function addRoom(hotel, name) {
-  const { space, lock } = await createSpaceWithLock(hotel, { name });
-  return { ...hotel, room: space, lock };
-}
+import { addRoom } from "../support/scenes/rooms";
+import { LONG_GUEST_NAME } from "../support/scenes/stays";
 
 async function addArrivals(hotel) {
   const lowBatteryRoom = await addRoom(hotel, "108");
@@ -58,8 +53,7 @@ async function addDepartures(hotel) {
   await hotel.client.delete(`/keycodes/${keycode.id}`);
 }
 
-test("busy morning", async ({ page, backend }) => {
-  const hotel = await createTestHotel(backend, { timeZone: getTimeZoneAtHour(9) });
+test("busy morning", async ({ page, hotel }) => {
   await addArrivals(hotel);
   await addDepartures(hotel);
   await hotel.client.patch(`/properties/${hotel.property.id}`, { dailyBaselineKwh: 60 });
@@ -79,7 +73,7 @@ test("busy morning", async ({ page, backend }) => {
   await expect(arrivalsButton).toBeVisible();
   await captureScreen(page, "dashboard-busy");
 
-  await page.getByRole("heading", { name: "Needs attention" }).evaluate((heading) => heading.scrollIntoView());
+  await scrollToHeading(page, "Needs attention");
   await captureScreen(page, "dashboard-busy-attention");
   await page.getByRole("group", { name: "Energy" }).evaluate((card) => card.scrollIntoView());
   await captureScreen(page, "dashboard-busy-energy");
@@ -122,7 +116,7 @@ test("gateway outage", async ({ page, hotel }) => {
     window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : startTimer(callback, delayMs));
   });
   await backdateOutages(hotel, 5 * MINUTE_MS);
-  await expect(page.getByRole("status", { name: "New alert" })).toBeVisible();
+  await expect(getAlertBanner(page)).toBeVisible();
   await captureScreen(page, "alerts-banner");
 });
 

@@ -1,9 +1,14 @@
-import { createTestDevice, createTestProperty } from "@innlatch/dev/testing";
+import type { Device, Page } from "@innlatch/contracts";
+import { createTestDevice, createTestProperty, getResponseData, type TestMember } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { findDemoDevice, test } from "../support/demo-fixtures";
-import { expect } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
+
+async function findDemoDevice({ client }: TestMember, search: string): Promise<Device | undefined> {
+  const { items } = await getResponseData(client.get<Page<Device>>("/devices", { params: { search } }));
+  return items[0];
+}
 
 async function openDemoDevice(page, demoAdmin, search) {
   const device = await findDemoDevice(demoAdmin, search);

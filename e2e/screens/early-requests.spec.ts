@@ -3,7 +3,6 @@ import {
   createArrivingStay,
   createOccupyingStay,
   createPrecedingStay,
-  createSpaceWithLock,
   createTestEarlyRequest,
   createTestKeycode,
   disableTemplates,
@@ -14,17 +13,12 @@ import {
   type TestHotel,
 } from "@innlatch/dev/testing";
 import type { Page } from "@playwright/test";
+import { getAlertBanner } from "../support/actions/alerts";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { expect } from "../support/fixtures";
-import { test } from "../support/morning-fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-
-const LONG_NAME = "Maximiliane Wolfeschlegel-Featherstonely";
-
-async function addRoom(hotel: TestHotel, name: string): Promise<TestHotel> {
-  const { space, lock } = await createSpaceWithLock(hotel, { name, floor: Number(name[0]) });
-  return { ...hotel, room: space, lock };
-}
+import { addRoom } from "../support/scenes/rooms";
+import { LONG_GUEST_NAME } from "../support/scenes/stays";
 
 async function createRequestWithKeycode(hotel: TestHotel, guestName: string, timeOfDay: string): Promise<EarlyRequest> {
   const stay = await createArrivingStay(hotel, 0, { guestName });
@@ -84,7 +78,7 @@ test("an occupied room and a move", async ({ page, hotel }) => {
 
 test("a reserved room with warnings", async ({ page, hotel }) => {
   await createPrecedingStay(hotel, 3);
-  await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 3, { guestName: LONG_NAME }), "08:30");
+  await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 3, { guestName: LONG_GUEST_NAME }), "08:30");
   await setDeviceOnline(hotel, hotel.lock, false);
   await disableTemplates(hotel, "early_approved");
   await openApp(page, hotel.admin, "/early-requests");
@@ -112,7 +106,7 @@ test("requested times that have passed", async ({ page, hotel }) => {
 
 test("recording and declining a request", async ({ page, hotel }) => {
   await createArrivingStay(hotel, 1);
-  await createArrivingStay(await addRoom(hotel, "301"), 2, { guestName: LONG_NAME });
+  await createArrivingStay(await addRoom(hotel, "301"), 2, { guestName: LONG_GUEST_NAME });
   await openApp(page, hotel.admin, "/early-requests");
   await expect(page.getByText("Nobody is waiting")).toBeVisible();
   await captureScreen(page, "early-empty");
@@ -131,7 +125,10 @@ test("recording and declining a request", async ({ page, hotel }) => {
 test("decided requests", async ({ page, hotel }) => {
   const { room } = await addRoom(hotel, "212");
   await sendEarlyDecision(hotel, await createRequestWithKeycode(hotel, "Noah Berger", "10:30"), { roomId: room.id });
-  const request = await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 1, { guestName: LONG_NAME }));
+  const request = await createTestEarlyRequest(
+    hotel,
+    await createArrivingStay(hotel, 1, { guestName: LONG_GUEST_NAME }),
+  );
   await sendEarlyDecision(hotel, request, { approvedTime: getLocalTimeInDays(hotel, 1, "12:00") });
   const { stayId } = await createRequestWithKeycode(await addRoom(hotel, "108"), "Tomasz Wójcik", "12:00");
   await hotel.client.patch(`/stays/${stayId}`, { checkInAt: getLocalTimeInDays(hotel, 1, "14:00") });
@@ -159,6 +156,6 @@ test("the section of Stay detail", async ({ page, hotel }) => {
   await page.getByRole("button", { name: "Send link" }).click();
   await submitGuestForm(stay, "early-request", { requestedTime: getLocalTimeInDays(hotel, 1, "10:00") });
   await expect(page.getByText("Needs an answer")).toBeVisible();
-  await page.getByRole("status", { name: "New alert" }).getByRole("button", { name: "Dismiss" }).click();
+  await getAlertBanner(page).getByRole("button", { name: "Dismiss" }).click();
   await captureScreen(page, "early-stay-pending");
 });

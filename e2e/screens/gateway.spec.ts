@@ -1,8 +1,8 @@
 import { setGatewayConnected } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
 
 test("connected and offline gateway", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, "/gateway");

@@ -12,9 +12,9 @@ import {
   startTestBackend,
   submitGuestCommand,
 } from "@innlatch/dev/testing";
-import { createAccessScene } from "../support/access-scene";
 import { captureScreen } from "../support/capture";
 import { test } from "../support/fixtures";
+import { createAccessScene } from "../support/scenes/access";
 
 // A refresh during a capture would replace the state that is being captured.
 test.beforeEach(async ({ page }) => {

@@ -10,13 +10,12 @@ import {
   tamperWithHistory,
   verifyTestHistory,
 } from "@innlatch/dev/testing";
+import { closeSheet, scrollToHeading } from "../support/actions/controls";
+import { chooseHistoryFilter, getOperationRow, openHistoryFilter } from "../support/actions/history";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { expect } from "../support/fixtures";
-import { chooseHistoryFilter, getOperationRow, openHistoryFilter } from "../support/history-page";
-import { test } from "../support/morning-fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-
-const LONG_NAME = "Maximiliana Featherstonehaugh-Villanueva";
+import { LONG_GUEST_NAME } from "../support/scenes/stays";
 
 /** A night and a morning in Room 203. */
 async function createRoomHistory(hotel, guestName = "Elena Rossi") {
@@ -80,11 +79,6 @@ async function createRoomHistory(hotel, guestName = "Elena Rossi") {
   return { room, lock, stay, unlockId };
 }
 
-async function closeSheet(page) {
-  await page.keyboard.press("Escape");
-  await expect(page.getByRole("dialog")).toBeHidden();
-}
-
 test("history and its details", async ({ page, hotel }) => {
   await createRoomHistory(hotel);
   await openApp(page, hotel.admin, "/history");
@@ -113,7 +107,7 @@ test("history and its details", async ({ page, hotel }) => {
 
 test("history filters", async ({ page, hotel }) => {
   test.slow();
-  await createRoomHistory(hotel, LONG_NAME);
+  await createRoomHistory(hotel, LONG_GUEST_NAME);
   await openApp(page, hotel.admin, "/history");
   for (const title of ["Date", "Room or area", "Device", "User", "Kind", "Result", "Stay"]) {
     const sheet = await openHistoryFilter(page, title);
@@ -162,7 +156,7 @@ for (const [violation, statement] of [
   ["removed", "DELETE FROM operations"],
 ]) {
   test(`history with a record that was ${violation}`, async ({ page, hotel }) => {
-    const { unlockId } = await createRoomHistory(hotel, LONG_NAME);
+    const { unlockId } = await createRoomHistory(hotel, LONG_GUEST_NAME);
     await tamperWithHistory(hotel, `${statement} WHERE id = ${unlockId}`);
     await verifyTestHistory(hotel);
     await openApp(page, hotel.admin, "/history");
@@ -183,7 +177,7 @@ test("history sections of a stay and a device", async ({ page, hotel }) => {
   ]) {
     await openApp(page, hotel.admin, path);
     await expect(page.getByRole("group", { name: title })).toBeVisible();
-    await page.getByRole("heading", { name: title }).evaluate((heading) => heading.scrollIntoView());
+    await scrollToHeading(page, title);
     await captureScreen(page, name);
   }
 });

@@ -12,15 +12,16 @@ import {
   updateTestTemplate,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
+import { scrollToHeading } from "../support/actions/controls";
+import { getKeycodeCard, openIssueScreen, pickStartHour, submitIssueForm } from "../support/actions/keycodes";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { expect } from "../support/fixtures";
-import { getKeycodeCard, openIssueScreen, pickStartHour, submitIssueForm } from "../support/keycode-actions";
-import { test } from "../support/morning-fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
+import { LONG_GUEST_NAME } from "../support/scenes/stays";
 
-const AMARA = { guestName: "Amara Okafor", guestPhone: "+447700900318" };
+const ARRIVING_GUEST = { guestName: "Amara Okafor", guestPhone: "+447700900318" };
 const LONG_NAME_GUEST = {
-  guestName: "Maximiliana Featherstonehaugh-Villanueva",
+  guestName: LONG_GUEST_NAME,
   guestEmail: `maximiliana.featherstonehaugh@${REJECTED_EMAIL_DOMAIN}`,
 };
 
@@ -36,13 +37,9 @@ async function createCommonAreas(hotel) {
   };
 }
 
-async function scrollToSection(page, name) {
-  await page.getByRole("heading", { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
-}
-
 test("issue and reveal", async ({ page, hotel }) => {
   await createCommonAreas(hotel);
-  await openIssueScreen(page, hotel, await createArrivingStay(hotel, 0, AMARA));
+  await openIssueScreen(page, hotel, await createArrivingStay(hotel, 0, ARRIVING_GUEST));
   await expect(page.getByText("SMS preview")).toBeVisible();
   await captureScreen(page, "keycodes-issue");
 
@@ -76,7 +73,7 @@ test("issue with warnings", async ({ page, hotel }) => {
   await createCommonAreas(hotel);
   await createOccupyingStay(hotel, 0);
   await updateTestTemplate(hotel, "keycode_issued", "sms", { enabled: false });
-  await openIssueScreen(page, hotel, await createArrivingStay(hotel, 0, AMARA));
+  await openIssueScreen(page, hotel, await createArrivingStay(hotel, 0, ARRIVING_GUEST));
   await page.getByRole("checkbox", { name: "Bike store" }).click();
   await pickStartHour(page, "10");
   await expect(page.getByText(/^The code can't start before/)).toBeVisible();
@@ -85,7 +82,7 @@ test("issue with warnings", async ({ page, hotel }) => {
 });
 
 test("issue at the limit", async ({ page, hotel }) => {
-  const stay = await createArrivingStay(hotel, 0, AMARA);
+  const stay = await createArrivingStay(hotel, 0, ARRIVING_GUEST);
   await Promise.all([1, 2, 3].map(() => createTestKeycode(hotel, stay)));
   await openIssueScreen(page, hotel, stay);
   await expect(page.getByText("Keycode limit reached")).toBeVisible();
@@ -107,7 +104,7 @@ test("issue after check-out time and without a gateway", async ({ page, backend,
 });
 
 test("issue request states", async ({ page, hotel }) => {
-  const stay = await createArrivingStay(hotel, 0, AMARA);
+  const stay = await createArrivingStay(hotel, 0, ARRIVING_GUEST);
   await captureRequestStates(page, {
     name: "keycodes-issue",
     member: hotel.admin,
@@ -146,7 +143,7 @@ test("messages section and its sheets", async ({ page, hotel }) => {
   const stay = await createArrivingStay(hotel, 1, LONG_NAME_GUEST);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await expect(page.getByText("No messages yet")).toBeVisible();
-  await scrollToSection(page, "Keycodes");
+  await scrollToHeading(page, "Keycodes");
   await captureScreen(page, "messages-empty");
 
   const keycode = await createTestKeycode(hotel, stay);
@@ -155,9 +152,9 @@ test("messages section and its sheets", async ({ page, hotel }) => {
   await waitForMessageResults(hotel, stay);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await expect(page.getByText("Failed: address rejected")).toHaveCount(2);
-  await scrollToSection(page, "Keycodes");
+  await scrollToHeading(page, "Keycodes");
   await captureScreen(page, "keycodes-section-scheduled");
-  await scrollToSection(page, "Messages");
+  await scrollToHeading(page, "Messages");
   await captureScreen(page, "messages-section");
 
   await page.getByRole("button", { name: "Resend Early check-in link" }).click();

@@ -1,6 +1,7 @@
+import { signInThroughForm } from "../support/actions/accounts";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { openApp, signInThroughForm } from "../support/open-app";
+import { openApp } from "../support/open-app";
 
 test("sign in", async ({ page }) => {
   await page.goto("/");

@@ -1,9 +1,8 @@
 import { createTestProperty } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { test } from "../support/demo-fixtures";
-import { expect } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
 
 test("rooms and areas", async ({ page, demoAdmin }) => {
   await openApp(page, demoAdmin, "/spaces");

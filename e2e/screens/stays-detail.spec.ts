@@ -1,17 +1,17 @@
 import { createTestKeycode, setDeviceOnline } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { expect } from "../support/fixtures";
-import { test } from "../support/morning-fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
-import { createFurnishedStay, createSceneRooms, createSceneStay, LONG_GUEST_NAME } from "../support/stays-scene";
+import { createSceneRooms } from "../support/scenes/rooms";
+import { createInHouseSceneStay, createSceneStay, LONG_GUEST_NAME } from "../support/scenes/stays";
 
 function createNextStay(hotel) {
   return createSceneStay(hotel, { guestName: "Noah Berger", roomName: "101", days: [2, 4] });
 }
 
 test("in-house stay and its check-out", async ({ page, hotel }) => {
-  const stay = await createFurnishedStay(hotel);
+  const stay = await createInHouseSceneStay(hotel);
   await createTestKeycode(hotel, await createNextStay(hotel));
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await expect(page.getByText("Thermostat").first()).toBeVisible();
@@ -42,7 +42,7 @@ test("no-show and its cancellation", async ({ page, hotel }) => {
 });
 
 test("check-in prompts", async ({ page, hotel }) => {
-  const occupant = await createFurnishedStay(hotel);
+  const occupant = await createInHouseSceneStay(hotel);
   const stay = await createNextStay(hotel);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await getButton(page, "Check in").click();
@@ -58,7 +58,7 @@ test("check-in prompts", async ({ page, hotel }) => {
 });
 
 test("stay with a corrected phone number", async ({ page, hotel }) => {
-  const stay = await createFurnishedStay(hotel);
+  const stay = await createInHouseSceneStay(hotel);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await getButton(page, "Change stay").click();
   await page.getByRole("textbox", { name: "Phone" }).fill("07700 900999");
@@ -72,7 +72,7 @@ test("stay with a corrected phone number", async ({ page, hotel }) => {
 });
 
 test("stay detail states", async ({ page, hotel }) => {
-  const path = `/stays/${(await createFurnishedStay(hotel)).id}`;
+  const path = `/stays/${(await createInHouseSceneStay(hotel)).id}`;
   // Stay detail would otherwise start from the prefetched list.
   await page.route(/\/stays\?/, (route) => route.fulfill({ status: 500 }));
   await captureRequestStates(page, { name: "stay", member: hotel.admin, screenPath: path, requestPath: path });
@@ -80,7 +80,7 @@ test("stay detail states", async ({ page, hotel }) => {
 
 test("change stay", async ({ page, hotel }) => {
   await createSceneRooms(hotel);
-  const stay = await createFurnishedStay(hotel);
+  const stay = await createInHouseSceneStay(hotel);
   await createNextStay(hotel);
   await openApp(page, hotel.admin, `/stays/${stay.id}/change`);
   await expect(getButton(page, "All 24 rooms")).toBeVisible();

@@ -1,10 +1,11 @@
 import { createTestEarlyRequest, createTestKeycode, createTestProperty, setDeviceOnline } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
+import { fillNewStay } from "../support/actions/stays";
 import { captureRequestStates, captureScreen } from "../support/capture";
-import { expect } from "../support/fixtures";
-import { test } from "../support/morning-fixtures";
+import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { fillNewStay, getButton } from "../support/stay-actions";
-import { createSceneRooms, createSceneStay, LONG_GUEST_NAME } from "../support/stays-scene";
+import { createSceneRooms } from "../support/scenes/rooms";
+import { createSceneStay, LONG_GUEST_NAME } from "../support/scenes/stays";
 
 async function createListedStays(hotel) {
   const addStay = (guestName, roomName, days, ...transitions) =>

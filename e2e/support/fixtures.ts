@@ -1,12 +1,30 @@
 import type { DevBackend } from "@innlatch/dev/backend/dev-backend";
-import { createTestHotel, startTestBackend, type TestHotel } from "@innlatch/dev/testing";
+import { DEMO_LOGINS } from "@innlatch/dev/demo/demo-logins";
+import { seedDemoHotel } from "@innlatch/dev/demo/seed-demo-hotel";
+import {
+  createTestHotel,
+  getTimeZoneAtHour,
+  signInTestMember,
+  signInTestUser,
+  startTestBackend,
+  type TestHotel,
+  type TestMember,
+} from "@innlatch/dev/testing";
 import { test as baseTest, expect } from "@playwright/test";
 import { startAppServer } from "./app-server";
 
 export { expect };
 
+interface TestFixtures {
+  /** Defaults to a zone in which it is now between 09:00 and 10:00, so that no test depends on the time of day. */
+  hotelTimeZone: string;
+  hotel: TestHotel;
+  /** The admin of the demo hotel. The worker's tests share that hotel, so they must not change it. */
+  demoAdmin: TestMember;
+}
+
 /** Each worker has its own server and database. Each test has its own `hotel`, and fails on an uncaught page error. */
-export const test = baseTest.extend<{ hotel: TestHotel }, { backend: DevBackend; appUrl: string }>({
+export const test = baseTest.extend<TestFixtures, { backend: DevBackend; appUrl: string }>({
   backend: [
     async ({}, use) => {
       const backend = await startTestBackend();
@@ -41,9 +59,17 @@ export const test = baseTest.extend<{ hotel: TestHotel }, { backend: DevBackend;
     expect(uncaughtErrors).toEqual([]);
   },
 
-  hotel: async ({ backend }, use) => {
-    const hotel = await createTestHotel(backend);
+  hotelTimeZone: [({}, use) => use(getTimeZoneAtHour(9)), { option: true }],
+
+  hotel: async ({ backend, hotelTimeZone }, use) => {
+    const hotel = await createTestHotel(backend, { timeZone: hotelTimeZone });
     await use(hotel);
     await backend.gateways.stopGateway(hotel.property.id);
+  },
+
+  demoAdmin: async ({ backend }, use) => {
+    await seedDemoHotel(backend);
+    const { members } = await signInTestUser(backend, DEMO_LOGINS.admin.email);
+    await use(await signInTestMember(backend, DEMO_LOGINS.admin.email, members[0]?.propertyId ?? ""));
   },
 });

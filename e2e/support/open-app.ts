@@ -1,5 +1,4 @@
 import type { SignInResponse } from "@innlatch/contracts";
-import { DEMO_PASSWORD } from "@innlatch/dev/demo/demo-logins";
 import type { Page } from "@playwright/test";
 
 /** Opens `path` with a stored session, in the user's first property. A later reload keeps whatever the app stored. */
@@ -16,11 +15,4 @@ export async function openApp(page: Page, { session }: { session: SignInResponse
     Object.assign(localStorage, ${JSON.stringify(storedValues)})`);
   await page.goto(path);
   await script.dispose();
-}
-
-export async function signInThroughForm(page: Page, email: string, password = DEMO_PASSWORD): Promise<void> {
-  await page.goto("/");
-  await page.getByLabel("E-mail").fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await page.getByRole("button", { name: "Sign in" }).click();
 }

@@ -11,6 +11,7 @@ import {
   waitForLockSyncStatus,
   type TestHotel,
 } from "@innlatch/dev/testing";
+import { confirmAction } from "../support/actions/controls";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
 
@@ -119,8 +120,7 @@ test("Reset link invalidates the previous link", async ({ page, hotel }) => {
   const stay = await createInHouseStay(hotel);
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
 
-  await page.getByRole("button", { name: /Reset link/ }).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Reset link" }).click();
+  await confirmAction(page, "Reset link");
 
   await expect.poll(async () => (await fetchGuestPage(stay)).status).toBe(404);
 });

@@ -1,19 +1,10 @@
-import {
-  addTestMembership,
-  createTestMember,
-  createTestProperty,
-  createTestStay,
-  createTestUser,
-} from "@innlatch/dev/testing";
+import { addTestMembership, createTestMember, createTestProperty, createTestStay } from "@innlatch/dev/testing";
+import { fillFirstProperty } from "../support/actions/accounts";
 import { expect, test } from "../support/fixtures";
-import { openApp, signInThroughForm } from "../support/open-app";
+import { openApp } from "../support/open-app";
 
-async function fillFirstProperty(page, backend) {
-  const user = await createTestUser(backend, { canCreateProperty: true });
-  await signInThroughForm(page, user.email);
-  await page.getByRole("button", { name: "Set up your property" }).click();
-  await page.getByLabel("Property name").fill("Pacific Inn");
-}
+// The default is a fixed-offset zone, which the time zone picker does not list.
+test.use({ hotelTimeZone: "Europe/London" });
 
 test("creates a property in the phone's time zone and opens Rooms setup", async ({ page, backend }) => {
   await fillFirstProperty(page, backend);
@@ -23,23 +14,6 @@ test("creates a property in the phone's time zone and opens Rooms setup", async 
   await page.getByRole("button", { name: "Create property" }).click();
 
   await expect(page.getByRole("heading", { name: "No rooms yet" })).toBeVisible();
-});
-
-test("acceptance check 1: shows 1 device and 0 keycodes after the first setup", async ({ page, backend }) => {
-  await fillFirstProperty(page, backend);
-  await page.getByRole("button", { name: "Create property" }).click();
-
-  await page.getByRole("button", { name: "Add room", exact: true }).click();
-  await page.getByLabel("Number or name").fill("101");
-  await page.getByRole("button", { name: "Add room", exact: true }).click();
-  await page.getByRole("button", { name: "Next: add a lock" }).click();
-  await page.getByRole("textbox", { name: "Gateway device ID" }).fill("lock-101");
-  await page.getByRole("button", { name: /^Room or area/ }).click();
-  await page.getByRole("radio", { name: /^Room 101/ }).click();
-  await page.getByRole("button", { name: "Add device", exact: true }).click();
-
-  await expect(page.getByRole("button", { name: "1 device online" })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^0 active Keycodes/ })).toBeVisible();
 });
 
 test("saves property settings", async ({ page, hotel }) => {

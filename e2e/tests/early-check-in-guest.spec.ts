@@ -1,7 +1,6 @@
 import {
   createArrivingStay,
   createTestEarlyRequest,
-  createTestHotel,
   fetchStay,
   getGuestPageUrl,
   waitForMessageResults,
@@ -42,6 +41,7 @@ test("requires a decline reason and shows it on the guest page", async ({ page, 
 
 test.describe("with the phone in Los Angeles, the server in Kolkata and the property in Auckland", () => {
   const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  test.use({ hotelTimeZone: "Pacific/Auckland" });
   test.beforeEach(() => {
     process.env.TZ = "Asia/Kolkata";
   });
@@ -49,8 +49,7 @@ test.describe("with the phone in Los Angeles, the server in Kolkata and the prop
     process.env.TZ = originalTimeZone;
   });
 
-  test("keeps hotel time from the guest page to the approval on the first day of DST", async ({ page, backend }) => {
-    const hotel = await createTestHotel(backend, { timeZone: "Pacific/Auckland" });
+  test("keeps hotel time from the guest page to the approval on the first day of DST", async ({ page, hotel }) => {
     const stay = await createArrivingStay(hotel, 0, { checkInAt: "2097-09-29T14:00", checkOutAt: "2097-10-01T11:00" });
     await page.goto(getGuestPageUrl(stay));
     await page.getByRole("radio", { name: "10:00" }).check();

@@ -1,8 +1,8 @@
 import { generateKeyPairSync } from "node:crypto";
 import { createTestStay, setDeviceOnline } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
 
 test("adds a range of rooms", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, "/spaces");

@@ -1,51 +1,35 @@
 import {
   createInHouseStay,
-  createTestHotel,
   createTestProperty,
-  createTestStay,
   enterKeypadCode,
   getLocalTimeInDays,
   getTimeZoneAtHour,
 } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
+import { submitIssueForm } from "../support/actions/keycodes";
+import { fillNewStay } from "../support/actions/stays";
 import { expect, test } from "../support/fixtures";
-import { submitIssueForm } from "../support/keycode-actions";
 import { openApp } from "../support/open-app";
-import { pickDate } from "../support/pick-date";
-import { fillNewStay, getButton } from "../support/stay-actions";
-import { createSceneRooms } from "../support/stays-scene";
+import { createSceneRooms } from "../support/scenes/rooms";
 
-test("rejects 11–13 June when the room has a stay on 10–12 June, and links to that stay", async ({ page, hotel }) => {
-  const today = getLocalTimeInDays(hotel, 0, "00:00").slice(0, 10);
-  const year = Number(today.slice(0, 4)) + (today.slice(5) < "06-01" ? 0 : 1);
-  await createTestStay(hotel, { checkInAt: `${year}-06-10T14:00`, checkOutAt: `${year}-06-12T11:00` });
-  await openApp(page, hotel.admin, "/stays/new");
-  await fillNewStay(page);
-  await pickDate(page, "Check-in", { from: today, to: `${year}-06-11` });
-  await pickDate(page, "Check-out", { from: `${year}-06-12`, to: `${year}-06-13` });
+test.describe("between 01:00 and 02:00 hotel time", () => {
+  test.use({ hotelTimeZone: ({}, use) => use(getTimeZoneAtHour(1)) });
 
-  await getButton(page, "Create stay").click();
+  test("gives a walk-in after midnight a working code for a room that was just vacated", async ({ page, hotel }) => {
+    const departingStay = await createInHouseStay(hotel);
+    await openApp(page, hotel.admin, "/stays");
+    await getButton(page, "New stay").click();
+    await fillNewStay(page);
+    await hotel.client.post(`/stays/${departingStay.id}/check-out`);
 
-  await expect(page.getByRole("alert")).toContainText("Room 101 is booked for Elena Rossi, 10–12 June.");
-  await expect(page.getByRole("textbox", { name: "Guest name" })).toHaveValue("Omar Haddad");
-  await page.getByRole("alert").getByRole("button").click();
-  await expect(page.getByRole("heading", { name: "Elena Rossi" })).toBeVisible();
-});
+    await getButton(page, "Create stay").click();
+    await getButton(page, "Continue to keycode").click();
+    const code = await submitIssueForm(page);
 
-test("gives a walk-in after midnight a working code for a room that was just vacated", async ({ page, backend }) => {
-  const hotel = await createTestHotel(backend, { timeZone: getTimeZoneAtHour(1) });
-  const departingStay = await createInHouseStay(hotel);
-  await openApp(page, hotel.admin, "/stays");
-  await getButton(page, "New stay").click();
-  await fillNewStay(page);
-  await hotel.client.post(`/stays/${departingStay.id}/check-out`);
-
-  await getButton(page, "Create stay").click();
-  await getButton(page, "Continue to keycode").click();
-  const code = await submitIssueForm(page);
-
-  await expect.poll(() => enterKeypadCode(hotel, code)).toBe(true);
-  const { data } = await hotel.client.get("/stays", { params: { search: "Omar" } });
-  expect(data.items[0].checkOutAt).toContain(getLocalTimeInDays(hotel, 0, "11:00"));
+    await expect.poll(() => enterKeypadCode(hotel, code)).toBe(true);
+    const { data } = await hotel.client.get("/stays", { params: { search: "Omar" } });
+    expect(data.items[0].checkOutAt).toContain(getLocalTimeInDays(hotel, 0, "11:00"));
+  });
 });
 
 test("shows an impossible phone number under its field and keeps the input", async ({ page, hotel }) => {

@@ -1,7 +1,7 @@
 import { createArrivingStay, createInHouseStay } from "@innlatch/dev/testing";
+import { getButton } from "../support/actions/controls";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
-import { getButton } from "../support/stay-actions";
 
 test("leads to the tab on which a search has its only match", async ({ page, hotel }) => {
   await createInHouseStay(hotel, { guestName: "Tomasz Wójcik" });

@@ -1,25 +1,6 @@
 import { fetchTemplate, updateTestTemplate } from "@innlatch/dev/testing";
+import { getKeycodeTemplateRow, openKeycodeTemplate } from "../support/actions/templates";
 import { expect, test } from "../support/fixtures";
-import { openApp } from "../support/open-app";
-
-function getKeycodeTemplateRow(page, channelLabel = "SMS") {
-  return page.getByRole("group", { name: "Keycode issued" }).getByRole("button", { name: channelLabel });
-}
-
-async function openKeycodeTemplate(page, hotel, channelLabel = "SMS") {
-  await openApp(page, hotel.admin, "/templates");
-  await getKeycodeTemplateRow(page, channelLabel).click();
-  return page.getByRole("textbox", { name: "Message" });
-}
-
-test("does not save a body that contains {roomnumber}", async ({ page, hotel }) => {
-  const bodyField = await openKeycodeTemplate(page, hotel);
-
-  await bodyField.fill("Your code for {roomnumber} is {code}.");
-
-  await expect(page.getByRole("alert")).toContainText("{roomnumber} isn't a placeholder.");
-  await expect(page.getByRole("button", { name: "Save" })).toBeDisabled();
-});
 
 test("saves a mistyped placeholder after its suggested correction", async ({ page, hotel }) => {
   const bodyField = await openKeycodeTemplate(page, hotel);

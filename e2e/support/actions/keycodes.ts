@@ -1,6 +1,6 @@
 import type { TestProperty } from "@innlatch/dev/testing";
 import { expect, type Locator, type Page } from "@playwright/test";
-import { openApp } from "./open-app";
+import { openApp } from "../open-app";
 
 export async function openIssueScreen(page: Page, hotel: TestProperty, stay: { id: string }): Promise<void> {
   await openApp(page, hotel.admin, `/keycodes/new?stayId=${stay.id}`);
@@ -15,8 +15,12 @@ export async function pickStartHour(page: Page, hour: string): Promise<void> {
 }
 
 /** The six digits on the shown-once screen. */
+export function getCodeDigits(page: Page): Locator {
+  return page.getByText(/^\d{3} \d{3}$/);
+}
+
 export async function readIssuedCode(page: Page): Promise<string> {
-  const digits = page.getByText(/^\d{3} \d{3}$/);
+  const digits = getCodeDigits(page);
   await expect(digits).toBeVisible();
   return (await digits.innerText()).replace(" ", "");
 }

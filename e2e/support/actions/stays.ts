@@ -1,8 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
-
-export function getButton(parent: Page | Locator, name: string): Locator {
-  return parent.getByRole("button", { name, exact: true });
-}
+import type { Page } from "@playwright/test";
 
 /** Fills the required fields of New stay, for Room 101. */
 export async function fillNewStay(page: Page, { guestPhone = "07700 900271" } = {}): Promise<void> {

@@ -19,16 +19,6 @@ interface SceneStay {
   transitions?: ("check-in" | "check-out" | "cancel")[];
 }
 
-/** Fills each floor with numbered rooms, around the existing Room 101. */
-export async function createSceneRooms(hotel: TestHotel, { floorCount = 3, roomsPerFloor = 8 } = {}): Promise<void> {
-  const rooms = Array.from({ length: floorCount * roomsPerFloor }, (_, index) => {
-    const floor = Math.floor(index / roomsPerFloor) + 1;
-    const name = String(floor * 100 + (index % roomsPerFloor) + 1);
-    return { propertyId: hotel.property.id, kind: "room", capacity: 2, floor, name } as const;
-  });
-  await hotel.backend.context.database.insertInto("spaces").values(rooms.slice(1)).execute();
-}
-
 export async function createSceneStay(
   hotel: TestHotel,
   { guestName, roomName, days, transitions = [] }: SceneStay,
@@ -48,7 +38,7 @@ export async function createSceneStay(
 }
 
 /** An in_house stay in Room 101 with devices, and a sent keycode that also opens the main entrance. */
-export async function createFurnishedStay(hotel: TestHotel): Promise<StayDetail> {
+export async function createInHouseSceneStay(hotel: TestHotel): Promise<StayDetail> {
   const entrance = await createSpaceWithLock(hotel, { name: "Main entrance", kind: "common" });
   await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
   const stay = await createSceneStay(hotel, {
