@@ -1,7 +1,6 @@
 import { MAX_GATEWAY_BATCH_SIZE, type DeviceReport } from "@innlatch/contracts/gateway";
 import { chunk, difference, isEqual, pick } from "es-toolkit";
 import type { Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
 import { publishEntityChange } from "../../events/property-events";
 import { createSystemActor } from "../auth/actor";
 import { recordEnergyConsumption } from "../energy/energy-recording";
@@ -13,7 +12,7 @@ import {
   upsertDeviceReportRows,
   type DeviceReportRow,
 } from "./device-report-repository";
-import { queryDeviceRows } from "./device-repository";
+import { listDeviceRowsByGatewayId } from "./device-repository";
 
 const MAX_REPORTED_DEVICE_COUNT = 10_000;
 const BATTERY_RANGE_PCT = { min: 0, max: 100 };
@@ -64,9 +63,7 @@ async function recordDeviceOutages(
     return;
   }
 
-  const devices = await queryDeviceRows(transaction, propertyId, [
-    isAnyOf("devices.gatewayDeviceId", [...operationsByGatewayDeviceId.keys()]),
-  ]);
+  const devices = await listDeviceRowsByGatewayId(transaction, propertyId, [...operationsByGatewayDeviceId.keys()]);
   const operations = devices.flatMap((device) => {
     const operation = operationsByGatewayDeviceId.get(device.gatewayDeviceId);
     return operation === undefined ? [] : { ...operation, deviceId: device.id, spaceId: device.spaceId };
@@ -85,7 +82,7 @@ async function listExcessDeviceIds(transaction: Transaction, propertyId: string,
   if (excessIds.length === 0) {
     return [];
   }
-  const devices = await queryDeviceRows(transaction, propertyId, [isAnyOf("devices.gatewayDeviceId", excessIds)]);
+  const devices = await listDeviceRowsByGatewayId(transaction, propertyId, excessIds);
   return difference(
     excessIds,
     devices.map((device) => device.gatewayDeviceId),

@@ -72,6 +72,39 @@ export async function getDeviceRow(database: Database, propertyId: string, devic
   return row;
 }
 
+export function listDeviceRowsById(
+  database: Database,
+  propertyId: string,
+  deviceIds: readonly string[],
+): Promise<DeviceRow[]> {
+  return queryDeviceRows(database, propertyId, [isAnyOf("devices.id", deviceIds)]);
+}
+
+export function listDeviceRowsByGatewayId(
+  database: Database,
+  propertyId: string,
+  gatewayDeviceIds: readonly string[],
+): Promise<DeviceRow[]> {
+  return queryDeviceRows(database, propertyId, [isAnyOf("devices.gatewayDeviceId", gatewayDeviceIds)]);
+}
+
+export function listSpaceDeviceRows(database: Database, propertyId: string, spaceId: string): Promise<DeviceRow[]> {
+  return queryDeviceRows(database, propertyId, [sql`devices.space_id = ${spaceId}`]);
+}
+
+/** The devices of the room and of every common area. */
+export function listGrantableDeviceRows(database: Database, propertyId: string, roomId: string): Promise<DeviceRow[]> {
+  return queryDeviceRows(database, propertyId, [sql`(spaces.kind = 'common' OR spaces.id = ${roomId})`]);
+}
+
+export function listRoomLockRows(
+  database: Database,
+  propertyId: string,
+  roomIds: readonly string[],
+): Promise<DeviceRow[]> {
+  return queryDeviceRows(database, propertyId, [sql`devices.type = 'lock'`, isAnyOf("devices.spaceId", roomIds)]);
+}
+
 interface DeviceListOptions {
   filter: DeviceFilter;
   spaceId?: string;

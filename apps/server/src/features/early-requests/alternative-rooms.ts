@@ -2,11 +2,11 @@ import type { AlternativeRoom } from "@innlatch/contracts";
 import { isRoomBlocked } from "@innlatch/domain";
 import { sortBy } from "es-toolkit";
 import type { Database } from "../../database/database";
+import { listRoomLockRows } from "../devices/device-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import { listRoomRows } from "../spaces/space-repository";
 import { getStayRow, listOverlappingStayRows } from "../stays/stay-repository";
 import { getEarlyRequestRow } from "./early-request-repository";
-import { listRoomLockRows } from "./request-detail-repository";
 import { toRoomAvailability } from "./room-availability";
 import { attachRoomReadiness } from "./room-readiness";
 

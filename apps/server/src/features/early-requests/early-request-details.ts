@@ -2,13 +2,14 @@ import type { EarlyRequest } from "@innlatch/contracts";
 import type { MessageChannel } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
+import { listRoomLockRows } from "../devices/device-repository";
 import { isTemplateDeliverable } from "../messages/message-service";
 import type { PropertyRow } from "../properties/property-repository";
 import { toStayReference } from "../stays/room-occupancy";
 import { listStayRowsById, type StayRow } from "../stays/stay-repository";
 import { listEventTemplateRows, type TemplateRow } from "../templates/template-repository";
 import type { EarlyRequestRow } from "./early-request-repository";
-import { listDecisionMessageRows, listRoomKeycodeRows, listRoomLockRows } from "./request-detail-repository";
+import { listDecisionMessageRows, listRoomKeycodeRows } from "./request-detail-repository";
 import { toRoomAvailability } from "./room-availability";
 import { attachRoomReadiness } from "./room-readiness";
 

@@ -2,16 +2,7 @@ import type { LockSyncStatus, MessageLog } from "@innlatch/contracts";
 import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
-import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
 import { IS_ACTIVE_KEYCODE } from "../keycodes/keycode-repository";
-
-export function listRoomLockRows(
-  database: Database,
-  propertyId: string,
-  roomIds: readonly string[],
-): Promise<DeviceRow[]> {
-  return queryDeviceRows(database, propertyId, [sql`devices.type = 'lock'`, isAnyOf("devices.spaceId", roomIds)]);
-}
 
 interface RoomKeycodeRow {
   stayId: string;

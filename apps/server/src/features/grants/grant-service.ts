@@ -1,14 +1,13 @@
 import type { Grant, GrantListQuery, LockSyncStatus, Page, UpdateGrantsBody } from "@innlatch/contracts";
 import { minBy } from "es-toolkit";
 import type { Database, Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { NotFoundError, ValidationError } from "../../http/errors";
 import { createOffsetPage } from "../../http/pagination";
 import { formatOptionalInstant } from "../../time/hotel-time";
 import type { Member } from "../auth/actor";
-import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
+import { listDeviceRowsById, type DeviceRow } from "../devices/device-repository";
 import { syncRoomKeycodes } from "../lock-sync/lock-sync-service";
 import { recordOperations } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
@@ -75,7 +74,7 @@ export async function listGrants(
 }
 
 async function getGrantableDevices(transaction: Transaction, stay: StayRow, deviceIds: string[]): Promise<DeviceRow[]> {
-  const devices = await queryDeviceRows(transaction, stay.propertyId, [isAnyOf("devices.id", deviceIds)]);
+  const devices = await listDeviceRowsById(transaction, stay.propertyId, deviceIds);
   const missingDeviceId = deviceIds.find((deviceId) => !devices.some((device) => device.id === deviceId));
   if (missingDeviceId !== undefined) {
     throw new NotFoundError("Device", missingDeviceId);

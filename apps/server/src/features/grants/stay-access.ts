@@ -1,8 +1,7 @@
 import { computeDeviceAccess, type DeviceAccess } from "@innlatch/domain";
 import { keyBy, sortBy } from "es-toolkit";
-import { sql } from "kysely";
 import type { Database } from "../../database/database";
-import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
+import { listGrantableDeviceRows, type DeviceRow } from "../devices/device-repository";
 import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import { listSpaceRowsById } from "../spaces/space-repository";
 import type { StayRow } from "../stays/stay-repository";
@@ -18,9 +17,7 @@ export interface StayDeviceAccess extends DeviceAccess {
 
 /** The stay's access to each device of its room and of the common areas. The room is first, then the entrances. */
 export async function listStayDeviceAccess(database: Database, stay: StayRow): Promise<StayDeviceAccess[]> {
-  const devices = await queryDeviceRows(database, stay.propertyId, [
-    sql`(spaces.kind = 'common' OR spaces.id = ${stay.roomId})`,
-  ]);
+  const devices = await listGrantableDeviceRows(database, stay.propertyId, stay.roomId);
   const spaceIds = devices.map((device) => device.spaceId);
   const spacesById = keyBy(await listSpaceRowsById(database, stay.propertyId, spaceIds), (space) => space.id);
   const grants = await listNamedGrantRows(database, { stayId: stay.id });

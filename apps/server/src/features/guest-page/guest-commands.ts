@@ -3,12 +3,11 @@ import { idSchema, type OperationError } from "@innlatch/contracts";
 import { COMMAND_ACTIONS, computeDeviceAccess, isActionSupported } from "@innlatch/domain";
 import { z } from "zod";
 import type { Database, Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
 import { hashToken } from "../../security/tokens";
 import { createGuestActor } from "../auth/actor";
 import { findCommandByIdempotencyKey, findCommandRow } from "../commands/command-repository";
 import { startCommand } from "../commands/command-service";
-import { queryDeviceRows, type DeviceRow } from "../devices/device-repository";
+import { listDeviceRowsById, type DeviceRow } from "../devices/device-repository";
 import { listGrantRows } from "../grants/grant-repository";
 import { recordOperation } from "../operations/record-operation";
 import { runGuestTransaction, type Guest } from "./guest-authentication";
@@ -45,7 +44,7 @@ async function findRefusalCause(
 async function startOrRefuseCommand(transaction: Transaction, guest: Guest, command: GuestCommand): Promise<string> {
   const { stay } = guest;
   const { formKey, deviceId, action, temperatureC } = command;
-  const [device] = await queryDeviceRows(transaction, stay.propertyId, [isAnyOf("devices.id", [deviceId])]);
+  const [device] = await listDeviceRowsById(transaction, stay.propertyId, [deviceId]);
   const error = device === undefined ? "access_denied" : await findRefusalCause(transaction, guest, device, command);
 
   // The key includes `error`, so a form that is resubmitted after access was withdrawn is refused and recorded.

@@ -1,13 +1,12 @@
 import type { CreatedSpace, CreateSpaceBody, Space, UpdateSpaceBody } from "@innlatch/contracts";
 import { expandRoomNames } from "@innlatch/domain";
 import type { Database, Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { ConflictError, ValidationError } from "../../http/errors";
 import type { Member } from "../auth/actor";
 import { removeDevices } from "../devices/device-administration";
-import { queryDeviceRows } from "../devices/device-repository";
+import { listSpaceDeviceRows } from "../devices/device-repository";
 import { deleteDeviceGrants } from "../grants/grant-repository";
 import { recordOperation, recordOperations } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
@@ -102,7 +101,7 @@ export function updateSpace(
     if (changedFields.includes("kind")) {
       // Otherwise other guests' keycodes and grants for a common area would apply to a guest room.
       await assertSpaceUnused(transaction, member.property, space);
-      const devices = await queryDeviceRows(transaction, propertyId, [isAnyOf("devices.spaceId", [spaceId])]);
+      const devices = await listSpaceDeviceRows(transaction, propertyId, spaceId);
       await deleteDeviceGrants(
         transaction,
         devices.map((device) => device.id),
@@ -124,7 +123,7 @@ export function deleteSpace(database: Database, member: Member, spaceId: string)
     const space = await getSpaceRow(transaction, member.propertyId, spaceId);
     await assertSpaceUnused(transaction, member.property, space);
 
-    const devices = await queryDeviceRows(transaction, member.propertyId, [isAnyOf("devices.spaceId", [spaceId])]);
+    const devices = await listSpaceDeviceRows(transaction, member.propertyId, spaceId);
     await removeDevices(transaction, member, devices);
     await updateSpaceRow(transaction, spaceId, { deletedAt: new Date() });
     await recordOperation(transaction, member, { action: "space_delete", spaceId });
