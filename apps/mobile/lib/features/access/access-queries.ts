@@ -12,6 +12,6 @@ export function defineGrantsQuery(stayId: string): QueryDefinition<Grant[]> {
 export function defineDeviceGuestsQuery(deviceId: string): PagedQueryDefinition<DeviceGuestPage> {
   return definePagedQuery({
     path: `/devices/${deviceId}/guests`,
-    dependsOn: ["grants", "keycodes", "stays", "devices"],
+    dependsOn: ["grants", "keycodes", "stays", "devices", "members"],
   });
 }

@@ -13,13 +13,13 @@ import { DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
 export function DeviceMenu({ device }: { device: Device }): ReactElement {
   const isAdmin = useIsAdmin();
   const { isGatewayConnected } = useProperty();
-  const [openSheet, setOpenSheet] = useState<"menu" | "removal" | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState<"menu" | "removal" | null>(null);
+  const closeSheet = (): void => setOpenSheetName(null);
   const deviceName = formatDeviceName(device);
   const space = { name: device.spaceName, kind: device.spaceKind };
   const isLock = device.type === "lock";
 
-  const removal = useApiMutation({
+  const mutation = useApiMutation({
     sendRequest: () => apiClient.delete(`/devices/${device.id}`),
     invalidates: DEVICE_WRITE_DEPENDENCIES,
     successMessage: `${deviceName} removed`,
@@ -30,11 +30,16 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
     },
   });
 
+  function openRemovalSheet(): void {
+    mutation.reset();
+    setOpenSheetName("removal");
+  }
+
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheet("menu")} />
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheetName("menu")} />
       <ActionSheet
-        isOpen={openSheet === "menu"}
+        isOpen={openSheetName === "menu"}
         onClose={closeSheet}
         title={deviceName}
         actions={[
@@ -55,18 +60,18 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
             icon: "trash-outline",
             isWrite: true,
             isDestructive: true,
-            onPress: () => setOpenSheet("removal"),
+            onPress: openRemovalSheet,
           },
         ]}
       />
       <ConfirmSheet
-        isOpen={openSheet === "removal"}
+        isOpen={openSheetName === "removal"}
         onClose={closeSheet}
         title={`Remove ${deviceName}?`}
         message={`${isLock ? "Guests' keycodes will be taken off this lock." : "Staff and guests won't be able to operate it."} Its history is kept.`}
         isDestructive
-        confirm={{ label: "Remove device", isLoading: removal.isPending, onPress: () => removal.mutate() }}
-        error={removal.error}
+        confirm={{ label: "Remove device", isLoading: mutation.isPending, onPress: () => mutation.mutate() }}
+        error={mutation.error}
       >
         {isLock && device.lastSeenAt !== null && !(device.online && isGatewayConnected) && (
           <InlineNotice

@@ -10,14 +10,15 @@ import { useDeviceCommand } from "./use-device-command";
 
 export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactElement {
   const command = useDeviceCommand(device.id);
-  const [isReasonSheetOpen, setIsReasonSheetOpen] = useState(false);
+  // A stay id rather than a flag, so that a sheet closed by a check-out does not reopen for the next occupant.
+  const [reasonStayId, setReasonStayId] = useState<string | null>(null);
   const occupant = device.currentStay?.status === "in_house" ? device.currentStay : null;
   // The bolt's position is unknown after a jam, so both actions are offered.
   const isLocked = device.state.isJammed ? undefined : device.state.isLocked;
 
   function requestCommand(body: CommandBody): void {
     if (body.action === "unlock" && occupant !== null && body.params?.reason === undefined) {
-      setIsReasonSheetOpen(true);
+      setReasonStayId(occupant.id);
     } else {
       command.send(body);
     }
@@ -58,8 +59,8 @@ export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactE
       {occupant && (
         <UnlockReasonSheet
           occupant={occupant}
-          isOpen={isReasonSheetOpen}
-          onClose={() => setIsReasonSheetOpen(false)}
+          isOpen={reasonStayId === occupant.id}
+          onClose={() => setReasonStayId(null)}
           onConfirm={(reason) => command.send({ action: "unlock", params: { reason } })}
         />
       )}

@@ -1,11 +1,9 @@
 import type { Stay } from "@innlatch/contracts";
 import { formatRoomName } from "@innlatch/domain";
-import { keepPreviousData } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
-import { usePagedQuery } from "@/lib/api";
+import type { ReactElement } from "react";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 import { formatRelativeDateTime, formatTime, useHotelNow } from "@/lib/time";
-import { OptionSheet, useDebouncedValue, type Option } from "@/lib/ui";
+import { OptionSheet, useOptionSearch, type Option } from "@/lib/ui";
 
 function toStayOption({ id, guestName, roomName, checkInAt, pendingEarlyRequestTime }: Stay, now: string): Option {
   const arrival = `${formatRoomName(roomName)} · ${formatRelativeDateTime(checkInAt, now)}`;
@@ -26,31 +24,18 @@ interface ArrivingStaySheetProps {
 
 export function ArrivingStaySheet({ isOpen, onClose, onSelect }: ArrivingStaySheetProps): ReactElement {
   const now = useHotelNow();
-  const [search, setSearch] = useState("");
-  const debouncedSearch = useDebouncedValue(search);
-  const query = usePagedQuery({
-    ...defineStaysQuery({ status: "booked", search: debouncedSearch || undefined }),
-    placeholderData: keepPreviousData,
-    enabled: isOpen,
-  });
-  const stays = query.data?.items ?? [];
-
-  function closeSheet(): void {
-    setSearch("");
-    onClose();
-  }
+  const searchProps = useOptionSearch({ isOpen, onClose }, (search) => defineStaysQuery({ status: "booked", search }));
+  const stays = searchProps.query.data?.items ?? [];
 
   return (
     <OptionSheet
       isOpen={isOpen}
-      onClose={closeSheet}
+
       title="Who is asking?"
-      query={query}
-      search={{ value: search, onChange: setSearch }}
+      {...searchProps}
       options={stays.map((stay) => toStayOption(stay, now))}
       value={null}
       onChange={(stayId) => onSelect(stays.find((stay) => stay.id === stayId) ?? null)}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
       emptyMessage="No upcoming stays. Add the stay first, under Stays."
     />
   );

@@ -16,7 +16,13 @@ import {
 } from "@/lib/api";
 
 const ROOM_DEPENDENCIES: readonly QueryDependency[] = ["early_requests", "stays", "spaces", "devices"];
-const REQUEST_DEPENDENCIES: readonly QueryDependency[] = [...ROOM_DEPENDENCIES, "keycodes", "messages", "templates"];
+const REQUEST_DEPENDENCIES: readonly QueryDependency[] = [
+  ...ROOM_DEPENDENCIES,
+  "keycodes",
+  "messages",
+  "templates",
+  "members",
+];
 
 export function defineEarlyRequestsQuery(
   params: Partial<EarlyRequestListQuery>,

@@ -5,12 +5,11 @@ import {
   formatSpaceName,
   getSpaceIconName,
 } from "@innlatch/domain";
-import { keepPreviousData, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
-import { useApiQuery, usePagedQuery } from "@/lib/api";
+import type { ReactElement } from "react";
+import { useApiQuery } from "@/lib/api";
 import { ROLE_LABELS } from "@/lib/session";
 import { formatDateRange } from "@/lib/time";
-import { useDebouncedValue } from "@/lib/ui";
+import { useOptionSearch } from "@/lib/ui";
 import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
@@ -28,12 +27,6 @@ const ACTOR_TYPE_OPTIONS: FilterOption[] = [
     icon: "hardware-chip-outline",
   },
 ];
-
-function loadNextPage(query: UseInfiniteQueryResult): void {
-  if (query.hasNextPage && !query.isFetching) {
-    void query.fetchNextPage();
-  }
-}
 
 export function UserFilterSheet(props: FilterSheetProps): ReactElement {
   const query = useApiQuery({ ...defineActorsQuery(), enabled: props.isOpen });
@@ -58,52 +51,22 @@ export function SpaceFilterSheet(props: FilterSheetProps): ReactElement {
 }
 
 export function DeviceFilterSheet(props: FilterSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText) || undefined;
-  const query = usePagedQuery({
-    ...defineDevicesQuery({ search, spaceId: props.filter.spaceId }),
-    enabled: props.isOpen,
-    placeholderData: keepPreviousData,
-  });
-  const options = query.data?.items.map((device): FilterOption => ({
+  const searchProps = useOptionSearch(props, (search) => defineDevicesQuery({ search, spaceId: props.filter.spaceId }));
+  const options = searchProps.query.data?.items.map((device): FilterOption => ({
     params: { deviceId: device.id },
     label: formatDeviceName(device),
     icon: `${DEVICE_ICON_NAMES[device.type]}-outline`,
   }));
-  return (
-    <FilterOptionSheet
-      {...props}
-      anyLabel="Any device"
-      options={options}
-      query={query}
-      search={{ value: searchText, onChange: setSearchText }}
-      onEndReached={() => loadNextPage(query)}
-    />
-  );
+  return <FilterOptionSheet {...props} anyLabel="Any device" options={options} {...searchProps} />;
 }
 
 export function StayFilterSheet(props: FilterSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText) || undefined;
-  const query = usePagedQuery({
-    ...defineStaysQuery({ search }),
-    enabled: props.isOpen,
-    placeholderData: keepPreviousData,
-  });
-  const options = query.data?.items.map((stay): FilterOption => ({
+  const searchProps = useOptionSearch(props, (search) => defineStaysQuery({ search }));
+  const options = searchProps.query.data?.items.map((stay): FilterOption => ({
     params: { stayId: stay.id },
     label: stay.guestName,
     description: joinPhrases([formatRoomName(stay.roomName), formatDateRange(stay.checkInAt, stay.checkOutAt)]),
     icon: "bed-outline",
   }));
-  return (
-    <FilterOptionSheet
-      {...props}
-      anyLabel="Any stay"
-      options={options}
-      query={query}
-      search={{ value: searchText, onChange: setSearchText }}
-      onEndReached={() => loadNextPage(query)}
-    />
-  );
+  return <FilterOptionSheet {...props} anyLabel="Any stay" options={options} {...searchProps} />;
 }

@@ -64,7 +64,7 @@ interface VerificationSheetProps extends Omit<SheetProps, "title"> {
   verification: Verification;
 }
 
-export function VerificationSheet({ verification, ...sheetProps }: VerificationSheetProps): ReactElement {
+export function VerificationSheet({ verification, isOpen, onClose }: VerificationSheetProps): ReactElement {
   const isAdmin = useIsAdmin();
   const { title, tone, icon, description } = summarizeVerification(verification, useHotelNow());
   const mutation = useApiMutation({
@@ -74,6 +74,12 @@ export function VerificationSheet({ verification, ...sheetProps }: VerificationS
     hasInlineError: true,
   });
   const isRunning = verification.isRunning || mutation.isPending;
+
+  function closeSheet(): void {
+    mutation.reset();
+    onClose();
+  }
+
   const verifyButton = isAdmin && (
     <Button
       label={isRunning ? "Verifying" : "Verify now"}
@@ -85,7 +91,7 @@ export function VerificationSheet({ verification, ...sheetProps }: VerificationS
   );
 
   return (
-    <BottomSheet {...sheetProps} title={title} footer={verifyButton}>
+    <BottomSheet isOpen={isOpen} onClose={closeSheet} title={title} footer={verifyButton}>
       <InlineNotice tone={tone} icon={icon} message={description} />
       <FirstViolation verification={verification} />
       <Text variant="caption" color="muted">

@@ -4,13 +4,15 @@ import { defineAllItemsQuery, defineQuery, type QueryDefinition, type QueryDepen
 /** What issuing, resending or revoking a keycode can alter. */
 export const KEYCODE_WRITE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "messages", "operations"];
 
+const KEYCODE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "devices", "members"];
+
 /** Newest first. */
 export function defineKeycodesQuery(stayId: string): QueryDefinition<Keycode[]> {
-  return defineAllItemsQuery({ path: "/keycodes", params: { stayId }, dependsOn: ["keycodes", "devices"] });
+  return defineAllItemsQuery({ path: "/keycodes", params: { stayId }, dependsOn: KEYCODE_DEPENDENCIES });
 }
 
 export function defineKeycodeQuery(keycodeId: string): QueryDefinition<Keycode> {
-  return defineQuery({ path: `/keycodes/${keycodeId}`, dependsOn: ["keycodes", "devices"] });
+  return defineQuery({ path: `/keycodes/${keycodeId}`, dependsOn: KEYCODE_DEPENDENCIES });
 }
 
 export function defineKeycodeOptionsQuery(stayId: string): QueryDefinition<KeycodeOptions> {

@@ -99,6 +99,7 @@ export function SetupChecklist(props: SetupChecklistProps): ReactElement | null 
             tone={step === nextStep ? "primary" : "neutral"}
             title={step.title}
             subtitle={step.hint}
+            isWrite
             onPress={() => router.push(step.href)}
           />
         ),

@@ -34,7 +34,7 @@ function DeletionRow({ stay, onOpenSheet }: { stay: Stay; onOpenSheet: (name: Sh
       tone="warning"
       title="Data deletion requested"
       subtitle={hasStayEnded(stay.status) ? "Waiting for an admin to confirm" : "An admin confirms after the stay"}
-      {...(isAdmin && { trailingIcon: "chevron-forward", onPress: () => onOpenSheet("erasure") })}
+      {...(isAdmin && { trailingIcon: "chevron-forward", isWrite: true, onPress: () => onOpenSheet("erasure") })}
     />
   );
 }

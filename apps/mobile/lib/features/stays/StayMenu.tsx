@@ -13,15 +13,15 @@ function openExternalApp(url: string): Promise<void> {
 
 /** The header's overflow button and its actions. */
 export function StayMenu({ stay }: { stay: Stay }): ReactElement {
-  const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | null>(null);
+  const [openSheetName, setOpenSheetName] = useState<"menu" | "cancel" | null>(null);
   const { guestPhone, guestEmail } = stay;
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setOpenSheetName(null);
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheet("menu")} />
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setOpenSheetName("menu")} />
       <ActionSheet
-        isOpen={openSheet === "menu"}
+        isOpen={openSheetName === "menu"}
         onClose={closeSheet}
         title={stay.guestName}
         actions={[
@@ -43,11 +43,11 @@ export function StayMenu({ stay }: { stay: Stay }): ReactElement {
             icon: "close-circle-outline",
             isDestructive: true,
             isWrite: true,
-            onPress: () => setOpenSheet("cancel"),
+            onPress: () => setOpenSheetName("cancel"),
           },
         ]}
       />
-      <EndStaySheet stay={stay} transition="cancel" isOpen={openSheet === "cancel"} onClose={closeSheet} />
+      <EndStaySheet stay={stay} transition="cancel" isOpen={openSheetName === "cancel"} onClose={closeSheet} />
     </>
   );
 }
