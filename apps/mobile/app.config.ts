@@ -5,6 +5,14 @@ const APP_ID = "com.innlatch.staff";
 const BRAND_COLOR = "#1e40af";
 const FACE_ID_PERMISSION = "Innlatch uses Face ID so that only you can open doors and see guests' details.";
 
+/** Apple does not reliably read the privacy manifests of static libraries, so the app repeats their reason codes. */
+const REASONS_BY_API_CATEGORY = {
+  DiskSpace: ["E174.1", "85F4.1"],
+  FileTimestamp: ["C617.1", "3B52.1"],
+  SystemBootTime: ["35F9.1"],
+  UserDefaults: ["CA92.1"],
+};
+
 function readApiBaseUrl(): string {
   const value: unknown = process.env.INNLATCH_API_URL;
   const result = z.url({ protocol: /^https$/ }).safeParse(value);
@@ -24,7 +32,18 @@ export default function createConfig(): ExpoConfig {
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
-    ios: { bundleIdentifier: APP_ID, buildNumber: "1", config: { usesNonExemptEncryption: false } },
+    primaryColor: BRAND_COLOR,
+    ios: {
+      bundleIdentifier: APP_ID,
+      buildNumber: "1",
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: {
+        NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        })),
+      },
+    },
     android: {
       package: APP_ID,
       versionCode: 1,
@@ -57,7 +76,10 @@ export default function createConfig(): ExpoConfig {
       ["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
       "expo-background-task",
       "expo-font",
-      "expo-localization",
+      // The app is in English, so a phone set to a right-to-left language must not mirror it.
+      ["expo-localization", { supportsRTL: false }],
+      // An app built with Xcode 27 does not launch without the scene life cycle.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ],
     extra: { apiBaseUrl: readApiBaseUrl() },
   };
