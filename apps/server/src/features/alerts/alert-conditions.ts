@@ -3,6 +3,7 @@ import { minBy } from "es-toolkit";
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../time/date-arithmetic";
 import { MIN_OUTAGE_DURATION_MS } from "../gateways/gateway-recovery-repository";
 import type { GatewayRow } from "../gateways/gateway-repository";
+import { isGatewayConnected } from "../gateways/gateway-status";
 import type { StayRow } from "../stays/stay-repository";
 import type { AlertContent, AlertRow } from "./alert-repository";
 import type {
@@ -60,17 +61,12 @@ function createOutageValues(offlineSince: Date): Partial<AlertCondition> {
   return { referenceTime: offlineSince, dueAt: addMilliseconds(offlineSince, MIN_OUTAGE_DURATION_MS) };
 }
 
-export function isGatewayConnected({ gateway }: AlertState): boolean {
-  return gateway !== undefined && gateway.connectionId !== null;
-}
-
-function listGatewayConditions(state: AlertState): AlertCondition[] {
-  const { propertyId, gateway, lockSyncs } = state;
+function listGatewayConditions({ propertyId, gateway, lockSyncs }: AlertState): AlertCondition[] {
   const waitingSyncs = lockSyncs.filter(({ status }) => status === "pending" || status === "removing");
   // A property whose gateway was unpaired is in an outage only while keycodes wait for one.
   const oldestSync = minBy(waitingSyncs, (lockSync) => lockSync.statusChangedAt.getTime());
   const offlineSince = gateway?.lastSeenAt ?? gateway?.pairedAt ?? oldestSync?.statusChangedAt;
-  if (isGatewayConnected(state) || offlineSince === undefined) {
+  if (isGatewayConnected(gateway) || offlineSince === undefined) {
     return [];
   }
   const affectedIds = waitingSyncs.map((lockSync) => lockSync.keycodeId);

@@ -1,12 +1,7 @@
 import { groupBy, isEqual, minBy, partition } from "es-toolkit";
 import { addMilliseconds } from "../../time/date-arithmetic";
-import {
-  isGatewayConnected,
-  listAlertConditions,
-  SYNC_GRACE_PERIOD_MS,
-  type AlertCondition,
-  type AlertState,
-} from "./alert-conditions";
+import { isGatewayConnected } from "../gateways/gateway-status";
+import { listAlertConditions, SYNC_GRACE_PERIOD_MS, type AlertCondition, type AlertState } from "./alert-conditions";
 import type { AlertContent } from "./alert-repository";
 
 export interface AlertPlan {
@@ -26,7 +21,7 @@ function deferDuringGatewayOutage(state: AlertState, condition: AlertCondition):
   if (!condition.dependsOnGateway) {
     return [condition];
   }
-  if (!isGatewayConnected(state)) {
+  if (!isGatewayConnected(state.gateway)) {
     return [];
   }
   const gracePeriodEnd = state.gatewayRecoveredAt && addMilliseconds(state.gatewayRecoveredAt, SYNC_GRACE_PERIOD_MS);

@@ -8,6 +8,7 @@ import { addMilliseconds } from "../../time/date-arithmetic";
 import type { Actor, Member } from "../auth/actor";
 import { getDeviceRow, type DeviceRow } from "../devices/device-repository";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
+import { isGatewayConnected } from "../gateways/gateway-status";
 import { getOperation } from "../operations/operation-service";
 import { recordOperation } from "../operations/record-operation";
 import { findInHouseStayRow } from "../stays/stay-repository";
@@ -54,7 +55,7 @@ export async function startCommand(transaction: Transaction, actor: Actor, comma
     at: now,
     expiresAt: addMilliseconds(now, COMMAND_TIMEOUT_MS),
     isPending: true,
-    error: gateway?.connectionId ? null : "gateway_offline",
+    error: isGatewayConnected(gateway) ? null : "gateway_offline",
   });
   await publishIds(transaction, actor.propertyId, "commands_created", [operationId]);
   return operationId;

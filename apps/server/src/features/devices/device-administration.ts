@@ -6,6 +6,7 @@ import { publishEntityChange } from "../../events/property-events";
 import { ValidationError } from "../../http/errors";
 import type { Member } from "../auth/actor";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
+import { isGatewayConnected } from "../gateways/gateway-status";
 import { deleteDeviceGrants } from "../grants/grant-repository";
 import { listPendingLockOperationIds, reassignLockSyncs } from "../lock-sync/lock-sync-repository";
 import { syncPropertyKeycodes } from "../lock-sync/lock-sync-service";
@@ -103,7 +104,7 @@ export async function removeDevices(
 
   const gateway = await findGatewayByProperty(transaction, member.propertyId);
   const unreachableIds = devices
-    .filter((device) => !device.online || !gateway?.connectionId)
+    .filter((device) => !device.online || !isGatewayConnected(gateway))
     .map((device) => device.id);
   const operationIds = await listPendingLockOperationIds(transaction, unreachableIds);
   await finishOperations(

@@ -9,7 +9,7 @@ import { generateToken, hashToken } from "../../security/tokens";
 import type { ServerContext } from "../../server-context";
 import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
 import { formatInstant } from "../../time/hotel-time";
-import type { Member } from "../auth/actor";
+import { createMemberActor, type Member } from "../auth/actor";
 import { markUnknownSlots } from "../lock-sync/lock-sync-repository";
 import { recordOperation } from "../operations/record-operation";
 import { getPropertyRow } from "../properties/property-repository";
@@ -85,7 +85,7 @@ export async function pairGateway(
     await deleteGateway(transaction, propertyId);
     await markUnknownSlots(transaction, propertyId);
     const gateway = await insertGateway(transaction, { propertyId, secretHash: hashToken(secret), publicKey });
-    await recordOperation(transaction, { type: "member", id: createdBy, propertyId }, { action: "gateway_pair" });
+    await recordOperation(transaction, createMemberActor({ id: createdBy, propertyId }), { action: "gateway_pair" });
     await publishEntityChange(transaction, propertyId, ["property"]);
     const property = await getPropertyRow(transaction, propertyId);
     return { gatewayId: gateway.id, propertyName: property.name, secret };

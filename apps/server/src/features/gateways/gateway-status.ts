@@ -15,6 +15,11 @@ import {
   type GatewayRow,
 } from "./gateway-repository";
 
+/** `gateway` is undefined for a property that has none paired. */
+export function isGatewayConnected(gateway: Pick<GatewayRow, "connectionId"> | undefined): boolean {
+  return gateway !== undefined && gateway.connectionId !== null;
+}
+
 /** Makes `connectionId` the gateway's only current connection. */
 export async function markGatewayConnected(
   transaction: Transaction,

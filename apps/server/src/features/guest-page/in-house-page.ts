@@ -3,6 +3,7 @@ import type { Database } from "../../database/database";
 import type { Notice } from "../../web-pages/templates";
 import type { CommandRow } from "../commands/command-repository";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
+import { isGatewayConnected } from "../gateways/gateway-status";
 import { listStayDeviceAccess } from "../grants/stay-access";
 import { renderDeviceSections } from "./device-sections";
 import { renderDoorSection } from "./door-section";
@@ -54,7 +55,7 @@ export async function createInHouseContent(
     notices: [
       isDenied ? ACCESS_DENIED_NOTICE : null,
       isOverdue ? OVERDUE_NOTICE : null,
-      devices.length > 0 && !gateway?.connectionId ? GATEWAY_OFFLINE_NOTICE : null,
+      devices.length > 0 && !isGatewayConnected(gateway) ? GATEWAY_OFFLINE_NOTICE : null,
     ],
     sections: [renderDeviceSections(guest, devices, isDenied ? undefined : command), renderDoorSection(accessList)],
     refresh: command?.result === "pending" ? getCommandRefresh(guest, command) : undefined,

@@ -13,6 +13,7 @@ import { formatInstant, formatOptionalInstant, toHotelTime } from "../../time/ho
 import { createMemberActor, type Member } from "../auth/actor";
 import { getAccount } from "../auth/authentication";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
+import { isGatewayConnected } from "../gateways/gateway-status";
 import { insertMember } from "../members/member-repository";
 import { recordOperation } from "../operations/record-operation";
 import { insertDefaultTemplates } from "../templates/template-repository";
@@ -31,7 +32,7 @@ export async function getProperty(database: Database, property: PropertyRow): Pr
     ...property,
     utcOffsetMinutes: toHotelTime(new Date(), property.timeZone).offset,
     gatewayId: gateway?.id ?? null,
-    isGatewayConnected: gateway !== undefined && gateway.connectionId !== null,
+    isGatewayConnected: isGatewayConnected(gateway),
     gatewayLastSeenAt: formatOptionalInstant(gateway?.lastSeenAt ?? null, property.timeZone),
     createdAt: formatInstant(property.createdAt, property.timeZone),
   };
