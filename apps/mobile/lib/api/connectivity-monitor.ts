@@ -2,7 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { apiClient } from "./client";
 import { getIsOnline, useConnectivityStore } from "./connectivity-store";
 
-export const PROBE_INTERVAL_MS = 3000;
+const PROBE_INTERVAL_MS = 3000;
 
 /** Tracks NetInfo, and probes GET /health while the app is offline. Returns the function that stops both. */
 export function startConnectivityMonitor(): () => void {

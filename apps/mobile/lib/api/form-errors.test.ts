@@ -23,3 +23,13 @@ it.each([
 
   expect(form.getFieldState(fieldName).error.message).toBe(expectedMessage);
 });
+
+it("sets a conflict on the field that fieldByErrorCode gives for its code", () => {
+  const form = createFormControl({ defaultValues: { email: "" } });
+
+  setFormErrors(form, new ApiError({ message: "Technical message", code: "member_exists" }), {
+    member_exists: "email",
+  });
+
+  expect([form.getFieldState("email").invalid, form.getFieldState("root").invalid]).toEqual([true, false]);
+});

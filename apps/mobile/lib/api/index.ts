@@ -1,4 +1,4 @@
-export { ApiError, getErrorDetails, hasErrorCode, isConnectivityError } from "./api-error";
+export { ApiError, getErrorDetails, hasErrorCode } from "./api-error";
 export { apiClient, getSessionHeaders } from "./client";
 export { useIsOnline } from "./connectivity-store";
 export { formatBookingMessage, formatOccupantMessage, getErrorMessage } from "./error-messages";

@@ -1,3 +1,4 @@
 export * from "./format-count";
 export * from "./format-list";
+export * from "./join-phrases";
 export * from "./search-text";

@@ -1,8 +1,10 @@
 import { formatCount } from "@/lib/text";
-import { countCalendarDays, countElapsedMinutes, countNights, parseLocalTime } from "./hotel-time";
+import { countCalendarDays, countElapsedMinutes, countNights, MINUTE_MS, parseLocalTime } from "./hotel-time";
 
+const SECOND_MS = 1000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 const DAY_NAME_BY_OFFSET: Partial<Record<number, string>> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
@@ -50,6 +52,19 @@ export function formatShortDateTime(value: string, now: string): string {
   return localTime.format(localTime.isSame(parseLocalTime(now), "year") ? "D MMM, HH:mm" : "D MMM YYYY, HH:mm");
 }
 
+/** "08:02" today, "Thu 23:14" within a week, and otherwise "3 June" or "3 June 2026". */
+export function formatCompactTime(instant: string, now: string): string {
+  const dayCount = countCalendarDays(instant, now);
+  if (dayCount <= 0) {
+    return formatTime(instant);
+  }
+  const localTime = parseLocalTime(instant);
+  if (dayCount < DAYS_PER_WEEK) {
+    return localTime.format("ddd HH:mm");
+  }
+  return localTime.format(localTime.isSame(parseLocalTime(now), "year") ? "D MMM" : "D MMM YYYY");
+}
+
 /** "10 June", "10–12 June", "30 June – 2 July" or "30 December 2026 – 2 January 2027" */
 export function formatDateRange(startValue: string, endValue: string): string {
   const start = parseLocalTime(startValue);
@@ -78,6 +93,17 @@ export function formatDuration(totalMinutes: number): string {
     return `${minutes} min`;
   }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "0.4 s", "42 s", "2 h 30 min" or "3 days" */
+export function formatElapsedTime(durationMs: number): string {
+  if (durationMs < MINUTE_MS) {
+    const seconds = Math.max(durationMs / SECOND_MS, 0.1);
+    return `${Number(seconds.toPrecision(seconds < 1 ? 1 : 2))} s`;
+  }
+  return durationMs < 2 * DAY_MS
+    ? formatDuration(Math.round(durationMs / MINUTE_MS))
+    : formatCount(Math.round(durationMs / DAY_MS), "day");
 }
 
 /** "just now", "25 min ago", "1 h ago" or "3 days ago" */

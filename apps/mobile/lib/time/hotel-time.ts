@@ -13,6 +13,8 @@ dayjs.updateLocale("en", {
   monthsShort: ["Jan", "Feb", "March", "April", "May", "June", "July", "Aug", "Sept", "Oct", "Nov", "Dec"],
 });
 
+export const MINUTE_MS = 60_000;
+
 const LOCAL_PART_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
 const LOCAL_DATE_TIME_FORMAT = "YYYY-MM-DDTHH:mm";
 
@@ -65,4 +67,9 @@ export function countNights(checkInAt: string, checkOutAt: string): number {
 /** Counts elapsed minutes. Both values must be instants with an offset. */
 export function countElapsedMinutes(startInstant: string, endInstant: string): number {
   return dayjs.utc(Date.parse(endInstant)).diff(Date.parse(startInstant), "minute");
+}
+
+/** Both values must be instants with an offset. */
+export function isBefore(firstInstant: string, secondInstant: string): boolean {
+  return Date.parse(firstInstant) < Date.parse(secondInstant);
 }

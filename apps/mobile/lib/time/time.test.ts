@@ -1,6 +1,7 @@
 import {
   formatDateRange,
   formatDuration,
+  formatElapsedTime,
   formatNightCount,
   formatRelativeDateTime,
   formatShortDateTime,
@@ -75,4 +76,14 @@ it.each([
   [150, "2 h 30 min"],
 ])("formatDuration formats %i minutes as %s", (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
+});
+
+it.each([
+  [12, "0.1 s"],
+  [1240, "1.2 s"],
+  [10_180, "10 s"],
+  [9_000_000, "2 h 30 min"],
+  [260_000_000, "3 days"],
+])("formatElapsedTime formats %i ms as %s", (durationMs, expectedText) => {
+  expect(formatElapsedTime(durationMs)).toBe(expectedText);
 });

@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { useProperty } from "@/lib/session/property-context";
-import { toHotelInstant } from "./hotel-time";
+import { MINUTE_MS, toHotelInstant } from "./hotel-time";
 
-const MINUTE_MS = 60_000;
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
 function subscribeToClock(onTick: () => void): () => void {

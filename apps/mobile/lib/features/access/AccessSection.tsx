@@ -1,8 +1,9 @@
 import type { Grant, Stay } from "@innlatch/contracts";
-import { DEVICE_ICON_NAMES, formatRoomName, hasStayEnded } from "@innlatch/domain";
-import { router } from "expo-router";
+import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
+import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
+import { openNewDevice } from "@/lib/features/devices/device-navigation";
 import { useIsAdmin } from "@/lib/session";
 import { EmptyState, InlineNotice, QueryContent, SectionHeader, SkeletonRows } from "@/lib/ui";
 import { defineGrantsQuery } from "./access-queries";
@@ -11,12 +12,12 @@ import { EndedAccess } from "./EndedAccess";
 import { GrantGroup } from "./GrantGroup";
 import { GrantRow } from "./GrantRow";
 
-function NoDevicesState({ stay }: { stay: Stay }): ReactElement {
+function NoGrantsState({ stay }: { stay: Stay }): ReactElement {
   const isAdmin = useIsAdmin();
   const addAction = {
     label: "Add device",
     isWrite: true,
-    onPress: () => router.push(`/devices/new?spaceId=${stay.roomId}`),
+    onPress: () => openNewDevice(stay.roomId),
   };
   return (
     <EmptyState
@@ -31,7 +32,7 @@ function NoDevicesState({ stay }: { stay: Stay }): ReactElement {
 
 function GrantSwitches({ stay, grants }: { stay: Stay; grants: Grant[] }): ReactElement {
   if (grants.length === 0) {
-    return <NoDevicesState stay={stay} />;
+    return <NoGrantsState stay={stay} />;
   }
   const roomGrants = grants.filter((grant) => grant.spaceKind === "room");
   const amenityGrants = grants.filter((grant) => grant.spaceKind === "common");
@@ -53,7 +54,7 @@ function GrantSwitches({ stay, grants }: { stay: Stay; grants: Grant[] }): React
             stay={stay}
             grants={[grant]}
             title={grant.deviceName}
-            icon={`${DEVICE_ICON_NAMES[grant.deviceType]}-outline`}
+            icon={getDeviceIcon(grant.deviceType)}
           />
         ))}
       </GrantGroup>

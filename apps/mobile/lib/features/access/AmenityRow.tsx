@@ -1,8 +1,10 @@
 import type { Grant, Stay } from "@innlatch/contracts";
-import { DEVICE_ICON_NAMES, formatDeviceName, getSpaceIconName } from "@innlatch/domain";
+import { formatDeviceName } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
+import { getSpaceIcon } from "@/lib/features/spaces/space-icon";
 import { DURATION_MS, RADIUS, SPACING, useTheme } from "@/lib/theme";
 import { GrantRow } from "./GrantRow";
 
@@ -24,7 +26,7 @@ export function AmenityRow({ stay, name, grants }: AmenityRowProps): ReactElemen
         stay={stay}
         grants={grants}
         title={name}
-        icon={`${getSpaceIconName({ name, kind: "common" })}-outline`}
+        icon={getSpaceIcon({ name, kind: "common" })}
         expansion={expansion}
       />
       {expansion?.isExpanded && (
@@ -39,7 +41,7 @@ export function AmenityRow({ stay, name, grants }: AmenityRowProps): ReactElemen
               grants={[grant]}
               title={grant.deviceName}
               label={formatDeviceName({ ...grant, name: grant.deviceName })}
-              icon={`${DEVICE_ICON_NAMES[grant.deviceType]}-outline`}
+              icon={getDeviceIcon(grant.deviceType)}
             />
           ))}
         </Animated.View>

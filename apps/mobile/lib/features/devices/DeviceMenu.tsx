@@ -1,9 +1,10 @@
 import type { Device } from "@innlatch/contracts";
-import { formatDeviceName, formatSpaceName, getSpaceIconName } from "@innlatch/domain";
+import { formatDeviceName, formatSpaceName } from "@innlatch/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { apiClient, useApiMutation } from "@/lib/api";
 import { openHistory } from "@/lib/features/history/history-navigation";
+import { getSpaceIcon } from "@/lib/features/spaces/space-icon";
 import { openSpace } from "@/lib/features/spaces/space-navigation";
 import { goBack } from "@/lib/navigation/go-back";
 import { useIsAdmin, useProperty } from "@/lib/session";
@@ -45,7 +46,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
         actions={[
           {
             label: `Open ${formatSpaceName(space)}`,
-            icon: `${getSpaceIconName(space)}-outline`,
+            icon: getSpaceIcon(space),
             onPress: () => openSpace(device.spaceId),
           },
           { label: "History", icon: "time-outline", onPress: () => openHistory({ deviceId: device.id }) },

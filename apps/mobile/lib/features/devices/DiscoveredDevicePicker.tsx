@@ -1,11 +1,10 @@
 import type { DiscoveredDevice } from "@innlatch/contracts";
-import { DEVICE_ICON_NAMES } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { useProperty } from "@/lib/session";
 import { formatCount } from "@/lib/text";
 import { InlineNotice, MenuRow, OptionSheet, RowGroup } from "@/lib/ui";
-import { DEVICE_TYPE_LABELS, getStateAppearance } from "./device-appearance";
+import { DEVICE_TYPE_LABELS, getDeviceIcon, getStateAppearance } from "./device-appearance";
 import { defineDiscoveredDevicesQuery } from "./device-queries";
 
 interface DiscoveredDevicePickerProps {
@@ -57,7 +56,7 @@ export function DiscoveredDevicePicker({ gatewayDeviceId, onPick }: DiscoveredDe
           value: device.gatewayDeviceId,
           label: device.gatewayDeviceId,
           description: `${DEVICE_TYPE_LABELS[device.type]} · ${device.online ? getStateAppearance(device).label : "Offline"}`,
-          icon: `${DEVICE_ICON_NAMES[device.type]}-outline` as const,
+          icon: getDeviceIcon(device.type),
         }))}
         value={gatewayDeviceId}
         onChange={pickDevice}

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { createDeviceBodySchema, type CreateDeviceBody, type Device, type DiscoveredDevice } from "@innlatch/contracts";
-import { DEFAULT_DEVICE_NAMES, DEVICE_ICON_NAMES, DEVICE_TYPES, formatDeviceName } from "@innlatch/domain";
+import { DEFAULT_DEVICE_NAMES, DEVICE_TYPES, formatDeviceName } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { apiClient, getErrorMessage, hasErrorCode, setFormErrors, useApiMutation, useApiQuery } from "@/lib/api";
+import { apiClient, setFormErrors, useApiMutation, useApiQuery } from "@/lib/api";
 import { NoSpacesState } from "@/lib/features/spaces/NoSpacesState";
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { SpaceSelectField } from "@/lib/features/spaces/SpaceSelectField";
@@ -20,7 +20,7 @@ import {
   StackScreen,
   Text,
 } from "@/lib/ui";
-import { DEVICE_TYPE_LABELS } from "./device-appearance";
+import { DEVICE_TYPE_LABELS, getDeviceIcon } from "./device-appearance";
 import { DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
 import { DiscoveredDevicePicker } from "./DiscoveredDevicePicker";
 
@@ -39,13 +39,7 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
     invalidates: DEVICE_WRITE_DEPENDENCIES,
     successMessage: (device) => `${formatDeviceName(device)} added`,
     hasInlineError: true,
-    onError(error) {
-      if (hasErrorCode(error, "device_id_in_use")) {
-        form.setError("gatewayDeviceId", { message: getErrorMessage(error) });
-      } else {
-        setFormErrors(form, error);
-      }
-    },
+    onError: (error) => setFormErrors(form, error, { device_id_in_use: "gatewayDeviceId" }),
   });
 
   function startNextDevice(device: Device): void {
@@ -96,7 +90,7 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
             key={type}
             role="radio"
             label={DEVICE_TYPE_LABELS[type]}
-            icon={`${DEVICE_ICON_NAMES[type]}-outline`}
+            icon={getDeviceIcon(type)}
             isSelected={type === selectedType}
             onPress={() => form.setValue("type", type, USER_EDIT)}
           />

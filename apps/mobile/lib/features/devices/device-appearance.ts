@@ -17,6 +17,10 @@ export interface DeviceAppearance {
   tone: Tone;
 }
 
+export function getDeviceIcon(type: DeviceType): IconName {
+  return `${DEVICE_ICON_NAMES[type]}-outline`;
+}
+
 /** The last reported state, whether or not the device is reachable now. */
 export function getStateAppearance({ type, state }: Pick<Device, "type" | "state">): DeviceAppearance {
   const icon = DEVICE_ICON_NAMES[type];
@@ -34,7 +38,7 @@ export function getStateAppearance({ type, state }: Pick<Device, "type" | "state
   if (state.isOn) {
     return { label: "On", icon, tone: type === "light" ? "warning" : "primary" };
   }
-  return { label: state.isOn === false ? "Off" : "State unknown", icon: `${icon}-outline`, tone: "neutral" };
+  return { label: state.isOn === false ? "Off" : "State unknown", icon: getDeviceIcon(type), tone: "neutral" };
 }
 
 export function getDeviceAppearance(device: Device): DeviceAppearance {

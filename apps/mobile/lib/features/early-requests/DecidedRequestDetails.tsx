@@ -5,7 +5,7 @@ import { useProperty } from "@/lib/session";
 import { useHotelNow } from "@/lib/time";
 import { Button, Text } from "@/lib/ui";
 import { isKeycodeMissing, listDecisionChecks } from "./decision-outcomes";
-import { formatDeclineReason } from "./request-wording";
+import { formatDeclineReason } from "./request-text";
 import { RequestCheckList } from "./RequestCheckList";
 
 export function DecidedRequestDetails({ request }: { request: EarlyRequest }): ReactElement {

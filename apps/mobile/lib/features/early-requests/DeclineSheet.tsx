@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { declineEarlyRequestBodySchema } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { formatChannelNames } from "@/lib/features/messages/message-text";
 import { formatTime } from "@/lib/time";
 import { Chip, ChipRow, ConfirmSheet, ErrorNotice, FormTextField } from "@/lib/ui";
-import { formatChannelNames } from "./decision-outcomes";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
 import type { RequestProps } from "./use-request-actions";
 

@@ -5,7 +5,7 @@ import { formatTime, useHotelNow } from "@/lib/time";
 import { Card, Column, IconButton, Row, SkeletonShape, Text } from "@/lib/ui";
 import { DecidedRequestDetails } from "./DecidedRequestDetails";
 import { PendingRequestDetails } from "./PendingRequestDetails";
-import { formatTimeCaption } from "./request-wording";
+import { formatTimeCaption } from "./request-text";
 import { RequestCardHeader } from "./RequestCardHeader";
 import type { RequestProps } from "./use-request-actions";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { apiClient, useApiMutation, useApiQuery } from "@/lib/api";
 import { defineMessagePreviewsQuery } from "@/lib/features/messages/message-queries";
 import { formatChannelProblem } from "@/lib/features/messages/message-text";
-import { MessagePreviewList } from "@/lib/features/messages/StayMessagePreviews";
+import { MessagePreviewList } from "@/lib/features/messages/MessagePreviewList";
 import { ConfirmSheet, InlineNotice, QueryContent } from "@/lib/ui";
 
 function hasAvailableChannel(previews: readonly StayMessagePreview[]): boolean {

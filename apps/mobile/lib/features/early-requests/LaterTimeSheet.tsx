@@ -4,8 +4,8 @@ import { combineDateAndTime, formatTime, useHotelNow } from "@/lib/time";
 import { SheetFrame } from "@/lib/ui";
 import { ArrivalTimeForm } from "./ArrivalTimeForm";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
+import { formatConflictMessage } from "./request-text";
 import { listLaterTimeOptions } from "./request-times";
-import { formatConflictMessage } from "./request-wording";
 import type { RequestProps } from "./use-request-actions";
 
 export function LaterTimeSheet({ request, actions }: RequestProps): ReactElement {

@@ -8,7 +8,7 @@ import { ConfirmSheet, ErrorNotice, OptionSheet, type Option } from "@/lib/ui";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
 import { defineAlternativeRoomsQuery } from "./early-request-queries";
 import { listRoomChecks } from "./request-checks";
-import { getReadinessPill } from "./request-wording";
+import { getReadinessPill } from "./request-text";
 import { RequestCheckList } from "./RequestCheckList";
 import type { RequestProps } from "./use-request-actions";
 

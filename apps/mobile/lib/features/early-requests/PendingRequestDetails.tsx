@@ -5,7 +5,7 @@ import { useHotelNow } from "@/lib/time";
 import { Button, InlineNotice, Row } from "@/lib/ui";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
 import { listPendingChecks } from "./request-checks";
-import { formatApproveLabel, formatConflictMessage, getReadinessPill } from "./request-wording";
+import { formatApproveLabel, formatConflictMessage, getReadinessPill } from "./request-text";
 import { RequestCheckList } from "./RequestCheckList";
 import { RoomTimeline } from "./RoomTimeline";
 import type { RequestProps } from "./use-request-actions";

@@ -5,7 +5,7 @@ import { openStay } from "@/lib/features/stays/stay-navigation";
 import { MIN_TOUCH_SIZE, type Tone } from "@/lib/theme";
 import { useHotelNow } from "@/lib/time";
 import { Column, IconBadge, RoomBadge, Row, StatusPill, Text, Touchable, useIsNarrow } from "@/lib/ui";
-import { formatAttribution, getRequestPill } from "./request-wording";
+import { formatAttribution, getRequestPill } from "./request-text";
 
 const STATUS_HEADINGS: Record<EarlyRequestStatus, { title: string; tone: Tone }> = {
   pending: { title: "Needs an answer", tone: "warning" },

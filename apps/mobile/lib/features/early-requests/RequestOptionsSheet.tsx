@@ -6,8 +6,8 @@ import { formatCount } from "@/lib/text";
 import { formatTime, useHotelNow } from "@/lib/time";
 import { BottomSheet, Button, ErrorNotice, ListRow, MenuRow, RowGroup, runAfterSheetsClose, Text } from "@/lib/ui";
 import { defineAlternativeRoomsQuery } from "./early-request-queries";
+import { formatApproveLabel, formatConflictMessage } from "./request-text";
 import { listLaterTimeOptions } from "./request-times";
-import { formatApproveLabel, formatConflictMessage } from "./request-wording";
 import type { RequestProps } from "./use-request-actions";
 
 function MoveRoomRow({ request, actions }: RequestProps): ReactElement {

@@ -1,10 +1,8 @@
 import type { EarlyRequest, LockSyncStatus, MessageLog } from "@innlatch/contracts";
-import { formatMaskedKeycode, formatRoomName, type MessageChannel, type StayStatus } from "@innlatch/domain";
-import { INLINE_CHANNEL_LABELS } from "@/lib/features/messages/message-text";
-import { formatList } from "@/lib/text";
-import { formatShortDateTime } from "@/lib/time";
+import { formatMaskedKeycode, formatRoomName, type StayStatus } from "@innlatch/domain";
+import { formatChannelNames } from "@/lib/features/messages/message-text";
+import { formatShortDateTime, isBefore } from "@/lib/time";
 import type { RequestCheck } from "./request-checks";
-import { isBefore } from "./request-times";
 
 /** A consequence of a decision. `label` is its short form, for a pill. */
 export interface Outcome extends RequestCheck {
@@ -21,11 +19,6 @@ const STAY_STATUS_CHECKS: Record<Exclude<StayStatus, "booked">, RequestCheck> = 
   checked_out: { tone: "neutral", text: "The guest has checked out" },
   cancelled: { tone: "neutral", text: "The stay was cancelled later" },
 };
-
-/** "SMS and e-mail" */
-export function formatChannelNames(channels: readonly MessageChannel[]): string {
-  return formatList(channels.map((channel) => INLINE_CHANNEL_LABELS[channel]));
-}
 
 /** Whether the arriving guest has no keycode that opens the room at check-in. */
 export function isKeycodeMissing({ roomKeycode, stay }: EarlyRequest): boolean {

@@ -1,8 +1,7 @@
 import type { EarlyRequest, RoomAvailability, RoomLock } from "@innlatch/contracts";
 import { formatMaskedKeycode, isBatteryLow, isRoomBlocked } from "@innlatch/domain";
 import type { Tone } from "@/lib/theme";
-import { formatShortDateTime, formatTime } from "@/lib/time";
-import { isBefore } from "./request-times";
+import { formatShortDateTime, formatTime, isBefore } from "@/lib/time";
 
 /** One line of a request's checklist. */
 export interface RequestCheck {

@@ -6,11 +6,6 @@ const OPTION_STEP_MINUTES = 30;
 const STEP_COUNT_PER_DAY = 48;
 const MAX_OPTION_COUNT = 12;
 
-/** Both values must be instants with an offset. */
-export function isBefore(firstInstant: string, secondInstant: string): boolean {
-  return Date.parse(firstInstant) < Date.parse(secondInstant);
-}
-
 /** The time that Approve sends: the requested time, or the preceding guest's check-out if that happened later. */
 export function getDefaultApprovalTime({ readiness, requestedTime, earliestApprovalTime }: EarlyRequest): string {
   return isRoomBlocked(readiness) ? requestedTime : (earliestApprovalTime ?? requestedTime);

@@ -1,6 +1,5 @@
 import type { EarlyRequest } from "@innlatch/contracts";
-import { countElapsedMinutes, formatTime, toLocalDate } from "@/lib/time";
-import { isBefore } from "./request-times";
+import { countElapsedMinutes, formatTime, isBefore, toLocalDate } from "@/lib/time";
 
 /** The length drawn for the first and last segments, which have no start or no end on the arrival day. */
 const OPEN_SEGMENT_MINUTES = 45;

@@ -5,7 +5,7 @@ import { openNewDevice } from "@/lib/features/devices/device-navigation";
 import { defineDiscoveredDevicesQuery } from "@/lib/features/devices/device-queries";
 import { useIsAdmin, useProperty } from "@/lib/session";
 import { formatCount } from "@/lib/text";
-import { useHotelNow } from "@/lib/time";
+import { isBefore, useHotelNow } from "@/lib/time";
 import {
   Button,
   ConfirmSheet,
@@ -103,7 +103,7 @@ export function GatewayScreen(): ReactElement {
   const requestToken = (): void => tokenRequest.mutate(property.gatewayId);
 
   const unusedToken = tokenRequest.variables === property.gatewayId ? tokenRequest.data : undefined;
-  const hasTokenExpired = unusedToken !== undefined && Date.parse(unusedToken.expiresAt) <= Date.parse(now);
+  const hasTokenExpired = unusedToken !== undefined && !isBefore(now, unusedToken.expiresAt);
   if (unusedToken !== undefined && !hasTokenExpired) {
     return (
       <StackScreen title="Pair gateway" onBack={tokenRequest.reset}>

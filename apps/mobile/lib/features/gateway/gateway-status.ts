@@ -1,7 +1,7 @@
 import type { Property } from "@innlatch/contracts";
-import type { Tone } from "@/lib/theme";
+import type { Pill } from "@/lib/ui";
 
-export function getGatewayStatus({ gatewayId, isGatewayConnected }: Property): { label: string; tone: Tone } {
+export function getGatewayStatus({ gatewayId, isGatewayConnected }: Property): Pill {
   if (gatewayId === null) {
     return { label: "Not paired", tone: "warning" };
   }

@@ -1,13 +1,10 @@
-import {
-  DEVICE_ICON_NAMES,
-  formatDeviceName,
-  formatRoomName,
-  formatSpaceName,
-  getSpaceIconName,
-} from "@innlatch/domain";
+import { formatDeviceName, formatRoomName, formatSpaceName } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
+import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
+import { getSpaceIcon } from "@/lib/features/spaces/space-icon";
 import { ROLE_LABELS } from "@/lib/session";
+import { joinPhrases } from "@/lib/text";
 import { formatDateRange } from "@/lib/time";
 import { useOptionSearch } from "@/lib/ui";
 import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
@@ -15,7 +12,6 @@ import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 import { FilterOptionSheet, type FilterOption, type FilterSheetProps } from "./FilterOptionSheet";
 import { defineActorsQuery } from "./operation-queries";
-import { joinPhrases } from "./operation-text";
 
 const ACTOR_TYPE_OPTIONS: FilterOption[] = [
   { params: { actorType: "member" }, label: "All staff", icon: "people-outline" },
@@ -45,7 +41,7 @@ export function SpaceFilterSheet(props: FilterSheetProps): ReactElement {
   const options = query.data?.map((space): FilterOption => ({
     params: { spaceId: space.id },
     label: formatSpaceName(space),
-    icon: `${getSpaceIconName(space)}-outline`,
+    icon: getSpaceIcon(space),
   }));
   return <FilterOptionSheet {...props} anyLabel="Anywhere" options={options} query={query} />;
 }
@@ -55,7 +51,7 @@ export function DeviceFilterSheet(props: FilterSheetProps): ReactElement {
   const options = searchProps.query.data?.items.map((device): FilterOption => ({
     params: { deviceId: device.id },
     label: formatDeviceName(device),
-    icon: `${DEVICE_ICON_NAMES[device.type]}-outline`,
+    icon: getDeviceIcon(device.type),
   }));
   return <FilterOptionSheet {...props} anyLabel="Any device" options={options} {...searchProps} />;
 }

@@ -1,9 +1,10 @@
 import { formatOperationActor, formatOperationTitle, type Operation } from "@innlatch/contracts";
 import { capitalizePhrase } from "@innlatch/domain";
 import type { ReactElement } from "react";
+import { joinPhrases } from "@/lib/text";
 import { ListRow, StatusPill, useIsNarrow } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
-import { formatOperationContext, formatOperationSubtitle, formatResultLabel, joinPhrases } from "./operation-text";
+import { formatOperationContext, formatOperationSubtitle, formatResultLabel } from "./operation-text";
 
 interface OperationRowProps {
   operation: Operation;

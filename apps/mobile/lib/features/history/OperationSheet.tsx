@@ -1,7 +1,7 @@
 import { formatOperationDevice, formatOperationSpace, formatOperationTitle, type Operation } from "@innlatch/contracts";
-import { DEVICE_ICON_NAMES } from "@innlatch/domain";
 import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
+import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
 import { useHotelNow } from "@/lib/time";
 import {
   BottomSheet,
@@ -32,7 +32,7 @@ function listOperationLinks(operation: Operation): OperationLink[] {
     links.push({ path: `/stays/${stayId}`, title: guestName, subtitle: "Open the stay", icon: "bed-outline" });
   }
   if (deviceId !== null && deviceName !== null && deviceType !== null) {
-    const icon = `${DEVICE_ICON_NAMES[deviceType]}-outline` as const;
+    const icon = getDeviceIcon(deviceType);
     links.push({ path: `/devices/${deviceId}`, title: deviceName, subtitle: "Open the device", icon });
   } else if (spaceId !== null && spaceName !== null) {
     const subtitle = operation.spaceKind === "room" ? "Open the room" : "Open the area";

@@ -1,9 +1,8 @@
 import type { Outage, OutageSummary } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { formatCount } from "@/lib/text";
-import { useHotelNow } from "@/lib/time";
+import { formatElapsedTime, useHotelNow } from "@/lib/time";
 import { BottomSheet, ListRow, RowGroup, StatusPill, Text, type SheetProps } from "@/lib/ui";
-import { formatElapsedTime } from "./operation-text";
 import { formatOutageInterval } from "./outage-text";
 
 function OutageRow({ outage, now }: { outage: Outage; now: string }): ReactElement {

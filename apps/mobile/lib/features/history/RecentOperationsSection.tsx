@@ -1,8 +1,7 @@
 import { formatOperationTitleWithoutDevice, type Device } from "@innlatch/contracts";
 import type { ReactElement } from "react";
-import { useHotelNow } from "@/lib/time";
+import { formatCompactTime, useHotelNow } from "@/lib/time";
 import { RowGroup } from "@/lib/ui";
-import { formatCompactTime } from "./operation-text";
 import { OperationRow } from "./OperationRow";
 import { OperationSection } from "./OperationSection";
 

@@ -1,11 +1,12 @@
 import { formatOperationTitle, type Operation, type Stay } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { joinPhrases } from "@/lib/text";
 import { SIZE, SPACING, useTheme } from "@/lib/theme";
 import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
 import { Card, Column, IconBadge, StatusPill, Text, Touchable } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
-import { formatOperationSubtitle, formatResultLabel, joinPhrases } from "./operation-text";
+import { formatOperationSubtitle, formatResultLabel } from "./operation-text";
 import { OperationSection } from "./OperationSection";
 
 const TITLE = "Timeline";

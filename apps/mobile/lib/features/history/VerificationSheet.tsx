@@ -2,6 +2,7 @@ import type { Verification } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { apiClient, getErrorMessage, useApiMutation, useApiQuery } from "@/lib/api";
 import { useIsAdmin } from "@/lib/session";
+import { joinPhrases } from "@/lib/text";
 import { formatDayHeading, formatTime, useHotelNow } from "@/lib/time";
 import {
   BottomSheet,
@@ -17,7 +18,6 @@ import {
   type SheetProps,
 } from "@/lib/ui";
 import { defineOperationQuery } from "./operation-queries";
-import { joinPhrases } from "./operation-text";
 import { OperationRow } from "./OperationRow";
 import { summarizeVerification } from "./verification-text";
 

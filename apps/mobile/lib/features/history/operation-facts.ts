@@ -7,8 +7,14 @@ import {
 } from "@innlatch/contracts";
 import { capitalizePhrase, formatRoomName } from "@innlatch/domain";
 import { ROLE_LABELS } from "@/lib/session/role-labels";
-import { formatDateTime, formatDayHeading, formatRelativeDateTime, parseLocalTime } from "@/lib/time";
-import { formatElapsedTime } from "./operation-text";
+import {
+  formatDateTime,
+  formatDayHeading,
+  formatElapsedTime,
+  formatRelativeDateTime,
+  isBefore,
+  parseLocalTime,
+} from "@/lib/time";
 
 export interface OperationFact {
   label: string;
@@ -117,7 +123,7 @@ export function getOperationNote({ action, at, params, keycodeId }: Operation): 
   if (action === "keypad_entry" && keycodeId === null) {
     return "Innlatch didn't issue this code. It may be a master or staff code that was set on the lock itself.";
   }
-  if (action === "keycode_add" && params.startsAt !== undefined && Date.parse(params.startsAt) > Date.parse(at)) {
+  if (action === "keycode_add" && params.startsAt !== undefined && isBefore(at, params.startsAt)) {
     return `Scheduled in advance: the code doesn't open this door before ${formatDateTime(params.startsAt)}.`;
   }
   return ACTION_NOTES[action];

@@ -1,5 +1,5 @@
 import type { Operation, OperationAction, OperationKind, OperationResult } from "@innlatch/contracts";
-import { DEVICE_ICON_NAMES } from "@innlatch/domain";
+import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
 import type { Tone } from "@/lib/theme";
 import type { IconName } from "@/lib/ui";
 
@@ -40,7 +40,7 @@ const ACTION_ICONS: Partial<Record<OperationAction, IconName>> = {
 
 export function getOperationIcon({ action, kind, deviceType, params }: Operation): IconName {
   if (kind === "command" && deviceType !== null && deviceType !== "lock") {
-    return `${DEVICE_ICON_NAMES[deviceType]}-outline`;
+    return getDeviceIcon(deviceType);
   }
   return ACTION_ICONS[action] ?? (params.memberId === undefined ? KIND_ICONS[kind] : "person-outline");
 }

@@ -1,5 +1,5 @@
 import { getOperationNote, listOperationFacts } from "./operation-facts";
-import { formatElapsedTime, formatOperationSubtitle } from "./operation-text";
+import { formatOperationSubtitle } from "./operation-text";
 
 const NOW = "2027-06-11T09:41:00.000+02:00";
 
@@ -35,16 +35,6 @@ it.each([
   ],
 ])("subtitles %j as %s", (overrides, expectedSubtitle) => {
   expect(formatOperationSubtitle(createOperation(overrides))).toBe(expectedSubtitle);
-});
-
-it.each([
-  [12, "0.1 s"],
-  [1240, "1.2 s"],
-  [10_180, "10 s"],
-  [9_000_000, "2 h 30 min"],
-  [260_000_000, "3 days"],
-])("formats %i ms as %s", (durationMs, expectedText) => {
-  expect(formatElapsedTime(durationMs)).toBe(expectedText);
 });
 
 it("lists both times and the duration of a finished command", () => {

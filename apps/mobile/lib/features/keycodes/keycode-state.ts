@@ -1,11 +1,11 @@
 import type { Keycode, LockSync } from "@innlatch/contracts";
-import type { Tone } from "@/lib/theme";
-import { formatShortDateTime } from "@/lib/time";
+import { formatShortDateTime, isBefore } from "@/lib/time";
+import type { Pill } from "@/lib/ui";
 
 /** `revoking` and `expiring` keycodes have ended, but a lock may still accept them. */
 export type KeycodeState = "active" | "revoking" | "expiring" | "revoked" | "expired";
 
-export const KEYCODE_STATE_PILLS: Record<KeycodeState, { label: string; tone: Tone }> = {
+export const KEYCODE_STATE_PILLS: Record<KeycodeState, Pill> = {
   active: { label: "Active", tone: "success" },
   revoking: { label: "Revoking", tone: "warning" },
   expiring: { label: "Removing", tone: "warning" },
@@ -26,7 +26,7 @@ export function getKeycodeState(keycode: Keycode, now: string): KeycodeState {
   if (keycode.revocationRequestedAt !== null) {
     return keycode.status === "revoked" ? "revoked" : "revoking";
   }
-  if (keycode.status === "active" && Date.parse(keycode.validTo) > Date.parse(now)) {
+  if (keycode.status === "active" && isBefore(now, keycode.validTo)) {
     return "active";
   }
   return keycode.lockSyncs.some(mayHoldCode) ? "expiring" : "expired";

@@ -1,7 +1,6 @@
 import type { Keycode, LockSync } from "@innlatch/contracts";
 import { createKeycodeFixture } from "@/testing/keycode-fixtures";
 import { createJuneInstant } from "@/testing/stay-fixtures";
-import { getKeycodeState } from "./keycode-state";
 import { describeLockSyncs, formatLockSyncLine } from "./lock-sync-text";
 
 const NOW = createJuneInstant(11, "09:41");
@@ -39,17 +38,5 @@ describe("formatLockSyncLine", () => {
 
   it("treats a cached confirmation as unconfirmed removal after validTo", () => {
     expect(formatLines(createKeycodeFixture({}, { validTo: EARLIER }))).toEqual(["Gym door · may still open"]);
-  });
-});
-
-describe("getKeycodeState", () => {
-  it.each<[string, LockSync["status"], Partial<Keycode>]>([
-    ["active", "scheduled", { validFrom: LATER }],
-    ["revoking", "removing", { revocationRequestedAt: EARLIER }],
-    ["revoked", "removed", { revocationRequestedAt: EARLIER, status: "revoked" }],
-    ["expiring", "removing", { validTo: EARLIER, status: "expired" }],
-    ["expired", "removed", { validTo: EARLIER, status: "expired" }],
-  ])("returns %s while the lock is %s", (expected, status, overrides) => {
-    expect(getKeycodeState(createKeycodeFixture({ status }, overrides), NOW)).toBe(expected);
   });
 });

@@ -1,8 +1,8 @@
 import type { MessageLog, Stay, StayMessagePreview } from "@innlatch/contracts";
 import type { MessageChannel, TemplateEvent } from "@innlatch/domain";
 import { formatGuestPhone } from "@/lib/features/stays/guest-phone";
-import type { Tone } from "@/lib/theme";
-import type { IconName } from "@/lib/ui";
+import { formatList } from "@/lib/text";
+import type { IconName, Pill } from "@/lib/ui";
 
 export const CHANNEL_LABELS: Record<MessageChannel, string> = { sms: "SMS", email: "E-mail" };
 /** For use inside a sentence. */
@@ -10,7 +10,7 @@ export const INLINE_CHANNEL_LABELS: Record<MessageChannel, string> = { sms: "SMS
 export const RECIPIENT_LABELS: Record<MessageChannel, string> = { sms: "phone number", email: "e-mail address" };
 export const CHANNEL_ICONS: Record<MessageChannel, IconName> = { sms: "chatbubble-outline", email: "mail-outline" };
 
-export const MESSAGE_STATUS_PILLS: Record<MessageLog["status"], { label: string; tone: Tone }> = {
+export const MESSAGE_STATUS_PILLS: Record<MessageLog["status"], Pill> = {
   queued: { label: "Sending", tone: "warning" },
   sent: { label: "Sent", tone: "success" },
   failed: { label: "Failed", tone: "danger" },
@@ -23,6 +23,11 @@ const MESSAGE_TITLES: Record<TemplateEvent, string> = {
   early_declined: "Early check-in declined",
   checkout_reminder: "Check-out reminder",
 };
+
+/** "SMS and e-mail" */
+export function formatChannelNames(channels: readonly MessageChannel[]): string {
+  return formatList(channels.map((channel) => INLINE_CHANNEL_LABELS[channel]));
+}
 
 /** "Keycode · SMS" */
 export function formatMessageTitle({ event, channel }: MessageLog): string {

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useDeletionRequests } from "@/lib/features/data-deletion/deletion-request-queries";
 import { getGatewayStatus } from "@/lib/features/gateway/gateway-status";
 import { summarizeStaff } from "@/lib/features/staff/member-text";
-import { useDeletionRequests, useMembers } from "@/lib/features/staff/staff-queries";
+import { useMembers } from "@/lib/features/staff/staff-queries";
 import { useProperty } from "@/lib/session";
 import { MenuRow, RowGroup, SectionHeader } from "@/lib/ui";
 

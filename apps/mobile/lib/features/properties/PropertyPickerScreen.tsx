@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { DeleteAccountButton } from "@/lib/features/data-deletion/DeleteAccountButton";
 import { ROLE_LABELS, selectProperty, signOut, useAccount, useAccountQuery, useSessionStore } from "@/lib/session";
 import { SPACING } from "@/lib/theme";
 import {
@@ -18,7 +19,6 @@ import {
   StatusPill,
   Text,
 } from "@/lib/ui";
-import { DeleteAccountButton } from "./DeleteAccountButton";
 import { useReturnOnBackPress } from "./use-return-on-back-press";
 
 function NoPropertyState({ canCreateProperty }: { canCreateProperty: boolean }): ReactElement {

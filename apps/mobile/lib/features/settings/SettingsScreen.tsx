@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { NotificationSettingsRow } from "@/lib/features/alerts/NotificationSettingsRow";
+import { DataDeletionRow } from "@/lib/features/data-deletion/DataDeletionRow";
 import { signOut, useAccount } from "@/lib/session";
 import { setAppearancePreference, useAppearanceStore } from "@/lib/theme";
 import {
@@ -18,7 +19,6 @@ import {
   Text,
 } from "@/lib/ui";
 import { AppLockRow } from "./AppLockRow";
-import { DataDeletionRow } from "./DataDeletionRow";
 
 const APPEARANCE_OPTIONS = [
   { value: "system", label: "Automatic" },

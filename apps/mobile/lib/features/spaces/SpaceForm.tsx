@@ -4,7 +4,7 @@ import { expandRoomNames, formatFloorName, type SpaceKind } from "@innlatch/doma
 import type { ReactElement } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { apiClient, getErrorMessage, hasErrorCode, setFormErrors, useApiMutation } from "@/lib/api";
+import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { DEVICE_WRITE_DEPENDENCIES } from "@/lib/features/devices/device-queries";
 import { goBack } from "@/lib/navigation/go-back";
 import { FormScreen, FormTextField, ListRow, RowGroup, SegmentedControl, SelectField, Switch } from "@/lib/ui";
@@ -69,13 +69,7 @@ export function SpaceForm({ space, initialKind = "room" }: { space?: Space; init
     invalidates: [...DEVICE_WRITE_DEPENDENCIES, "stays"],
     successMessage: space ? "Changes saved" : `Added ${additionSubject}`,
     hasInlineError: true,
-    onError(error) {
-      if (hasErrorCode(error, "space_name_taken")) {
-        form.setError("name", { message: getErrorMessage(error) });
-      } else {
-        setFormErrors(form, error);
-      }
-    },
+    onError: (error) => setFormErrors(form, error, { space_name_taken: "name" }),
     onSuccess: goBack,
   });
 

@@ -1,19 +1,11 @@
 import type { Space } from "@innlatch/contracts";
-import { formatSpaceName, getSpaceIconName } from "@innlatch/domain";
+import { formatSpaceName } from "@innlatch/domain";
 import type { ReactElement } from "react";
-import type { Tone } from "@/lib/theme";
-import { countCalendarDays, useHotelNow } from "@/lib/time";
+import { useHotelNow } from "@/lib/time";
 import { ListRow, MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
+import { getSpaceIcon } from "./space-icon";
 import { openSpace } from "./space-navigation";
-import { formatDeviceSummary, formatOccupancy } from "./space-text";
-
-export function getRoomStatus({ currentStay }: Space, now: string): { label: string; tone: Tone } {
-  if (currentStay?.status === "in_house") {
-    return { label: "Occupied", tone: "primary" };
-  }
-  const isArrivalDue = currentStay !== null && countCalendarDays(now, currentStay.checkInAt) <= 0;
-  return isArrivalDue ? { label: "Arriving", tone: "warning" } : { label: "Free", tone: "success" };
-}
+import { formatDeviceSummary, formatOccupancy, getRoomStatus } from "./space-text";
 
 export function SpaceRow({ space }: { space: Space }): ReactElement {
   const now = useHotelNow();
@@ -34,7 +26,7 @@ export function SpaceRow({ space }: { space: Space }): ReactElement {
   return (
     <MenuRow
       {...rowProps}
-      icon={`${getSpaceIconName(space)}-outline`}
+      icon={getSpaceIcon(space)}
       trailing={space.isDefaultKeycodeSpace && <StatusPill label="Preselected" tone="primary" />}
     />
   );

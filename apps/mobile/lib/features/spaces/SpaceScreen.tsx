@@ -31,8 +31,7 @@ import {
 } from "@/lib/ui";
 import { DeleteSpaceSheet } from "./DeleteSpaceSheet";
 import { useSpace } from "./space-queries";
-import { formatOccupancy, SPACE_NOUNS } from "./space-text";
-import { getRoomStatus } from "./SpaceRow";
+import { formatOccupancy, getRoomStatus, SPACE_NOUNS } from "./space-text";
 
 const SKELETON = (
   <>

@@ -1,7 +1,8 @@
-import { formatSpaceName, getSpaceIconName } from "@innlatch/domain";
+import { formatSpaceName } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { SelectField } from "@/lib/ui";
+import { getSpaceIcon } from "./space-icon";
 import { defineSpacesQuery } from "./space-queries";
 import { formatDeviceSummary } from "./space-text";
 
@@ -17,7 +18,7 @@ export function SpaceSelectField(props: SpaceSelectFieldProps): ReactElement {
     value: space.id,
     label: formatSpaceName(space),
     description: formatDeviceSummary(space),
-    icon: `${getSpaceIconName(space)}-outline` as const,
+    icon: getSpaceIcon(space),
   }));
   return (
     <SelectField

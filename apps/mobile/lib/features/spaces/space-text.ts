@@ -1,7 +1,8 @@
 import type { Space, StayReference } from "@innlatch/contracts";
 import type { SpaceKind } from "@innlatch/domain";
 import { formatCount } from "@/lib/text";
-import { formatShortDateTime } from "@/lib/time";
+import { countCalendarDays, formatShortDateTime } from "@/lib/time";
+import type { Pill } from "@/lib/ui";
 
 /** "Elena Rossi" for a guest in house, and "arriving 15:00" for a booking. */
 export function formatShortOccupancy(stay: StayReference, now: string): string {
@@ -23,3 +24,11 @@ export function formatDeviceSummary({ deviceCount, lockCount }: Space): string {
 }
 
 export const SPACE_NOUNS: Record<SpaceKind, string> = { room: "room", common: "area" };
+
+export function getRoomStatus({ currentStay }: Space, now: string): Pill {
+  if (currentStay?.status === "in_house") {
+    return { label: "Occupied", tone: "primary" };
+  }
+  const isArrivalDue = currentStay !== null && countCalendarDays(now, currentStay.checkInAt) <= 0;
+  return isArrivalDue ? { label: "Arriving", tone: "warning" } : { label: "Free", tone: "success" };
+}

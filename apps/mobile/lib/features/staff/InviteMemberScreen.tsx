@@ -7,7 +7,7 @@ import {
 } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { apiClient, getErrorMessage, hasErrorCode, setFormErrors, useApiMutation } from "@/lib/api";
+import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
 import { FormScreen, FormTextField, Text } from "@/lib/ui";
 import { RolePicker } from "./RolePicker";
@@ -21,13 +21,7 @@ export function InviteMemberScreen(): ReactElement {
     invalidates: ["members", "operations"],
     successMessage: (member) => `Sending an invitation to ${member.name}`,
     hasInlineError: true,
-    onError(error) {
-      if (hasErrorCode(error, "member_exists")) {
-        form.setError("email", { message: getErrorMessage(error) });
-      } else {
-        setFormErrors(form, error);
-      }
-    },
+    onError: (error) => setFormErrors(form, error, { member_exists: "email" }),
     onSuccess: goBack,
   });
 

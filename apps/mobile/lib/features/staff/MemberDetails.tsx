@@ -1,6 +1,6 @@
 import type { PropertyMember } from "@innlatch/contracts";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { openHistory } from "@/lib/features/history/history-navigation";
 import { formatDayHeading, formatTimeAgo, useHotelNow } from "@/lib/time";
 import {
   Column,
@@ -107,7 +107,7 @@ export function MemberDetails({ member, onAction }: MemberDetailsProps): ReactEl
             icon="time-outline"
             title="History"
             subtitle="Doors, keycodes and changes"
-            onPress={() => router.push(`/operations?actorId=${member.id}`)}
+            onPress={() => openHistory({ actorId: member.id })}
           />
         )}
         {ACTION_ROWS.filter((row) => row.isAvailable(member)).map(({ type, title, icon, tone }) => (

@@ -2,12 +2,13 @@ import type { DeletionRequest, PropertyMember, StayReference } from "@innlatch/c
 import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useDeletionRequests } from "@/lib/features/data-deletion/deletion-request-queries";
+import { GuestErasureSheet } from "@/lib/features/data-deletion/GuestErasureSheet";
 import { useMembership } from "@/lib/session";
 import { formatTimeAgo, useHotelNow } from "@/lib/time";
 import { Avatar, Button, EmptyState, ErrorState, GroupedList, ListRow, StackScreen, StatusPill } from "@/lib/ui";
-import { GuestErasureSheet } from "./GuestErasureSheet";
 import { getMemberGroup, getMemberPill, MEMBER_GROUPS } from "./member-text";
-import { useDeletionRequests, useMembers } from "./staff-queries";
+import { useMembers } from "./staff-queries";
 
 const NO_STAFF_STATE = (
   <EmptyState

@@ -3,6 +3,7 @@ import { ROLE_LABELS } from "@/lib/session";
 import { formatCount } from "@/lib/text";
 import type { Tone } from "@/lib/theme";
 import { formatDate } from "@/lib/time";
+import type { Pill } from "@/lib/ui";
 
 export const MEMBER_GROUPS = ["Invited", "Active", "Deactivated"] as const;
 
@@ -10,11 +11,6 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   staff: "Runs stays, issues keycodes and operates devices",
   admin: "Also manages staff, rooms, devices and templates",
 };
-
-interface Pill {
-  label: string;
-  tone: Tone;
-}
 
 const INVITATION_PILLS: Record<Invitation["status"], Pill> = {
   queued: { label: "Sending", tone: "neutral" },

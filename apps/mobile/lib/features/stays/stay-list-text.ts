@@ -1,14 +1,9 @@
 import type { Stay, StayKeycodeStatus } from "@innlatch/contracts";
 import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { matchesSearch } from "@/lib/text";
-import type { Tone } from "@/lib/theme";
 import { formatDateRange, formatDayHeading, formatNightCount, formatShortDateTime, formatTime } from "@/lib/time";
+import type { Pill } from "@/lib/ui";
 import { isNoShow, isOverdue, STAY_STATUS_LABELS } from "./stay-state";
-
-interface Pill {
-  label: string;
-  tone: Tone;
-}
 
 const KEYCODE_PILLS: Record<StayKeycodeStatus, Pill> = {
   none: { label: "No keycode", tone: "neutral" },

@@ -38,7 +38,7 @@ export function defineStaysQuery(params: Partial<StayListQuery>): PagedQueryDefi
   });
 }
 
-export function defineStayQuery(stayId: string): QueryDefinition<StayDetail> {
+function defineStayQuery(stayId: string): QueryDefinition<StayDetail> {
   return defineQuery({ path: `/stays/${stayId}`, dependsOn: ["stays", "keycodes", "early_requests"] });
 }
 

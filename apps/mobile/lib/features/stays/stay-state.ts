@@ -1,6 +1,6 @@
 import type { Stay, StayReference } from "@innlatch/contracts";
 import { hasStayEnded, type StayStatus } from "@innlatch/domain";
-import { getArrivalNightDate, toLocalDate } from "@/lib/time";
+import { getArrivalNightDate, isBefore, toLocalDate } from "@/lib/time";
 
 export const STAY_STATUS_LABELS: Record<StayStatus, string> = {
   booked: "Booked",
@@ -10,7 +10,7 @@ export const STAY_STATUS_LABELS: Record<StayStatus, string> = {
 };
 
 export function isPastCheckOut(stay: StayReference, now: string): boolean {
-  return Date.parse(stay.checkOutAt) <= Date.parse(now);
+  return !isBefore(now, stay.checkOutAt);
 }
 
 export function isOverdue(stay: StayReference, now: string): boolean {

@@ -2,7 +2,7 @@ import type { Stay, StayWarnings } from "@innlatch/contracts";
 import { formatDeviceName, formatMaskedKeycode, formatRoomName } from "@innlatch/domain";
 import { formatList } from "@/lib/text";
 import type { Tone } from "@/lib/theme";
-import { countCalendarDays, formatShortDateTime } from "@/lib/time";
+import { countCalendarDays, formatShortDateTime, isBefore } from "@/lib/time";
 import { hasActiveKeycode, isPastCheckOut } from "./stay-state";
 
 export interface Notice {
@@ -16,7 +16,7 @@ export function getCheckInQuestion(
   { residualKeycodes }: StayWarnings,
   now: string,
 ): { title: string; message: string } | null {
-  if (Date.parse(now) < Date.parse(stay.checkInAt)) {
+  if (isBefore(now, stay.checkInAt)) {
     const subject = hasActiveKeycode(stay) ? "The stay and its keycodes" : "The stay";
     return {
       title: "Check in early?",

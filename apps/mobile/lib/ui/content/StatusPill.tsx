@@ -3,6 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
 import { Text } from "./Text";
 
+export interface Pill {
+  label: string;
+  tone: Tone;
+}
+
 export function StatusPill({ label, tone }: { label: string; tone: Tone | "onHero" }): ReactElement {
   const { colors } = useTheme();
   return (

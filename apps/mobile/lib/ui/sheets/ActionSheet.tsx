@@ -8,7 +8,7 @@ import { BottomSheet } from "./BottomSheet";
 import { runAfterSheetsClose } from "./sheet-queue";
 import type { SheetProps } from "./SheetFrame";
 
-export interface SheetAction extends DisabledProps {
+interface SheetAction extends DisabledProps {
   label: string;
   description?: string;
   icon: IconName;

@@ -2,9 +2,9 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { matchesSearch } from "@/lib/text";
-import { SPACING, type Tone } from "@/lib/theme";
+import { SPACING } from "@/lib/theme";
 import type { IconName } from "../content/Icon";
-import { StatusPill } from "../content/StatusPill";
+import { StatusPill, type Pill } from "../content/StatusPill";
 import { Text } from "../content/Text";
 import { QueryContent, type QueryState } from "../feedback/QueryContent";
 import { SearchField } from "../forms/SearchField";
@@ -19,7 +19,7 @@ export interface Option<Value extends string = string> {
   label: string;
   description?: string;
   icon?: IconName;
-  pill?: { label: string; tone: Tone };
+  pill?: Pill;
 }
 
 export interface OptionListProps<Value extends string> {

@@ -1,9 +1,7 @@
 import type { StayMessagePreview } from "@innlatch/contracts";
-import { MAX_SMS_LENGTH, type TemplateEvent } from "@innlatch/domain";
+import { MAX_SMS_LENGTH } from "@innlatch/domain";
 import type { ReactElement } from "react";
-import { useApiQuery } from "@/lib/api";
-import { MessagePreview, QueryContent } from "@/lib/ui";
-import { defineMessagePreviewsQuery } from "./message-queries";
+import { MessagePreview } from "@/lib/ui";
 import { CHANNEL_LABELS } from "./message-text";
 
 /** A card for each preview whose message can be sent. */
@@ -19,13 +17,4 @@ export function MessagePreviewList({ previews }: { previews: readonly StayMessag
         maxLength={channel === "sms" ? MAX_SMS_LENGTH : undefined}
       />
     ));
-}
-
-export function StayMessagePreviews({ stayId, event }: { stayId: string; event: TemplateEvent }): ReactElement {
-  const query = useApiQuery(defineMessagePreviewsQuery(stayId, { event }));
-  return (
-    <QueryContent query={query} isCompact>
-      {(previews) => <MessagePreviewList previews={previews} />}
-    </QueryContent>
-  );
 }

@@ -1,6 +1,5 @@
 import type { EarlyRequest, RoomAvailability, SystemDeclineCause } from "@innlatch/contracts";
 import { formatRoomName, type RoomReadiness } from "@innlatch/domain";
-import type { Tone } from "@/lib/theme";
 import {
   countCalendarDays,
   countElapsedMinutes,
@@ -9,13 +8,10 @@ import {
   formatShortDateTime,
   formatTime,
   formatTimeAgo,
+  isBefore,
 } from "@/lib/time";
-import { getDefaultApprovalTime, isBefore } from "./request-times";
-
-export interface Pill {
-  label: string;
-  tone: Tone;
-}
+import type { Pill } from "@/lib/ui";
+import { getDefaultApprovalTime } from "./request-times";
 
 const READINESS_PILLS: Record<RoomReadiness, Pill> = {
   occupied: { label: "Occupied", tone: "danger" },
