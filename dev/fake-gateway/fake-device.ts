@@ -1,6 +1,7 @@
 import { deviceReportSchema, type DeviceCommand, type DeviceReport } from "@innlatch/contracts/gateway";
 import type { DeviceState } from "@innlatch/contracts";
 import type { DeviceType } from "@innlatch/domain";
+import { HOUR_MS } from "@innlatch/server/time/date-arithmetic";
 import { z } from "zod";
 
 /** `slots` maps a slot index to its code. */
@@ -20,7 +21,6 @@ const DEFAULTS_BY_TYPE: Record<DeviceType, FakeDevicePatch> = {
 };
 
 const POWER_KW_BY_TYPE: Record<DeviceType, number> = { lock: 0, thermostat: 0, light: 0.04, ac: 0.9, socket: 0.12 };
-const MS_PER_HOUR = 3_600_000;
 
 export function createFakeDevice({ gatewayDeviceId, type, ...initialValues }: NewFakeDevice): FakeDevice {
   const device: FakeDevice = {
@@ -61,5 +61,5 @@ export function getCommandedState(command: DeviceCommand): DeviceState {
 }
 
 export function computeConsumptionKwh(device: FakeDevice, durationMs: number): number {
-  return device.state.isOn ? (POWER_KW_BY_TYPE[device.type] * durationMs) / MS_PER_HOUR : 0;
+  return device.state.isOn ? (POWER_KW_BY_TYPE[device.type] * durationMs) / HOUR_MS : 0;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { isLoopbackUrl } from "./security/loopback";
 
 const MIN_SECRET_LENGTH = 32;
-const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
 /** Variables that must be set together. */
 const VARIABLE_GROUPS = [
@@ -25,7 +25,7 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
   PUBLIC_URL: createUrlSchema(/^https?$/, "https://innlatch.example.com")
     .transform((text) => new URL(text))
-    .refine((url) => url.protocol === "https:" || LOOPBACK_HOSTNAMES.includes(url.hostname), "must use https://")
+    .refine((url) => url.protocol === "https:" || isLoopbackUrl(url), "must use https://")
     .refine((url) => url.href === `${url.origin}/`, "must not have a path or query")
     .transform((url) => url.origin),
   ACCESS_TOKEN_SECRET: secretSchema,

@@ -61,6 +61,7 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
+export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export interface Page<Item> {
   items: Item[];

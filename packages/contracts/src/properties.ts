@@ -1,5 +1,5 @@
-import { MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from "@innlatch/domain";
 import { z } from "zod";
+import { temperatureSchema } from "./devices";
 import { createPageSchema, createRequiredTextSchema, idSchema, instantSchema, timeOfDaySchema } from "./primitives";
 
 export const propertySchema = z.object({
@@ -41,15 +41,10 @@ export type CreatePropertyBody = z.infer<typeof createPropertyBodySchema>;
 export const MAX_EARLY_WINDOW_MINUTES = 1440;
 const MAX_DAILY_BASELINE_KWH = 1_000_000;
 
-const guestTemperatureSchema = z
-  .number(`Choose ${MIN_TEMPERATURE_C} to ${MAX_TEMPERATURE_C} °C.`)
-  .min(MIN_TEMPERATURE_C)
-  .max(MAX_TEMPERATURE_C);
-
 export const propertySettingsSchema = createPropertyBodySchema.extend({
   earlyWindowMinutes: z.int(`Choose 0 to ${MAX_EARLY_WINDOW_MINUTES} minutes.`).min(0).max(MAX_EARLY_WINDOW_MINUTES),
-  guestMinTemperatureC: guestTemperatureSchema,
-  guestMaxTemperatureC: guestTemperatureSchema,
+  guestMinTemperatureC: temperatureSchema,
+  guestMaxTemperatureC: temperatureSchema,
   dailyBaselineKwh: z
     .number("Enter a number like 120 or 84.5.")
     .positive("Enter more than 0, or leave this empty.")

@@ -1,4 +1,4 @@
-import { idSchema, type Page } from "@innlatch/contracts";
+import { idSchema, type Page, type PageQuery } from "@innlatch/contracts";
 import { z } from "zod";
 import { ValidationError } from "./errors";
 
@@ -39,10 +39,7 @@ export function createPage<Row, Item>(
 const offsetCursorSchema = z.object({ offset: z.int().min(0) });
 
 /** Pages a bounded list that is computed in memory. */
-export function createOffsetPage<Item>(
-  items: readonly Item[],
-  { cursor, limit }: { cursor?: string; limit: number },
-): Page<Item> {
+export function createOffsetPage<Item>(items: readonly Item[], { cursor, limit }: PageQuery): Page<Item> {
   const offset = parseCursor(cursor, offsetCursorSchema)?.offset ?? 0;
   return createPage(items.slice(offset), limit, {
     toItem: (item) => item,

@@ -1,5 +1,6 @@
 import { createTransport } from "nodemailer";
 import { z } from "zod";
+import { isLoopbackUrl } from "../security/loopback";
 import { DeliveryError } from "./delivery-error";
 import type { Mailer } from "./mailer";
 
@@ -18,11 +19,10 @@ function toDeliveryError(error: unknown): DeliveryError {
 }
 
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
-  const isLoopback = ["localhost", "127.0.0.1", "[::1]"].includes(new URL(url).hostname);
   const transport = createTransport({
     url,
     // Messages carry keycodes, so they never leave the machine unencrypted.
-    requireTLS: !isLoopback,
+    requireTLS: !isLoopbackUrl(new URL(url)),
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

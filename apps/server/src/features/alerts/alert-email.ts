@@ -7,8 +7,8 @@ import type { EmailContent } from "../../emails/email-layout";
 import { DeliveryError } from "../../integrations/delivery-error";
 import { enqueueJob, type Job } from "../../jobs/job";
 import { formatDisplayTime } from "../../time/hotel-time";
+import { listActiveAdmins } from "../members/member-repository";
 import { getPropertyRow, type PropertyRow } from "../properties/property-repository";
-import { listAlertRecipients } from "./alert-recipient-repository";
 import { listAlertsById } from "./alert-service";
 
 function canLockGuestOut({ type, deviceType }: Alert): boolean {
@@ -42,8 +42,8 @@ export const ALERT_EMAIL_JOB: Job<z.infer<typeof payloadSchema>> = {
     const { database } = context;
     const property = await getPropertyRow(database, propertyId);
     const alerts = await listAlertsById(database, property, alertIds);
-    const recipients = await listAlertRecipients(database, propertyId);
-    const recipient = recipients.find((candidate) => candidate.memberId === memberId);
+    const recipients = await listActiveAdmins(database, propertyId);
+    const recipient = recipients.find((candidate) => candidate.id === memberId);
     if (recipient === undefined || alerts.length === 0) {
       return;
     }
@@ -67,7 +67,7 @@ export async function enqueueAlertEmails(
   if (alertIds.length === 0) {
     return;
   }
-  for (const { memberId } of await listAlertRecipients(transaction, property.id)) {
+  for (const { id: memberId } of await listActiveAdmins(transaction, property.id)) {
     await enqueueJob(transaction, ALERT_EMAIL_JOB, { propertyId: property.id, memberId, alertIds });
   }
 }

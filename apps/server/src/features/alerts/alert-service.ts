@@ -1,4 +1,4 @@
-import { alertSchema, type Alert, type Page } from "@innlatch/contracts";
+import { alertSchema, type Alert, type Page, type PageQuery } from "@innlatch/contracts";
 import { formatDeviceName } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
@@ -24,7 +24,7 @@ function toAlert(
 export async function listAlerts(
   database: Database,
   property: PropertyRow,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<Alert>> {
   const rows = await listNamedAlertRows(database, property.id, {
     cursor: parseCursor(cursor, alertCursorSchema),

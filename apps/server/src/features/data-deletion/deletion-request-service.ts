@@ -1,4 +1,4 @@
-import type { DeletionRequest, Page } from "@innlatch/contracts";
+import type { DeletionRequest, Page, PageQuery } from "@innlatch/contracts";
 import type { Database, Transaction } from "../../database/database";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { formatInstant } from "../../time/hotel-time";
@@ -16,7 +16,7 @@ import { eraseMemberData } from "./member-deletion";
 export async function listDeletionRequests(
   database: Database,
   property: PropertyRow,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<DeletionRequest>> {
   const rows = await listDeletionRequestRows(database, property.id, {
     cursor: parseCursor(cursor, instantCursorSchema),

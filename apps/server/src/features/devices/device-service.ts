@@ -6,6 +6,7 @@ import {
   type DevicePage,
   type DiscoveredDevice,
   type Page,
+  type PageQuery,
   type StayReference,
 } from "@innlatch/contracts";
 import type { Database } from "../../database/database";
@@ -63,7 +64,7 @@ export async function listDevices(
 export async function listDiscoveredDevices(
   database: Database,
   propertyId: string,
-  query: { cursor?: string; limit: number },
+  query: PageQuery,
 ): Promise<Page<DiscoveredDevice>> {
   return createOffsetPage(await listUnassignedReportRows(database, propertyId), query);
 }

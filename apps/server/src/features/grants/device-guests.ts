@@ -1,4 +1,4 @@
-import type { DeviceGuest, DeviceGuestPage } from "@innlatch/contracts";
+import type { DeviceGuest, DeviceGuestPage, PageQuery } from "@innlatch/contracts";
 import { computeDeviceAccess } from "@innlatch/domain";
 import { groupBy, keyBy } from "es-toolkit";
 import type { Database } from "../../database/database";
@@ -20,7 +20,7 @@ export async function listDeviceGuests(
   database: Database,
   property: PropertyRow,
   deviceId: string,
-  pageQuery: { cursor?: string; limit: number },
+  pageQuery: PageQuery,
 ): Promise<DeviceGuestPage> {
   const device = await getDeviceRow(database, property.id, deviceId);
   const [occupant, grants, lockKeycodes] = await Promise.all([

@@ -51,16 +51,16 @@ export function listMemberRows(
 }
 
 /** Excludes admins who have not accepted their invitation. */
-export async function listActiveAdminIds(database: Database, propertyId: string): Promise<string[]> {
-  const rows = await database
+export function listActiveAdmins(database: Database, propertyId: string): Promise<{ id: string; email: string }[]> {
+  return database
     .selectFrom("members")
-    .select("id")
-    .where("propertyId", "=", propertyId)
-    .where("role", "=", "admin")
-    .where("active", "=", true)
-    .where("joinedAt", "is not", null)
+    .innerJoin("users", "users.id", "members.userId")
+    .select(["members.id", "users.email"])
+    .where("members.propertyId", "=", propertyId)
+    .where("members.role", "=", "admin")
+    .where("members.active", "=", true)
+    .where("members.joinedAt", "is not", null)
     .execute();
-  return rows.map((row) => row.id);
 }
 
 export function insertMember(database: Database, member: Insertable<Members>): Promise<Selectable<Members>> {

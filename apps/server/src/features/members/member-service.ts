@@ -1,4 +1,4 @@
-import type { Page, PropertyMember, UpdateMemberBody } from "@innlatch/contracts";
+import type { Page, PageQuery, PropertyMember, UpdateMemberBody } from "@innlatch/contracts";
 import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
@@ -9,7 +9,7 @@ import type { Member } from "../auth/actor";
 import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
 import { computeInvitationExpiry, computeInvitationStatus, hasOpenInvitation } from "./invitation-status";
-import { getMemberRow, listActiveAdminIds, listMemberRows, updateMemberRow, type MemberRow } from "./member-repository";
+import { getMemberRow, listActiveAdmins, listMemberRows, updateMemberRow, type MemberRow } from "./member-repository";
 
 export function toPropertyMember(row: MemberRow, timeZone: string): PropertyMember {
   return {
@@ -28,7 +28,7 @@ export function toPropertyMember(row: MemberRow, timeZone: string): PropertyMemb
 export async function listMembers(
   database: Database,
   property: PropertyRow,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<PropertyMember>> {
   const rows = await listMemberRows(database, property.id, {
     cursor: parseCursor(cursor, instantCursorSchema),
@@ -41,8 +41,8 @@ export async function listMembers(
 }
 
 export async function assertNotLastAdmin(transaction: Transaction, member: MemberRow): Promise<void> {
-  const adminIds = await listActiveAdminIds(transaction, member.propertyId);
-  if (adminIds.length === 1 && adminIds.includes(member.id)) {
+  const admins = await listActiveAdmins(transaction, member.propertyId);
+  if (admins.length === 1 && admins[0]?.id === member.id) {
     throw new ConflictError("last_admin", `Member ${member.id} is the last active admin of its property`);
   }
 }
@@ -60,7 +60,7 @@ export function updateMember(
       await assertNotLastAdmin(transaction, member);
     }
     // Verified again under the lock, so that a request in progress cannot undo its own admin's removal.
-    if (!(await listActiveAdminIds(transaction, admin.propertyId)).includes(admin.id)) {
+    if (!(await listActiveAdmins(transaction, admin.propertyId)).some(({ id }) => id === admin.id)) {
       throw new ForbiddenError(`Member ${admin.id} is no longer an active admin`);
     }
 

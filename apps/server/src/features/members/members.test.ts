@@ -8,7 +8,7 @@ import {
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
-import { listActiveAdminIds } from "./member-repository";
+import { listActiveAdmins } from "./member-repository";
 
 describe("GET /members", () => {
   it("continues from nextCursor", async ({ hotel }) => {
@@ -82,7 +82,7 @@ describe("PATCH /members/:id", () => {
       otherAdmin.client.patch(`/members/${hotel.admin.id}`, { active: false }),
     ]);
 
-    expect(await listActiveAdminIds(backend.context.database, hotel.property.id)).toHaveLength(1);
+    expect(await listActiveAdmins(backend.context.database, hotel.property.id)).toHaveLength(1);
   });
 });
 

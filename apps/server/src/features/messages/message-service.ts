@@ -1,4 +1,4 @@
-import type { MessageLog, Page } from "@innlatch/contracts";
+import type { MessageLog, Page, PageQuery } from "@innlatch/contracts";
 import { MESSAGE_CHANNELS, type MessageChannel, type TemplateEvent } from "@innlatch/domain";
 import type { Database, Transaction } from "../../database/database";
 import { publishEntityChange } from "../../events/property-events";
@@ -88,7 +88,7 @@ export function toMessageLog(row: MessageRow, timeZone: string): MessageLog {
 export async function listStayMessages(
   database: Database,
   property: PropertyRow,
-  { stayId, cursor, limit }: { stayId: string; cursor?: string; limit: number },
+  { stayId, cursor, limit }: PageQuery & { stayId: string },
 ): Promise<Page<MessageLog>> {
   const stay = await getStayRow(database, property.id, stayId);
   const rows = await listStayMessageRows(database, stay.id, {
