@@ -13,6 +13,10 @@ export function toHotelTime(instant: Date, timeZone: string): DateTime<true> {
   return hotelTime;
 }
 
+export function isSameHotelDay(first: Date, second: Date, timeZone: string): boolean {
+  return toHotelTime(first, timeZone).hasSame(toHotelTime(second, timeZone), "day");
+}
+
 /** ISO 8601 with the property's UTC offset. */
 export function formatInstant(instant: Date, timeZone: string): string {
   return toHotelTime(instant, timeZone).toISO();
@@ -22,9 +26,14 @@ export function formatOptionalInstant(instant: Date | null, timeZone: string): s
   return instant === null ? null : formatInstant(instant, timeZone);
 }
 
+/** `pattern` is a Luxon format. The default sorts as text. */
+export function formatHotelTime(instant: Date, timeZone: string, pattern = "HH:mm"): string {
+  return toHotelTime(instant, timeZone).toFormat(pattern, { locale: "en-US" });
+}
+
 /** User-facing text such as "Fri 11 Jun 15:00". */
 export function formatDisplayTime(instant: Date, timeZone: string): string {
-  return toHotelTime(instant, timeZone).toFormat("ccc d LLL HH:mm", { locale: "en-US" });
+  return formatHotelTime(instant, timeZone, "ccc d LLL HH:mm");
 }
 
 interface InstantField {

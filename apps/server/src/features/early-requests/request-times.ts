@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit";
 import { ValidationError } from "../../http/errors";
 import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
-import { toHotelTime } from "../../time/hotel-time";
+import { formatHotelTime, isSameHotelDay, toHotelTime } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import type { StayRow } from "../stays/stay-repository";
 
@@ -10,17 +10,12 @@ const REQUESTABLE_TIME_STEP_MS = 30 * MINUTE_MS;
 type CheckInRules = Pick<PropertyRow, "timeZone" | "standardCheckIn">;
 type Arrival = Pick<StayRow, "checkInAt">;
 
-/** "HH:mm", which sorts as text. */
-function formatTimeOfDay(instant: Date, timeZone: string): string {
-  return toHotelTime(instant, timeZone).toFormat("HH:mm", { locale: "en-US" });
-}
-
 export function isOnArrivalDay({ timeZone }: Pick<PropertyRow, "timeZone">, stay: Arrival, time: Date): boolean {
-  return toHotelTime(time, timeZone).hasSame(toHotelTime(stay.checkInAt, timeZone), "day");
+  return isSameHotelDay(time, stay.checkInAt, timeZone);
 }
 
 function isBeforeStandardCheckIn({ timeZone, standardCheckIn }: CheckInRules, time: Date): boolean {
-  return formatTimeOfDay(time, timeZone) < standardCheckIn;
+  return formatHotelTime(time, timeZone) < standardCheckIn;
 }
 
 /** Every half hour after `now` that the guest may request, ascending. A local time that occurs twice is listed once. */
@@ -31,7 +26,7 @@ export function listRequestableTimes(property: CheckInRules, stay: Arrival, now:
     times.push(time);
     time = addMilliseconds(time, REQUESTABLE_TIME_STEP_MS);
   }
-  return uniqBy(times, (candidate) => formatTimeOfDay(candidate, property.timeZone)).filter(
+  return uniqBy(times, (candidate) => formatHotelTime(candidate, property.timeZone)).filter(
     (candidate) => candidate > now,
   );
 }
@@ -40,7 +35,7 @@ function validateEarlyArrival(property: CheckInRules, stay: Arrival, field: stri
   const { timeZone } = property;
   const checkInAt = stay.checkInAt.toISOString();
   if (!isOnArrivalDay(property, stay, time)) {
-    const arrivalDay = toHotelTime(stay.checkInAt, timeZone).toFormat("ccc d LLLL", { locale: "en-US" });
+    const arrivalDay = formatHotelTime(stay.checkInAt, timeZone, "ccc d LLLL");
     throw new ValidationError(
       `${field} (${time.toISOString()}) must be on the day of checkInAt (${checkInAt}) in ${timeZone}`,
       { [field]: `Choose a time on the arrival day, ${arrivalDay}.` },
@@ -48,7 +43,7 @@ function validateEarlyArrival(property: CheckInRules, stay: Arrival, field: stri
   }
   if (time >= stay.checkInAt) {
     throw new ValidationError(`${field} (${time.toISOString()}) must be before checkInAt (${checkInAt})`, {
-      [field]: `Check-in is already from ${formatTimeOfDay(stay.checkInAt, timeZone)}. Choose an earlier time.`,
+      [field]: `Check-in is already from ${formatHotelTime(stay.checkInAt, timeZone)}. Choose an earlier time.`,
     });
   }
 }
@@ -70,7 +65,7 @@ export function validateApprovedTime(
 ): void {
   validateEarlyArrival(property, stay, "approvedTime", approvedTime);
   if (approvedTime < requestedTime) {
-    const requestedTimeOfDay = formatTimeOfDay(requestedTime, property.timeZone);
+    const requestedTimeOfDay = formatHotelTime(requestedTime, property.timeZone);
     throw new ValidationError(
       `approvedTime (${approvedTime.toISOString()}) must not be before requestedTime (${requestedTime.toISOString()})`,
       { approvedTime: `The guest is asking for ${requestedTimeOfDay}. Approve that time or a later one.` },

@@ -1,6 +1,6 @@
 import { formatFloorName, formatRoomName } from "@innlatch/domain";
 import type { ServerContext } from "../../server-context";
-import { toHotelTime } from "../../time/hotel-time";
+import { formatHotelTime, toHotelTime } from "../../time/hotel-time";
 import { compileTemplate } from "../../web-pages/templates";
 import { findLatestEarlyRequestRow } from "../early-requests/early-request-repository";
 import { listRequestableTimes } from "../early-requests/request-times";
@@ -9,7 +9,7 @@ import { renderEarlyRequestForm } from "./early-request-form";
 import { isRequestCurrent, renderEarlyRequestStatus } from "./early-request-status";
 import type { Guest } from "./guest-authentication";
 import type { GuestPageContent, GuestPageView } from "./guest-page-content";
-import { formatHotelDateTime, formatHotelTime } from "./guest-text";
+import { formatHotelDateTime } from "./guest-text";
 import { renderRowList } from "./row-content";
 
 const DECISION_REFRESH_DELAY_SECONDS = 30;

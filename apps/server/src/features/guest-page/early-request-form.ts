@@ -1,7 +1,6 @@
-import { formatInstant, toHotelTime } from "../../time/hotel-time";
+import { formatHotelTime, formatInstant, toHotelTime } from "../../time/hotel-time";
 import { compileTemplate } from "../../web-pages/templates";
 import type { Guest } from "./guest-authentication";
-import { formatHotelTime } from "./guest-text";
 import { renderRowContent } from "./row-content";
 
 const MAX_TILE_COUNT = 6;

@@ -1,8 +1,8 @@
+import { formatHotelTime } from "../../time/hotel-time";
 import { compileTemplate } from "../../web-pages/templates";
 import type { EarlyRequestRow } from "../early-requests/early-request-repository";
 import { isOnArrivalDay } from "../early-requests/request-times";
 import type { Guest } from "./guest-authentication";
-import { formatHotelTime } from "./guest-text";
 import { renderRowContent, type RowContent } from "./row-content";
 
 interface RequestStatus extends Pick<RowContent, "iconName" | "tone"> {

@@ -1,4 +1,4 @@
-import { toHotelTime } from "../../time/hotel-time";
+import { formatHotelTime } from "../../time/hotel-time";
 
 /** A name that starts with a title or an initial, or that is written "Rossi, Elena". */
 const FORMAL_NAME_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|sir|the|family|\p{L})[. ]|,/iu;
@@ -6,11 +6,6 @@ const FORMAL_NAME_PATTERN = /^(mr|mrs|ms|mx|miss|dr|prof|sir|the|family|\p{L})[.
 /** The given name, or the whole name when its first word is not one. */
 export function getGreetingName(guestName: string): string {
   return FORMAL_NAME_PATTERN.test(guestName) ? guestName : guestName.replace(/ .*/, "");
-}
-
-/** `pattern` is a Luxon format. */
-export function formatHotelTime(instant: Date, timeZone: string, pattern = "HH:mm"): string {
-  return toHotelTime(instant, timeZone).toFormat(pattern, { locale: "en-US" });
 }
 
 /** "Sun 13 June, 11:00" */

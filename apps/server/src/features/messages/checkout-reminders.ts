@@ -2,16 +2,13 @@ import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
-import { toHotelTime } from "../../time/hotel-time";
+import { isSameHotelDay } from "../../time/hotel-time";
 import { updateStay, type StayRow } from "../stays/stay-repository";
 import { queueStayMessages } from "./message-service";
 import { listPropertiesWithDueReminders, listStayRowsWithDueReminders } from "./reminder-repository";
 
 function hasReminderForDepartureDay({ remindedCheckOutAt, checkOutAt }: StayRow, timeZone: string): boolean {
-  return (
-    remindedCheckOutAt !== null &&
-    toHotelTime(remindedCheckOutAt, timeZone).hasSame(toHotelTime(checkOutAt, timeZone), "day")
-  );
+  return remindedCheckOutAt !== null && isSameHotelDay(remindedCheckOutAt, checkOutAt, timeZone);
 }
 
 /** The due stays are read and marked under the property's lock, so concurrent processes queue one reminder. */
