@@ -4,7 +4,7 @@ import { publishEntityChange, publishIds } from "../../events/property-events";
 import type { PropertyRow } from "../properties/property-repository";
 import { enqueueAlertEmails } from "./alert-email";
 import { hasAlertChanges, planAlertChanges, type AlertPlan } from "./alert-plan";
-import { deleteAlerts, insertAlerts, updateAlert } from "./alert-repository";
+import { deleteAlerts, insertAlerts, updateAlertRow } from "./alert-repository";
 import { loadAlertState } from "./alert-state";
 
 async function loadAlertPlan(database: Database, property: PropertyRow): Promise<AlertPlan> {
@@ -15,7 +15,7 @@ async function loadAlertPlan(database: Database, property: PropertyRow): Promise
 async function applyAlertPlan(transaction: Transaction, property: PropertyRow, plan: AlertPlan): Promise<void> {
   await deleteAlerts(transaction, plan.clearedAlertIds);
   for (const { id, content } of plan.changedAlerts) {
-    await updateAlert(transaction, id, content);
+    await updateAlertRow(transaction, id, content);
   }
   const raisedAlertIds = await insertAlerts(transaction, property.id, plan.raisedAlerts);
   await enqueueAlertEmails(transaction, property, raisedAlertIds);

@@ -89,7 +89,7 @@ export async function insertAlerts(
   return alertIds;
 }
 
-export async function updateAlert(transaction: Transaction, alertId: string, content: AlertContent): Promise<void> {
+export async function updateAlertRow(transaction: Transaction, alertId: string, content: AlertContent): Promise<void> {
   await transaction.updateTable("alerts").set(content).where("id", "=", alertId).execute();
 }
 

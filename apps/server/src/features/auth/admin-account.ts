@@ -4,7 +4,7 @@ import type { Database } from "../../database/database";
 import { addMilliseconds, DAY_MS } from "../../time/date-arithmetic";
 import { deleteOwnedAccountLinks, insertAccountLink } from "./account-link-repository";
 import { renameUser } from "./profile-service";
-import { insertUserIfMissing, updateUser } from "./user-repository";
+import { insertUserIfMissing, updateUserRow } from "./user-repository";
 
 /** "maya.chen@example.com" gives "Maya Chen". */
 function deriveName(email: string): string {
@@ -24,7 +24,7 @@ export async function createAdminAccount(
     await renameUser(database, user.id, name);
   }
   return database.transaction().execute(async (transaction) => {
-    await updateUser(transaction, user.id, { canCreateProperty: true });
+    await updateUserRow(transaction, user.id, { canCreateProperty: true });
     await deleteOwnedAccountLinks(transaction, { userId: user.id });
     const expiresAt = addMilliseconds(new Date(), INVITATION_LIFETIME_DAYS * DAY_MS);
     return insertAccountLink(transaction, { userId: user.id }, expiresAt);

@@ -7,7 +7,7 @@ import { deleteOwnedAccountLinks, findUnexpiredAccountLink } from "./account-lin
 import { verifySession } from "./authentication";
 import { hashPassword, verifyPassword } from "./passwords";
 import { deleteUserSessions } from "./session-repository";
-import { getUserRow, listMemberships, lockUserRow, updateUser, type UserRow } from "./user-repository";
+import { getUserRow, listMemberships, lockUserRow, updateUserRow, type UserRow } from "./user-repository";
 
 export const PASSWORD_PAGE_PATH = "/set-password";
 
@@ -21,7 +21,7 @@ async function replacePassword(
   userId: string,
   { passwordHash, keptSessionId }: { passwordHash: string; keptSessionId: string | null },
 ): Promise<void> {
-  await updateUser(transaction, userId, { passwordHash });
+  await updateUserRow(transaction, userId, { passwordHash });
   await deleteOwnedAccountLinks(transaction, { userId });
   await deleteUserSessions(transaction, userId, keptSessionId);
   // A `members` event authenticates the property's streams again, which closes those of the deleted sessions.

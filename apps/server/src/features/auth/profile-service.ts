@@ -4,11 +4,11 @@ import { updateMemberRow } from "../members/member-repository";
 import { runMembershipTransactions } from "../members/membership-transactions";
 import { recordOperation } from "../operations/record-operation";
 import { createMemberActor } from "./actor";
-import { updateUser } from "./user-repository";
+import { updateUserRow } from "./user-repository";
 
 /** Changes the name on the account and at each of the user's properties. */
 export async function renameUser(database: Database, userId: string, name: string): Promise<void> {
-  await updateUser(database, userId, { name });
+  await updateUserRow(database, userId, { name });
   await runMembershipTransactions(database, userId, async (transaction, member) => {
     // A deactivated member cannot change how the property's history names them.
     if (!member.active || member.name === name) {

@@ -34,7 +34,7 @@ export function lockUserRow(transaction: Transaction, userId: string): Promise<U
   return transaction.selectFrom("users").selectAll().where("id", "=", userId).forUpdate().executeTakeFirst();
 }
 
-export async function updateUser(database: Database, userId: string, changes: Updateable<Users>): Promise<void> {
+export async function updateUserRow(database: Database, userId: string, changes: Updateable<Users>): Promise<void> {
   await database.updateTable("users").set(changes).where("id", "=", userId).execute();
 }
 

@@ -6,7 +6,7 @@ import { publishEntityChange } from "../../events/property-events";
 import { ConflictError } from "../../http/errors";
 import type { Actor } from "../auth/actor";
 import { recordOperation, recordOperations, type NewOperation } from "../operations/record-operation";
-import { updateStay, type StayRow } from "../stays/stay-repository";
+import { updateStayRow, type StayRow } from "../stays/stay-repository";
 import { eraseStayRows, listSameGuestStayRows } from "./erasure-repository";
 
 /** Flags the stay for an admin's confirmation. Changes nothing when it is already flagged or erased. */
@@ -14,7 +14,7 @@ export async function requestGuestDeletion(transaction: Transaction, actor: Acto
   if (stay.deletionRequestedAt !== null || stay.erasedAt !== null) {
     return;
   }
-  await updateStay(transaction, stay.id, { deletionRequestedAt: new Date() });
+  await updateStayRow(transaction, stay.id, { deletionRequestedAt: new Date() });
   await recordOperation(transaction, actor, { action: "deletion_request", stayId: stay.id });
   await publishEntityChange(transaction, stay.propertyId, ["deletion_requests", "stays"]);
 }
@@ -24,7 +24,7 @@ export async function cancelGuestDeletion(transaction: Transaction, actor: Actor
   if (stay.deletionRequestedAt === null || stay.erasedAt !== null) {
     return;
   }
-  await updateStay(transaction, stay.id, { deletionRequestedAt: null });
+  await updateStayRow(transaction, stay.id, { deletionRequestedAt: null });
   await recordOperation(transaction, actor, { action: "deletion_request_cancel", stayId: stay.id });
   await publishEntityChange(transaction, stay.propertyId, ["deletion_requests", "stays"]);
 }

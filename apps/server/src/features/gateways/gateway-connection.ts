@@ -16,12 +16,12 @@ import type { PropertyEvent } from "../../events/property-events";
 import type { ServerContext } from "../../server-context";
 import { listPendingCommandRows } from "../commands/command-repository";
 import { markUnreportedDevicesOffline, storeDeviceReports } from "../devices/device-report-service";
-import { updateKeycodes } from "../keycodes/keycode-repository";
+import { updateKeycodeRows } from "../keycodes/keycode-repository";
 import { applyGatewayEvents, deferEvent } from "./gateway-events";
 import {
   findGatewayByConnection,
   findGatewayByProperty,
-  updateGateway,
+  updateGatewayRow,
   type ConnectionKey,
   type GatewayRow,
 } from "./gateway-repository";
@@ -155,7 +155,7 @@ export class GatewayConnection {
       // Heartbeats wait behind a backlog, so progress on the backlog counts as activity.
       this.idleTimer?.refresh();
       if (Date.now() - Number(gateway.lastSeenAt) > HEARTBEAT_INTERVAL_MS) {
-        await updateGateway(transaction, gateway.id, { lastSeenAt: new Date() });
+        await updateGatewayRow(transaction, gateway.id, { lastSeenAt: new Date() });
       }
       await runStatements(transaction, gateway);
     });
@@ -215,7 +215,7 @@ export class GatewayConnection {
       case "heartbeat":
         this.sender.sendServerTime();
         await this.runTransaction(async (transaction, gateway) => {
-          await updateGateway(transaction, gateway.id, { lastSeenAt: new Date() });
+          await updateGatewayRow(transaction, gateway.id, { lastSeenAt: new Date() });
           await markUnreportedDevicesOffline(transaction, propertyId, this.connectedAt);
         });
         break;
@@ -226,7 +226,7 @@ export class GatewayConnection {
         const keycodeIds = [...message.storedKeycodeIds, ...message.missingKeycodeIds];
         if (keycodeIds.length > 0) {
           await this.runTransaction((transaction) =>
-            updateKeycodes(transaction, propertyId, keycodeIds, { encryptedCode: null }),
+            updateKeycodeRows(transaction, propertyId, keycodeIds, { encryptedCode: null }),
           );
         }
         break;

@@ -8,7 +8,7 @@ import { getEarliestDate } from "../../time/date-arithmetic";
 import { applyCommandResult } from "../commands/command-results";
 import { applyLockSyncReport } from "../lock-sync/lock-sync-reports";
 import { applyAutomaticLock, applyDoorEvent } from "./door-events";
-import { updateGateway, type GatewayRow } from "./gateway-repository";
+import { updateGatewayRow, type GatewayRow } from "./gateway-repository";
 
 function applyEvent(transaction: Transaction, propertyId: string, event: GatewayEvent): Promise<void> {
   // A gateway with a fast clock must not write history in the future.
@@ -56,5 +56,5 @@ export async function applyGatewayEvents(
       lastEventSequence = event.sequence;
     }
   }
-  await updateGateway(transaction, gateway.id, { lastEventSequence, lastSeenAt: new Date() });
+  await updateGatewayRow(transaction, gateway.id, { lastEventSequence, lastSeenAt: new Date() });
 }

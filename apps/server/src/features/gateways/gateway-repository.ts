@@ -45,7 +45,7 @@ export function insertGateway(transaction: Transaction, gateway: Insertable<Gate
   return transaction.insertInto("gateways").values(gateway).returning("id").executeTakeFirstOrThrow();
 }
 
-export async function updateGateway(
+export async function updateGatewayRow(
   transaction: Transaction,
   gatewayId: string,
   changes: Updateable<Gateways>,

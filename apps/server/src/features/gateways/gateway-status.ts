@@ -10,7 +10,7 @@ import { recordOperation } from "../operations/record-operation";
 import {
   findGatewayByConnection,
   listSilentConnections,
-  updateGateway,
+  updateGatewayRow,
   type ConnectionKey,
   type GatewayRow,
 } from "./gateway-repository";
@@ -27,7 +27,7 @@ export async function markGatewayConnected(
   connection: { connectionId: string; storeId: string; softwareVersion: string },
 ): Promise<void> {
   const now = new Date();
-  await updateGateway(transaction, gateway.id, {
+  await updateGatewayRow(transaction, gateway.id, {
     ...connection,
     lastEventSequence: connection.storeId === gateway.storeId ? gateway.lastEventSequence : 0,
     lastSeenAt: now,
@@ -50,7 +50,7 @@ export async function markGatewayDisconnected(database: Database, key: Connectio
   await runPropertyTransaction(database, key.propertyId, async (transaction) => {
     const gateway = await findGatewayByConnection(transaction, key);
     if (gateway !== undefined) {
-      await updateGateway(transaction, gateway.id, { connectionId: null, lastSeenAt });
+      await updateGatewayRow(transaction, gateway.id, { connectionId: null, lastSeenAt });
       await recordOperation(transaction, createSystemActor(key.propertyId), {
         action: "gateway_offline",
         at: lastSeenAt,

@@ -6,7 +6,7 @@ import type { ServerContext, ServerSettings } from "../../server-context";
 import type { Member } from "../auth/actor";
 import { recordOperation } from "../operations/record-operation";
 import { runStayTransaction } from "../stays/stay-transaction";
-import { updateStay, type StayRow } from "../stays/stay-repository";
+import { updateStayRow, type StayRow } from "../stays/stay-repository";
 import { generateGuestLinkColumns } from "./guest-link";
 
 /** Gives the stay a new link. The previous one is invalid from the commit on. */
@@ -20,7 +20,7 @@ export async function replaceGuestLink(
   if (stay.erasedAt !== null) {
     throw new ConflictError("invalid_status", `Stay ${stay.id} is erased and cannot have a guest link`);
   }
-  await updateStay(transaction, stay.id, generateGuestLinkColumns(settings));
+  await updateStayRow(transaction, stay.id, generateGuestLinkColumns(settings));
   await recordOperation(transaction, member, {
     action: "access_link_reset",
     params: { cause },

@@ -10,9 +10,12 @@ export type KeycodeRow = Selectable<Keycodes> & { isActive: boolean; issuedByNam
 /** Also true between validTo and the next run of the expiry task. */
 export const IS_UNREVOKED_KEYCODE = sql<boolean>`(keycodes.status = 'active' AND keycodes.revocation_requested_at IS NULL)`;
 
-/** Neither being revoked nor past validTo. A keycode whose window has not started is active. */
+/**
+ * Neither being revoked nor past validTo. A keycode whose window has not started is active.
+ * Without coalesce, the planner treats these correlated conditions as independent, expects one row and rescans them all.
+ */
 export const IS_ACTIVE_KEYCODE = sql<boolean>`(
-  keycodes.is_in_use AND ${IS_UNREVOKED_KEYCODE} AND keycodes.valid_to > statement_timestamp()
+  keycodes.is_in_use AND coalesce(${IS_UNREVOKED_KEYCODE} AND keycodes.valid_to > statement_timestamp(), false)
 )`;
 
 function selectKeycodes(
@@ -99,7 +102,7 @@ export function insertKeycodeIfUnique(
     .executeTakeFirst();
 }
 
-export async function updateKeycodes(
+export async function updateKeycodeRows(
   transaction: Transaction,
   propertyId: string,
   keycodeIds: readonly string[],

@@ -6,7 +6,7 @@ import type { Member } from "../auth/actor";
 import { syncRoomKeycodes } from "../lock-sync/lock-sync-service";
 import { recordOperations, type NewOperation } from "../operations/record-operation";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
-import { getKeycodeRow, listActiveKeycodeRows, updateKeycodes } from "./keycode-repository";
+import { getKeycodeRow, listActiveKeycodeRows, updateKeycodeRows } from "./keycode-repository";
 import { getKeycode } from "./keycode-service";
 
 /** Starts the revocation of active keycodes. The caller then syncs the room, which removes them from the locks. */
@@ -15,7 +15,7 @@ export async function requestKeycodeRevocation(
   member: Member,
   { stay, keycodeIds, cause }: { stay: StayRow; keycodeIds: string[]; cause: OperationCause },
 ): Promise<void> {
-  await updateKeycodes(transaction, member.propertyId, keycodeIds, {
+  await updateKeycodeRows(transaction, member.propertyId, keycodeIds, {
     revocationRequestedAt: new Date(),
     encryptedCode: null,
   });

@@ -3,7 +3,7 @@ import { runPropertyTransaction } from "../../database/property-transaction";
 import { runPropertyStep } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
 import { isSameHotelDay } from "../../time/hotel-time";
-import { updateStay, type StayRow } from "../stays/stay-repository";
+import { updateStayRow, type StayRow } from "../stays/stay-repository";
 import { queueStayMessages } from "./message-service";
 import { listPropertiesWithDueReminders, listStayRowsWithDueReminders } from "./reminder-repository";
 
@@ -18,7 +18,7 @@ function queuePropertyReminders(database: Database, property: { id: string; time
       if (!hasReminderForDepartureDay(stay, property.timeZone)) {
         await queueStayMessages(transaction, stay, { event: "checkout_reminder" });
       }
-      await updateStay(transaction, stay.id, { remindedCheckOutAt: stay.checkOutAt });
+      await updateStayRow(transaction, stay.id, { remindedCheckOutAt: stay.checkOutAt });
     }
   });
 }

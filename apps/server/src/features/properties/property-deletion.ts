@@ -4,7 +4,7 @@ import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { ConflictError } from "../../http/errors";
 import type { Member } from "../auth/actor";
-import { updateUser } from "../auth/user-repository";
+import { updateUserRow } from "../auth/user-repository";
 import { completePendingErasures } from "../data-deletion/deletion-request-service";
 import { deleteGateway, deletePairingToken } from "../gateways/gateway-repository";
 import { recordOperation } from "../operations/record-operation";
@@ -25,7 +25,7 @@ export function deleteProperty(database: Database, admin: Member): Promise<Prope
     await deleteGateway(transaction, propertyId);
     await deletePairingToken(transaction, propertyId);
     // An admin who deletes their only property can still create its replacement.
-    await updateUser(transaction, admin.userId, { canCreateProperty: true });
+    await updateUserRow(transaction, admin.userId, { canCreateProperty: true });
     await completePendingErasures(transaction, admin);
     await recordOperation(transaction, admin, { action: "property_delete" });
     // This event also closes the gateway's socket and the members' streams.

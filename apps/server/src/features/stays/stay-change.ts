@@ -8,7 +8,7 @@ import type { ServerContext } from "../../server-context";
 import type { Member } from "../auth/actor";
 import { reconcileEarlyRequest } from "../early-requests/overtaken-requests";
 import { replaceGuestLink } from "../guest-link/guest-link-reset";
-import { listActiveKeycodeRows, updateKeycodes } from "../keycodes/keycode-repository";
+import { listActiveKeycodeRows, updateKeycodeRows } from "../keycodes/keycode-repository";
 import { requestKeycodeRevocation } from "../keycodes/keycode-revocation";
 import { syncRoomKeycodes } from "../lock-sync/lock-sync-service";
 import { hasMessagedRecipient } from "../messages/message-repository";
@@ -16,7 +16,7 @@ import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
 import { normalizePhoneNumber } from "./phone-numbers";
 import { assertNoOverlap } from "./room-occupancy";
-import { getStayRow, updateStay, type StayRow } from "./stay-repository";
+import { getStayRow, updateStayRow, type StayRow } from "./stay-repository";
 import { moveStayToRoom, type StayDates } from "./stay-room-move";
 import { getStayDetail } from "./stay-service";
 import {
@@ -65,7 +65,7 @@ async function updateKeycodeWindows(
     if (window === null) {
       await requestKeycodeRevocation(transaction, member, { stay, keycodeIds: [keycode.id], cause: "stay_change" });
     } else {
-      await updateKeycodes(transaction, member.propertyId, [keycode.id], {
+      await updateKeycodeRows(transaction, member.propertyId, [keycode.id], {
         validFrom: new Date(window.startMs),
         validTo: new Date(window.endMs),
       });
@@ -108,7 +108,7 @@ export async function changeStay(
       const startsAt = stay.roomChangedAt ?? checkInAt;
       await assertNoOverlap(transaction, property, { roomId, startsAt, endsAt: checkOutAt, excludedStayId: stayId });
     }
-    await updateStay(transaction, stayId, values);
+    await updateStayRow(transaction, stayId, values);
     await recordOperation(transaction, member, {
       action: "stay_change",
       stayId,

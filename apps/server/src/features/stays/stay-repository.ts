@@ -3,7 +3,6 @@ import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { DB, Stays } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
-import { getEarliestDate } from "../../time/date-arithmetic";
 
 export type StayRow = Selectable<Stays> & { roomName: string; roomFloor: number | null };
 
@@ -96,12 +95,15 @@ export function listOverlappingStayRows(
   propertyId: string,
   { roomId, startsAt, endsAt, excludedStayId }: RoomInterval,
 ): Promise<StayRow[]> {
+  // The remaining interval of an overdue stay starts after it ends. It is treated as empty.
+  if (startsAt >= endsAt) {
+    return Promise.resolve([]);
+  }
   let query = selectStays(database, propertyId)
     .where("status", "!=", sql.lit("cancelled"))
-    // Implied by the overlap condition, but it lets the index on check_out_at skip past stays.
+    // Two comparisons instead of &&, because the GiST index is slow for a search of every room.
     .where("checkOutAt", ">", startsAt)
-    // The remaining interval of an overdue stay starts after it ends. It is treated as empty.
-    .where(sql<SqlBool>`room_interval && tstzrange(${getEarliestDate(startsAt, endsAt)}, ${endsAt})`);
+    .where(sql<SqlBool>`lower(room_interval) < ${endsAt}`);
   if (roomId !== undefined) {
     query = query.where("roomId", "=", roomId);
   }
@@ -115,6 +117,10 @@ export function insertStay(transaction: Transaction, stay: Insertable<Stays>): P
   return transaction.insertInto("stays").values(stay).returning("id").executeTakeFirstOrThrow();
 }
 
-export async function updateStay(transaction: Transaction, stayId: string, changes: Updateable<Stays>): Promise<void> {
+export async function updateStayRow(
+  transaction: Transaction,
+  stayId: string,
+  changes: Updateable<Stays>,
+): Promise<void> {
   await transaction.updateTable("stays").set(changes).where("id", "=", stayId).execute();
 }

@@ -1,9 +1,9 @@
 import type { Transaction } from "../../database/database";
 import type { Member } from "../auth/actor";
 import { deleteRoomGrants } from "../grants/grant-repository";
-import { listActiveKeycodeRows, updateKeycodes } from "../keycodes/keycode-repository";
+import { listActiveKeycodeRows, updateKeycodeRows } from "../keycodes/keycode-repository";
 import { assertNoOverlap, assertRoomUnoccupied } from "./room-occupancy";
-import { getStayRow, updateStay, type StayRow } from "./stay-repository";
+import { getStayRow, updateStayRow, type StayRow } from "./stay-repository";
 import { validateRoomId } from "./stay-validation";
 
 export type StayDates = Pick<StayRow, "checkInAt" | "checkOutAt">;
@@ -33,10 +33,10 @@ export async function moveStayToRoom(
     excludedStayId: stay.id,
   });
 
-  await updateStay(transaction, stay.id, { roomId, roomChangedAt, checkInAt, checkOutAt });
+  await updateStayRow(transaction, stay.id, { roomId, roomChangedAt, checkInAt, checkOutAt });
   for (const keycode of await listActiveKeycodeRows(transaction, stay)) {
     const spaceIds = keycode.spaceIds.map((spaceId) => (spaceId === stay.roomId ? roomId : spaceId));
-    await updateKeycodes(transaction, member.propertyId, [keycode.id], { spaceIds });
+    await updateKeycodeRows(transaction, member.propertyId, [keycode.id], { spaceIds });
   }
   await deleteRoomGrants(transaction, stay);
   return getStayRow(transaction, member.propertyId, stay.id);

@@ -13,7 +13,7 @@ import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
 import { assertNoOverlap, assertRoomUnoccupied } from "./room-occupancy";
 import { runStayTransaction } from "./stay-transaction";
-import { findInHouseStayRow, updateStay, type StayRow } from "./stay-repository";
+import { findInHouseStayRow, updateStayRow, type StayRow } from "./stay-repository";
 import { assertStayStatus } from "./stay-validation";
 
 /** Moves the start of the stay and of its keycodes to an earlier `checkInAt`. The caller then syncs the room. */
@@ -29,12 +29,12 @@ export async function advanceArrival(
     endsAt: stay.checkOutAt,
     excludedStayId: stay.id,
   });
-  await updateStay(transaction, stay.id, { checkInAt });
+  await updateStayRow(transaction, stay.id, { checkInAt });
   await advanceKeycodeStarts(transaction, stay, checkInAt);
 }
 
 async function markInHouse(transaction: Transaction, actor: Actor, stay: StayRow): Promise<void> {
-  await updateStay(transaction, stay.id, { status: "in_house" });
+  await updateStayRow(transaction, stay.id, { status: "in_house" });
   await declineOvertakenEarlyRequest(transaction, stay, "check_in");
   await syncRoomKeycodes(transaction, actor, [stay.roomId], "check_in");
   await publishEntityChange(transaction, stay.propertyId, ["stays", "keycodes", "grants"]);
@@ -95,7 +95,7 @@ export function checkOutStay(context: ServerContext, member: Member, stayId: str
 
     // An early departure shortens the stay, which frees the room. After a keypad check-in, checkInAt can be ahead too.
     const now = new Date();
-    await updateStay(transaction, stayId, {
+    await updateStayRow(transaction, stayId, {
       status: "checked_out",
       endedAt: now,
       checkInAt: getEarliestDate(stay.checkInAt, now),
@@ -110,7 +110,7 @@ export function cancelStay(context: ServerContext, member: Member, stayId: strin
   return runStayTransaction(context, member, stayId, async (transaction, stay) => {
     assertStayStatus(stay, ["booked", "in_house"]);
 
-    await updateStay(transaction, stayId, { status: "cancelled", endedAt: new Date() });
+    await updateStayRow(transaction, stayId, { status: "cancelled", endedAt: new Date() });
     await recordOperation(transaction, member, { action: "stay_cancel", stayId, spaceId: stay.roomId });
     await declineOvertakenEarlyRequest(transaction, stay, "cancellation");
     await withdrawAccess(transaction, member, stay, "cancellation");
