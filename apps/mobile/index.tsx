@@ -6,6 +6,7 @@ import { AppRoot } from "@/lib/AppRoot";
 import { createLocalPushService } from "@/lib/platform/local-push-service";
 import { deviceBiometrics } from "@/lib/platform/device-biometrics";
 import { nativeFileSharing } from "@/lib/platform/native-file-sharing";
+import { NativeStyledTextInput } from "@/lib/platform/NativeStyledTextInput";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { secureTokenStorage } from "@/lib/platform/secure-token-storage";
 import { shareLink } from "@/lib/platform/share-link";
@@ -21,6 +22,7 @@ const services: PlatformServices = {
   shareLink,
   pushService: createLocalPushService({ apiBaseUrl, tokenStorage: secureTokenStorage }),
   notificationPermission: systemNotificationPermission,
+  StyledTextInput: NativeStyledTextInput,
 };
 
 function App(): ReactElement {

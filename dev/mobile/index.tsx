@@ -5,12 +5,13 @@ import { Platform } from "react-native";
 import { AppRoot } from "@/lib/AppRoot";
 import { deviceBiometrics } from "@/lib/platform/device-biometrics";
 import { nativeFileSharing } from "@/lib/platform/native-file-sharing";
+import { NativeStyledTextInput } from "@/lib/platform/NativeStyledTextInput";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { shareLink } from "@/lib/platform/share-link";
 import { getApiBaseUrl } from "./api-base-url";
 import { browserBiometrics } from "./browser-biometrics";
 import { browserFileSharing } from "./browser-file-sharing";
-import { BrowserStyles } from "./BrowserStyles";
+import { BrowserStyledTextInput } from "./BrowserStyledTextInput";
 import { copyLink } from "./copy-link";
 import { fakeNotificationPermission, fakePushService } from "./fake-push-service";
 import { unencryptedTokenStorage } from "./unencrypted-token-storage";
@@ -23,15 +24,11 @@ const services: PlatformServices = {
   shareLink: Platform.select({ web: copyLink, default: shareLink }),
   pushService: fakePushService,
   notificationPermission: fakeNotificationPermission,
+  StyledTextInput: Platform.select({ web: BrowserStyledTextInput, default: NativeStyledTextInput }),
 };
 
 function DevelopmentApp(): ReactElement {
-  return (
-    <>
-      {Platform.OS === "web" && <BrowserStyles />}
-      <AppRoot services={services} />
-    </>
-  );
+  return <AppRoot services={services} />;
 }
 
 registerRootComponent(DevelopmentApp);

@@ -1,5 +1,6 @@
 import type { Account } from "@innlatch/contracts";
 import { fakeNotificationPermission, fakePushService } from "@innlatch/dev-mobile/fake-push-service";
+import { NativeStyledTextInput } from "@/lib/platform/NativeStyledTextInput";
 import type { PlatformServices } from "@/lib/platform/platform-services";
 import { restoreSession, signIn } from "@/lib/session";
 import { createTestAccount, TEST_TOKENS } from "./fixtures";
@@ -30,6 +31,7 @@ function createTestServices(apiBaseUrl: string): PlatformServices {
     tokenStorage: { read: () => Promise.resolve(storedTokens), write: storeTokens, clear: () => storeTokens(null) },
     pushService: fakePushService,
     notificationPermission: fakeNotificationPermission,
+    StyledTextInput: NativeStyledTextInput,
   };
 }
 

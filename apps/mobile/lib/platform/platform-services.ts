@@ -1,4 +1,5 @@
-import { createContext, use } from "react";
+import { createContext, use, type ComponentType, type ReactNode, type Ref } from "react";
+import type { TextInput, TextInputProps } from "react-native";
 import type { SharedLink } from "./share-link";
 import type { NotificationPermission, PushService } from "./push-service";
 
@@ -40,6 +41,13 @@ export interface FileSharing {
   deleteDownloads: () => void;
 }
 
+export interface StyledTextInputProps extends TextInputProps {
+  value: string;
+  /** The text of `value`, as strings and styled Text elements. */
+  children: ReactNode;
+  ref: Ref<TextInput>;
+}
+
 /** The dependencies that an entry point passes to the app. */
 export interface PlatformServices {
   apiBaseUrl: string;
@@ -49,6 +57,8 @@ export interface PlatformServices {
   shareLink: (link: SharedLink) => Promise<void>;
   pushService: PushService;
   notificationPermission: NotificationPermission;
+  /** A multiline input that grows with its text. */
+  StyledTextInput: ComponentType<StyledTextInputProps>;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);
