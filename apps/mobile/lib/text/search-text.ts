@@ -1,11 +1,15 @@
+/** Phone keyboards replace straight apostrophes with curly ones. */
+const APOSTROPHE_PATTERN = /['‘’]/g;
+
 function normalizeSearchText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
+    .replace(APOSTROPHE_PATTERN, "")
     .toLowerCase();
 }
 
-/** Whether `text` contains every word of `search`, ignoring case and accents. */
+/** Whether `text` contains every word of `search`, ignoring case, accents and apostrophes. */
 export function matchesSearch(text: string, search: string): boolean {
   const normalizedText = normalizeSearchText(text);
   return normalizeSearchText(search)

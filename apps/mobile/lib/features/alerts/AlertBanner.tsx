@@ -1,10 +1,10 @@
 import type { Alert } from "@innlatch/contracts";
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DURATION_MS, RADIUS, SHADOW, SIZE, SPACING, useTheme } from "@/lib/theme";
-import { Column, IconButton, ListRow } from "@/lib/ui";
+import { Column, IconButton, ListRow, useAnnouncement } from "@/lib/ui";
 import { ALERT_APPEARANCES } from "./alert-appearance";
 import { openAlertSubject } from "./alert-navigation";
 import { useAlertText } from "./use-alert-text";
@@ -16,9 +16,7 @@ export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => v
   const { headline, detail } = useAlertText(alert);
   const themedStyle = { top: insets.top + SPACING.sm, backgroundColor: colors.surface, borderColor: colors.outline };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${headline}. ${detail}`);
-  }, [headline, detail]);
+  useAnnouncement(`${headline}. ${detail}`);
 
   function openSubject(): void {
     onClose();

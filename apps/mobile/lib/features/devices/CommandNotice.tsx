@@ -1,7 +1,7 @@
 import type { CommandBody, Device } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { getErrorMessage, hasErrorCode } from "@/lib/api";
-import { ErrorNotice, InlineNotice } from "@/lib/ui";
+import { ErrorNotice, InlineNotice, useAnnouncement } from "@/lib/ui";
 import { formatFailureCause, getCommandTexts } from "./command-text";
 import type { DeviceCommand } from "./use-device-command";
 
@@ -14,6 +14,11 @@ interface CommandNoticeProps {
   onRetry?: (body: CommandBody) => void;
 }
 
+function SuccessNotice({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return <InlineNotice tone="success" message={message} />;
+}
+
 /** The result of the last command. */
 export function CommandNotice({ device, command, onRetry = command.send }: CommandNoticeProps): ReactElement | null {
   const { body, operation, requestError, isPending } = command;
@@ -22,7 +27,7 @@ export function CommandNotice({ device, command, onRetry = command.send }: Comma
   }
   const texts = getCommandTexts(body);
   if (operation?.result === "done") {
-    return <InlineNotice tone="success" message={texts.done} />;
+    return <SuccessNotice message={texts.done} />;
   }
   const cause = operation ? formatFailureCause(device, operation.error) : getErrorMessage(requestError);
   return (

@@ -30,7 +30,7 @@ export function DeviceStateCard({ device, updatedAtMs, command, children }: Devi
           {command.isPending && <PendingRing />}
         </View>
         <Column gap="none">
-          <Text role="status" aria-live="polite" variant="title" align="center">
+          <Text role="status" accessibilityLiveRegion="polite" variant="title" align="center">
             {command.isPending && command.body ? getCommandTexts(command.body).pending : label}
           </Text>
           <DeviceStatusCaption device={device} updatedAtMs={updatedAtMs} />

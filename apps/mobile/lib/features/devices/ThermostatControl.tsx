@@ -39,7 +39,7 @@ export function ThermostatControl({ device, updatedAtMs }: DeviceControlProps): 
             <Text variant="overline" color="muted">
               {requestedC === undefined ? "Set to" : "Change to"}
             </Text>
-            <Text role="status" aria-live="polite" variant="display" isTabular>
+            <Text role="status" accessibilityLiveRegion="polite" variant="display" isTabular>
               {displayedC ?? "–"}°
             </Text>
             {ambientTemperatureC !== undefined && (

@@ -41,8 +41,8 @@ export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProp
             aria-label={
               code === undefined ? `Keycode ending in ${keycode.last2}` : `Keycode ${Array.from(code).join(" ")}`
             }
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            // The digits already fill the card on a 320-point screen.
+            allowFontScaling={false}
             style={styles.digits}
           >
             {digits.slice(0, GROUP_LENGTH)} {digits.slice(GROUP_LENGTH)}

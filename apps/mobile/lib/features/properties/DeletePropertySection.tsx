@@ -4,9 +4,6 @@ import { closeDeletedProperty, useProperty } from "@/lib/session";
 import { matchesSearch } from "@/lib/text";
 import { ConfirmSheet, ListRow, RowGroup, runAfterSheetsClose, TextField } from "@/lib/ui";
 
-/** Phone keyboards replace straight apostrophes with curly ones. */
-const APOSTROPHE_PATTERN = /['‘’]/g;
-
 export function DeletePropertySection(): ReactElement {
   const property = useProperty();
   const [isOpen, setIsOpen] = useState(false);
@@ -49,10 +46,7 @@ export function DeletePropertySection(): ReactElement {
         error={mutation.error}
         confirm={{
           label: "Delete property",
-          isDisabled: !matchesSearch(
-            typedName.replace(APOSTROPHE_PATTERN, ""),
-            property.name.replace(APOSTROPHE_PATTERN, ""),
-          ),
+          isDisabled: !matchesSearch(typedName, property.name),
           isLoading: mutation.isPending,
           onPress: () => mutation.mutate(),
         }}

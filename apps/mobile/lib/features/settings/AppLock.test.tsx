@@ -2,6 +2,7 @@ import { act, fireEventAsync, renderAsync, screen, waitFor } from "@testing-libr
 import { AppState } from "react-native";
 import { AppProviders } from "@/lib/AppProviders";
 import { setAppLockEnabled, useSessionStore } from "@/lib/session";
+import { runAfterSheetsClose } from "@/lib/ui";
 import { createSignedInSession } from "@/testing/test-session";
 import { AppLock } from "./AppLock";
 import { LOCK_GRACE_PERIOD_MS } from "./use-app-lock";
@@ -53,6 +54,18 @@ it("stays locked after a short time in the background if it was locked before", 
   await changeAppState("active");
 
   expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+it("defers navigation and sheets until it is unlocked", async () => {
+  const { authenticate } = await renderLockedApp();
+  const openScreen = jest.fn();
+  runAfterSheetsClose(openScreen);
+  expect(openScreen).not.toHaveBeenCalled();
+
+  authenticate.mockResolvedValueOnce(true);
+  await fireEventAsync.press(screen.getByRole("button", { name: "Unlock" }));
+
+  await waitFor(() => expect(openScreen).toHaveBeenCalledTimes(1));
 });
 
 it("unlocks without authentication within the grace period", async () => {

@@ -6,9 +6,10 @@ import { usePlatformServices } from "@/lib/platform/platform-services";
 import { signOut, useSessionStore } from "@/lib/session";
 import { SPACING, useTheme } from "@/lib/theme";
 import { AppLogo, Button, Column, Text } from "@/lib/ui";
+import { useSheetQueueEntry } from "@/lib/ui/sheets/sheet-queue";
 import { useAppLock } from "./use-app-lock";
 
-/** Covers modal screens and sheets too. iOS does not present a Modal while another one is open. */
+/** Covers open sheets too. iOS does not present a Modal while another one is open. */
 function TopmostOverlay({ children }: { children: ReactNode }): ReactElement {
   if (Platform.OS === "ios") {
     return <FullWindowOverlay>{children}</FullWindowOverlay>;
@@ -32,6 +33,8 @@ export function AppLock(): ReactElement | null {
   const isEnabled = useSessionStore((state) => state.isAppLockEnabled);
   const userName = useSessionStore((state) => state.account?.user.name);
   const { isLocked, requestUnlock } = useAppLock(isEnabled, usePlatformServices().biometrics);
+  // A sheet that opened later would be presented above the lock.
+  useSheetQueueEntry(isLocked);
   if (!isLocked) {
     return null;
   }

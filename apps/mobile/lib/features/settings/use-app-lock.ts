@@ -24,7 +24,14 @@ export function useAppLock(isEnabled: boolean, biometrics: Biometrics): AppLockS
     setIsLocked(false);
   }
 
-  const handleLaunch = useEffectEvent(() => isLocked && authenticate());
+  const handleLaunch = useEffectEvent(() => {
+    if (isLocked && AppState.currentState === "background") {
+      // iOS can launch the app in the background, where it shows no prompt. The next activation then asks.
+      backgroundTimeMs.current = -Infinity;
+    } else if (isLocked) {
+      authenticate();
+    }
+  });
 
   const handleAppStateChange = useEffectEvent((appState: AppStateStatus) => {
     if (appState === "background" && isEnabled && !isLocked) {

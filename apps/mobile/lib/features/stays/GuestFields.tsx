@@ -24,7 +24,6 @@ export function GuestFields({ form }: { form: StayForm }): ReactElement {
         kind="phone"
         icon="call-outline"
         autoComplete="off"
-        enterKeyHint="done"
       />
       <FormTextField
         control={form.control}

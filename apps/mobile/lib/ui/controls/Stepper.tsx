@@ -36,7 +36,7 @@ export function Stepper(props: StepperProps): ReactElement {
         isDisabled={isDisabled || value <= min}
         onPress={() => changeValue(-step)}
       />
-      <Text aria-live="polite" variant="section" align="center" isTabular style={styles.value}>
+      <Text accessibilityLiveRegion="polite" variant="section" align="center" isTabular style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
 import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
@@ -7,6 +7,7 @@ import { Button, type ButtonAction } from "../controls/Button";
 import { Touchable } from "../controls/Touchable";
 import { Row } from "../layout/Flex";
 import { useIsNarrow } from "../layout/use-is-narrow";
+import { useAnnouncement } from "./use-announcement";
 
 export const ICON_BY_TONE: Record<Tone, IconName> = {
   primary: "information-circle",
@@ -61,11 +62,7 @@ export function ErrorNotice({
   message,
   ...noticeProps
 }: Pick<InlineNoticeProps, "action" | "onPress"> & { message: string | null | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
   return message ? <InlineNotice tone="danger" message={message} {...noticeProps} /> : null;
 }
 

@@ -31,6 +31,7 @@ export function SearchField({
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
         value={value}
         onChangeText={onChange}
         maxLength={MAX_SEARCH_LENGTH}

@@ -12,11 +12,12 @@ const INPUT_PROPS_BY_KIND = {
   text: {},
   name: { autoCapitalize: "words", autoCorrect: false },
   email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
-  phone: { inputMode: "tel" },
   password: { autoCapitalize: "none", autoCorrect: false },
   identifier: { autoCapitalize: "none", autoCorrect: false },
-  integer: { inputMode: "numeric" },
-  decimal: { inputMode: "decimal" },
+  // An iOS number pad has no return key. With enterKeyHint, it gets a Done button that closes it.
+  phone: { inputMode: "tel", enterKeyHint: "done" },
+  integer: { inputMode: "numeric", enterKeyHint: "done" },
+  decimal: { inputMode: "decimal", enterKeyHint: "done" },
 } satisfies Record<string, TextInputProps>;
 
 type ThemedProps = "style" | "placeholderTextColor" | "selectionColor" | "cursorColor";

@@ -109,7 +109,7 @@ function DateRangeEditor({ value, onChange, onClose, minDate, maxDate }: DateRan
     <>
       <RangeCalendar value={draft} onChange={setDraft} minDate={minDate} maxDate={maxDate} />
       <SheetFooter>
-        <Text aria-live="polite" variant="label" color="muted" align="center">
+        <Text accessibilityLiveRegion="polite" variant="label" color="muted" align="center">
           {range === null ? "Tap the first day, then the last." : formatDateRange(range.from, range.to)}
         </Text>
         <Button label="Done" isDisabled={range === null} onPress={confirmRange} />

@@ -6,6 +6,7 @@ import { SIZE, SPACING, useTheme } from "@/lib/theme";
 import { Toast } from "../feedback/Toast";
 import { Column } from "../layout/Flex";
 import { OutageBanner } from "./OutageBanner";
+import { ScreenFocusContext } from "./screen-focus-context";
 
 export interface ScreenProps {
   /** One ScrollContent, QueryList or GroupedList, and any sheets. */
@@ -31,23 +32,25 @@ export function Screen({ children, header, toolbar, footer, hasTabBar }: BaseScr
   const footerColors = { backgroundColor: colors.surface, borderColor: colors.divider };
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      // The keyboard covers the bottom safe area, so that inset is not kept above it.
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, { backgroundColor: colors.background, paddingTop: Math.max(insets.top, SPACING.sm) }]}
-    >
-      <OutageBanner />
-      {header}
-      {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
-      <View style={styles.fill}>
-        {children}
-        {isFocused && <Toast />}
-      </View>
-      {footer ? <Column style={[styles.footer, footerColors]}>{footer}</Column> : null}
-      <View style={[{ height: bottomInset }, footer ? footerColors : null]} />
-    </KeyboardAvoidingView>
+    <ScreenFocusContext value={isFocused}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        // The keyboard covers the bottom safe area, so that inset is not kept above it.
+        keyboardVerticalOffset={-bottomInset}
+        style={[styles.fill, { backgroundColor: colors.background, paddingTop: Math.max(insets.top, SPACING.sm) }]}
+      >
+        <OutageBanner />
+        {header}
+        {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
+        <View style={styles.fill}>
+          {children}
+          {isFocused && <Toast />}
+        </View>
+        {footer ? <Column style={[styles.footer, footerColors]}>{footer}</Column> : null}
+        <View style={[{ height: bottomInset }, footer ? footerColors : null]} />
+      </KeyboardAvoidingView>
+    </ScreenFocusContext>
   );
 }
 

@@ -1,25 +1,21 @@
-import type { ReactElement, ReactNode, Ref } from "react";
-import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, type ScrollViewProps } from "react-native";
 import { SPACING } from "@/lib/theme";
+import { KeyboardAwareScrollView } from "../layout/KeyboardAwareScrollView";
 import { usePullToRefresh } from "../lists/use-pull-to-refresh";
-
-const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface ScrollContentProps extends Pick<ScrollViewProps, "onScroll"> {
   children: ReactNode;
   /** Pulling down refetches the screen's queries. */
   isRefreshable?: boolean;
-  ref?: Ref<ScrollView>;
 }
 
 /** A scrolling screen body with the gutter around, and the gap between, its children. */
 export function ScrollContent({ isRefreshable, ...scrollProps }: ScrollContentProps): ReactElement {
   const refreshControl = usePullToRefresh();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       refreshControl={isRefreshable ? refreshControl : undefined}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={styles.content}
       {...scrollProps}
     />

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACING } from "@/lib/theme";
 import { Column } from "../layout/Flex";
+import { KeyboardAwareScrollView } from "../layout/KeyboardAwareScrollView";
 import { SheetFrame, type SheetProps } from "./SheetFrame";
 
 interface SheetBodyProps {
@@ -18,14 +19,13 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactElement
 export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
   return (
     <>
-      <ScrollView
+      <KeyboardAwareScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
       {footer ? <SheetFooter>{footer}</SheetFooter> : null}
     </>
   );

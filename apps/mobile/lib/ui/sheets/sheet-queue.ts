@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useId } from "react";
 import { create } from "zustand";
 import { DURATION_MS } from "@/lib/theme";
+import { ScreenFocusContext } from "../screens/screen-focus-context";
 
 // iOS ignores a request to present a modal while a sibling modal is presented or being dismissed. Sheets therefore
 // queue, and each is presented after the one before it is gone. A sheet rendered inside another is one level deeper
@@ -33,8 +34,8 @@ function releaseEntry(entry: QueueEntry): void {
   }, SHEET_EXIT_MS);
 }
 
-/** Whether the sheet's Modal is mounted: from its turn in the queue until the end of its exit animation. */
-export function useIsSheetPresented(isOpen: boolean): boolean {
+/** Holds an entry in the queue while `isOpen`, so that later sheets, banners and navigation wait for the caller. */
+export function useSheetQueueEntry(isOpen: boolean): QueueEntry {
   const sheetId = useId();
   const depth = use(SheetDepthContext);
 
@@ -47,6 +48,14 @@ export function useIsSheetPresented(isOpen: boolean): boolean {
     return () => releaseEntry(entry);
   }, [isOpen, sheetId, depth]);
 
+  return { sheetId, depth };
+}
+
+/** Whether the sheet's Modal is mounted: from its turn in the queue until the end of its exit animation. */
+export function useIsSheetPresented(isOpen: boolean): boolean {
+  // A covered screen is detached from the window, so its Modal would block the queue without appearing.
+  const isScreenFocused = use(ScreenFocusContext);
+  const { sheetId, depth } = useSheetQueueEntry(isOpen && isScreenFocused);
   return useSheetQueue(({ entries }) => entries.find((entry) => entry.depth === depth)?.sheetId === sheetId);
 }
 

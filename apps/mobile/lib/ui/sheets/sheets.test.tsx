@@ -1,6 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { useConnectivityStore } from "@/lib/api/connectivity-store";
 import { BottomSheet, ConfirmSheet, Text } from "@/lib/ui";
+import { ScreenFocusContext } from "../screens/screen-focus-context";
 
 function SiblingSheets({ openTitle }) {
   return ["First", "Second"].map((title) => (
@@ -18,6 +19,19 @@ it("presents a sheet only after the previous one is dismissed", async () => {
   expect(screen.queryByText("Second")).toBeNull();
   await screen.findByText("Second");
   expect(screen.queryByText("First")).toBeNull();
+});
+
+it("presents the focused screen's sheet while a covered screen has one open", () => {
+  render(
+    <>
+      <ScreenFocusContext value={false}>
+        <SiblingSheets openTitle="First" />
+      </ScreenFocusContext>
+      <SiblingSheets openTitle="Second" />
+    </>,
+  );
+
+  expect(screen.getByRole("heading")).toHaveTextContent("Second");
 });
 
 it("disables the confirmation but not Cancel while offline", () => {
