@@ -12,6 +12,12 @@ const APP_IMPORTS = {
   message: "Imports point one way: dev, then apps, then packages. No app imports another app.",
 };
 
+/** The compiler's libraries declare these, but a phone lacks them on one platform or both. */
+const PROPERTIES_MISSING_ON_PHONES = {
+  Intl: ["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter", "supportedValuesOf"],
+  crypto: ["getRandomValues", "randomUUID", "subtle"],
+};
+
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/expo-env.d.ts", "apps/server/src/database/generated-schema.ts"]),
   js.configs.recommended,
@@ -51,6 +57,26 @@ export default defineConfig(
     rules: {
       "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, APP_IMPORTS] }],
       "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass the dependency from an entry point." }],
+    },
+  },
+  {
+    files: ["apps/mobile/**/*.{ts,tsx}", "packages/**/*.ts"],
+    ignores: [...TEST_FILES, ...TEST_SUPPORT_FILES],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...Object.entries(PROPERTIES_MISSING_ON_PHONES).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: "Hermes does not implement it." })),
+        ),
+        ...["document", "localStorage", "window"].map((object) => ({ object, message: "Only a browser has it." })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXOpeningElement[name.name='Text'] > JSXAttribute[name.name='aria-live']",
+          message: "A native Text ignores aria-live. Use accessibilityLiveRegion.",
+        },
+      ],
     },
   },
   {
