@@ -22,6 +22,11 @@ configure({ asyncUtilTimeout: 15_000 });
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, gcTime: Infinity } });
 
+// Responses of the stub server arrive in real time, so React cannot expect every update to happen inside act.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   jest.useRealTimers();
   await cleanupAsync();
