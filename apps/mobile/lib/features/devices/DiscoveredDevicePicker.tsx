@@ -1,5 +1,5 @@
 import type { DiscoveredDevice } from "@innlatch/contracts";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { useProperty } from "@/lib/session";
 import { formatCount } from "@/lib/text";
@@ -9,14 +9,18 @@ import { defineDiscoveredDevicesQuery } from "./device-queries";
 
 interface DiscoveredDevicePickerProps {
   gatewayDeviceId: string;
+  /** The selected space's display name. The sheet covers its field, so the title repeats it. */
+  spaceName: string | undefined;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
   onPick: (device: DiscoveredDevice) => void;
 }
 
 /** The options show live state, so an installer can identify a device by operating it by hand. */
-export function DiscoveredDevicePicker({ gatewayDeviceId, onPick }: DiscoveredDevicePickerProps): ReactElement {
+export function DiscoveredDevicePicker(props: DiscoveredDevicePickerProps): ReactElement {
+  const { gatewayDeviceId, spaceName, isOpen, onOpenChange, onPick } = props;
   const { gatewayId } = useProperty();
   const query = useApiQuery(defineDiscoveredDevicesQuery());
-  const [isOpen, setIsOpen] = useState(false);
   const devices = query.data ?? [];
 
   function pickDevice(pickedId: string): void {
@@ -44,13 +48,13 @@ export function DiscoveredDevicePicker({ gatewayDeviceId, onPick }: DiscoveredDe
           subtitle={
             query.data ? `${formatCount(devices.length, "new device")} found` : "Devices that aren't in a room yet"
           }
-          onPress={() => setIsOpen(true)}
+          onPress={() => onOpenChange(true)}
         />
       </RowGroup>
       <OptionSheet
         isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Found by the gateway"
+        onClose={() => onOpenChange(false)}
+        title={spaceName === undefined ? "Found by the gateway" : `Which one is in ${spaceName}?`}
         query={query}
         options={devices.map((device) => ({
           value: device.gatewayDeviceId,

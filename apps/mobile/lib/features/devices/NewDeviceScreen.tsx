@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { createDeviceBodySchema, type CreateDeviceBody, type Device, type DiscoveredDevice } from "@innlatch/contracts";
-import { DEFAULT_DEVICE_NAMES, DEVICE_TYPES, formatDeviceName } from "@innlatch/domain";
+import { DEFAULT_DEVICE_NAMES, DEVICE_TYPES, formatDeviceName, formatSpaceName } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation, useApiQuery } from "@/lib/api";
 import { NoSpacesState } from "@/lib/features/spaces/NoSpacesState";
@@ -21,10 +21,11 @@ import {
   Text,
 } from "@/lib/ui";
 import { DEVICE_TYPE_LABELS, getDeviceIcon } from "./device-appearance";
-import { DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
+import { defineDiscoveredDevicesQuery, DEVICE_WRITE_DEPENDENCIES } from "./device-queries";
 import { DiscoveredDevicePicker } from "./DiscoveredDevicePicker";
+import { suggestNextDevice } from "./next-device";
 
-const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactElement {
   const form = useForm<CreateDeviceBody>({
@@ -33,23 +34,38 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
   });
   const { control, formState } = form;
   const [gatewayDeviceId, selectedType, spaceId] = useWatch({ control, name: ["gatewayDeviceId", "type", "spaceId"] });
+  const { data: spaces = [] } = useApiQuery(defineSpacesQuery());
+  const { data: discoveredDevices = [] } = useApiQuery(defineDiscoveredDevicesQuery());
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const selectedSpace = spaces.find((space) => space.id === spaceId);
 
   const mutation = useApiMutation({
     sendRequest: (body: CreateDeviceBody) => apiClient.post<Device>("/devices", body),
     invalidates: DEVICE_WRITE_DEPENDENCIES,
     successMessage: (device) => `${formatDeviceName(device)} added`,
     hasInlineError: true,
+    // The picker can reopen at once, and must not list the added device.
+    shouldAwaitRefetch: true,
     onError: (error) => setFormErrors(form, error, { device_id_in_use: "gatewayDeviceId" }),
   });
 
-  function startNextDevice(device: Device): void {
-    form.reset({ gatewayDeviceId: "", type: device.type, spaceId: initialSpaceId, name: "" });
+  /** A form that was opened for one space stays on it. Otherwise it advances through the spaces. */
+  function startNextDevice(device: Device, { type, name }: CreateDeviceBody): void {
+    const values =
+      initialSpaceId === ""
+        ? { ...suggestNextDevice(device, spaces), type, name }
+        : { gatewayDeviceId: "", spaceId: initialSpaceId, type, name: "" };
+    const hasCandidate = discoveredDevices.some(
+      (candidate) => candidate.type === type && candidate.gatewayDeviceId !== device.gatewayDeviceId,
+    );
+    form.reset(values);
     mutation.reset();
+    setIsPickerOpen(hasCandidate && values.gatewayDeviceId === "" && values.spaceId !== "");
   }
 
   function applyDiscoveredDevice(device: DiscoveredDevice): void {
-    form.setValue("gatewayDeviceId", device.gatewayDeviceId, USER_EDIT);
-    form.setValue("type", device.type, USER_EDIT);
+    form.setValue("gatewayDeviceId", device.gatewayDeviceId, SET_VALUE_OPTIONS);
+    form.setValue("type", device.type, SET_VALUE_OPTIONS);
   }
 
   return (
@@ -72,14 +88,20 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
         />
       }
     >
-      <DiscoveredDevicePicker gatewayDeviceId={gatewayDeviceId} onPick={applyDiscoveredDevice} />
+      <DiscoveredDevicePicker
+        gatewayDeviceId={gatewayDeviceId}
+        spaceName={selectedSpace && formatSpaceName(selectedSpace)}
+        isOpen={isPickerOpen}
+        onOpenChange={setIsPickerOpen}
+        onPick={applyDiscoveredDevice}
+      />
       <FormTextField
         control={control}
         name="gatewayDeviceId"
         label="Gateway device ID"
         kind="identifier"
         icon="hardware-chip-outline"
-        placeholder="Pick one above, or type it"
+        placeholder={discoveredDevices.length > 0 ? "Pick one above, or type it" : "As the gateway names it"}
       />
       <Text aria-hidden variant="captionStrong">
         Type
@@ -92,14 +114,14 @@ function NewDeviceForm({ initialSpaceId }: { initialSpaceId: string }): ReactEle
             label={DEVICE_TYPE_LABELS[type]}
             icon={getDeviceIcon(type)}
             isSelected={type === selectedType}
-            onPress={() => form.setValue("type", type, USER_EDIT)}
+            onPress={() => form.setValue("type", type, SET_VALUE_OPTIONS)}
           />
         ))}
       </ChipRow>
       <FieldError message={formState.errors.type?.message} />
       <SpaceSelectField
         value={spaceId}
-        onChange={(value) => form.setValue("spaceId", value, USER_EDIT)}
+        onChange={(value) => form.setValue("spaceId", value, SET_VALUE_OPTIONS)}
         errorMessage={formState.errors.spaceId?.message}
       />
       <FormTextField
