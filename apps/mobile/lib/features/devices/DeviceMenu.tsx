@@ -45,11 +45,11 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
         title={deviceName}
         actions={[
           {
-            label: `Open ${formatSpaceName(space)}`,
+            label: `Go to ${formatSpaceName(space)}`,
             icon: getSpaceIcon(space),
             onPress: () => openSpace(device.spaceId),
           },
-          { label: "History", icon: "time-outline", onPress: () => openHistory({ deviceId: device.id }) },
+          { label: "View history", icon: "time-outline", onPress: () => openHistory({ deviceId: device.id }) },
           isAdmin && {
             label: "Rename or move",
             icon: "create-outline",

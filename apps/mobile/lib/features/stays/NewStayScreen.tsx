@@ -20,8 +20,9 @@ const TITLE = "New stay";
 function NewStayForm(): ReactElement {
   const property = useProperty();
   const [openedAt] = useState(useHotelNow());
+  const walkInAt = toLocalDateTime(openedAt);
   // A walk-in starts at the instant of the save. The start of that minute could precede the room's last check-out.
-  const isWalkIn = (checkInAt: string): boolean => checkInAt === toLocalDateTime(openedAt);
+  const isWalkIn = (checkInAt: string): boolean => checkInAt === walkInAt;
 
   const { form, mutation, clearSaveError } = useStayForm({
     defaultValues: {
@@ -57,7 +58,7 @@ function NewStayForm(): ReactElement {
       submit={{ label: "Create stay", onPress: form.handleSubmit((body) => mutation.mutate(body)) }}
     >
       <GuestFields form={form} />
-      <StayDateFields form={form} onChange={clearSaveError} />
+      <StayDateFields form={form} walkInAt={walkInAt} onChange={clearSaveError} />
       <RoomField form={form} interval={interval} onChange={clearSaveError} />
     </FormScreen>
   );

@@ -11,10 +11,12 @@ interface StayDateFieldsProps {
   form: StayForm;
   /** Absent for a new stay. */
   status?: StayStatus;
+  /** The `checkInAt` that stands for now. Set for a new stay only. */
+  walkInAt?: string;
   onChange: () => void;
 }
 
-export function StayDateFields({ form, status, onChange }: StayDateFieldsProps): ReactElement {
+export function StayDateFields({ form, status, walkInAt, onChange }: StayDateFieldsProps): ReactElement {
   const now = useHotelNow();
   const { standardCheckIn } = useProperty();
   const [checkInAt, checkOutAt] = useWatch({ control: form.control, name: ["checkInAt", "checkOutAt"] });
@@ -67,7 +69,7 @@ export function StayDateFields({ form, status, onChange }: StayDateFieldsProps):
         />
       </TileRow>
       <FieldError message={errors.checkInAt?.message ?? errors.checkOutAt?.message} />
-      <ChipRow label="Adjust check-out">
+      <ChipRow label="Adjust dates">
         <Chip
           icon="remove"
           label="1 night"
@@ -90,6 +92,14 @@ export function StayDateFields({ form, status, onChange }: StayDateFieldsProps):
             accessibleName="Add 1 hour"
             tone="primary"
             onPress={() => shiftCheckOut(1, "hour")}
+          />
+        )}
+        {walkInAt !== undefined && checkInAt !== walkInAt && (
+          <Chip
+            icon="walk-outline"
+            label="Arriving now"
+            tone="primary"
+            onPress={() => setDates(moveCheckIn({ checkInAt, checkOutAt }, walkInAt, { isCheckOutChosen }))}
           />
         )}
       </ChipRow>

@@ -1,8 +1,9 @@
 import type { Stay } from "@innlatch/contracts";
-import { hasStayEnded } from "@innlatch/domain";
+import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { Linking } from "react-native";
 import { openHistory } from "@/lib/features/history/history-navigation";
+import { openSpace } from "@/lib/features/spaces/space-navigation";
 import { ActionSheet, IconButton, showToast } from "@/lib/ui";
 import { EndStaySheet } from "./EndStaySheet";
 import { formatGuestPhone } from "./guest-phone";
@@ -36,6 +37,12 @@ export function StayMenu({ stay }: { stay: Stay }): ReactElement {
             description: guestEmail,
             icon: "mail-outline",
             onPress: () => openExternalApp(`mailto:${guestEmail.split("@").map(encodeURIComponent).join("@")}`),
+          },
+          !hasStayEnded(stay.status) && {
+            label: `Go to ${formatRoomName(stay.roomName)}`,
+            description: "Its door, devices and history",
+            icon: "bed-outline",
+            onPress: () => openSpace(stay.roomId),
           },
           { label: "View history", icon: "time-outline", onPress: () => openHistory({ stayId: stay.id }) },
           !hasStayEnded(stay.status) && {
