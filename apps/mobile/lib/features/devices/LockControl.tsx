@@ -15,6 +15,8 @@ export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactE
   const occupant = device.currentStay?.status === "in_house" ? device.currentStay : null;
   // The bolt's position is unknown after a jam, so both actions are offered.
   const isLocked = device.state.isJammed ? undefined : device.state.isLocked;
+  // The gateway relocks only after a remote unlock, not after a keypad entry or a manual turn.
+  const hasRelockNote = device.spaceKind === "room" && (isLocked !== false || command.body?.action === "unlock");
 
   function requestCommand(body: CommandBody): void {
     if (body.action === "unlock" && occupant !== null && body.params?.reason === undefined) {
@@ -48,7 +50,7 @@ export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactE
               />
             )}
           </TileRow>
-          {device.spaceKind === "room" && (
+          {hasRelockNote && (
             <Text variant="caption" color="muted" align="center">
               {RELOCK_NOTE}
             </Text>

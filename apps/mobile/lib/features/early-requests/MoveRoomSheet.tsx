@@ -1,5 +1,5 @@
 import type { AlternativeRoom } from "@innlatch/contracts";
-import { formatRoomName } from "@innlatch/domain";
+import { formatFloorName, formatRoomName } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { formatCount } from "@/lib/text";
@@ -17,7 +17,7 @@ function toRoomOption(room: AlternativeRoom): Option {
   return {
     value: room.id,
     label: formatRoomName(room.name),
-    description: room.floor === null ? capacity : `Floor ${room.floor} · ${capacity}`,
+    description: room.floor === null ? `Up to ${capacity}` : `${formatFloorName(room.floor)} · up to ${capacity}`,
     icon: "bed-outline",
     pill: getReadinessPill(room),
   };

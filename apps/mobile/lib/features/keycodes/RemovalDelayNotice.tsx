@@ -7,8 +7,14 @@ import { InlineNotice } from "@/lib/ui";
 import { mayHoldCode } from "./keycode-state";
 import { formatLockName } from "./lock-sync-text";
 
+interface RemovalDelayNoticeProps {
+  keycode: Keycode;
+  /** A resend cannot install its new code on those locks either. */
+  hasReplacement?: boolean;
+}
+
 /** Warns, before a revocation, of the locks that it cannot reach now. */
-export function RemovalDelayNotice({ keycode }: { keycode: Keycode }): ReactElement | null {
+export function RemovalDelayNotice({ keycode, hasReplacement = false }: RemovalDelayNoticeProps): ReactElement | null {
   const { isGatewayConnected } = useProperty();
   // The gateway holds a scheduled code, so removing that needs no lock.
   const unreachableLocks = keycode.lockSyncs
@@ -20,11 +26,12 @@ export function RemovalDelayNotice({ keycode }: { keycode: Keycode }): ReactElem
   const lockSubject = unreachableLocks.length === 1 ? "that lock is" : "those locks are";
   const subject = isGatewayConnected ? lockSubject : "the gateway is";
   const lockNames = formatList(unreachableLocks.map(formatLockName));
+  const replacementNote = hasReplacement ? " The new code won't work there before then." : "";
   return (
     <InlineNotice
       tone="warning"
       icon="cloud-offline-outline"
-      message={`${formatMaskedKeycode(keycode.last2)} may still open ${lockNames} until ${subject} back online.`}
+      message={`${formatMaskedKeycode(keycode.last2)} may still open ${lockNames} until ${subject} back online.${replacementNote}`}
     />
   );
 }

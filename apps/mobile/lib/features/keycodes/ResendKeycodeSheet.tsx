@@ -65,7 +65,7 @@ export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement
         onPress: () => keycode && mutation.mutate(keycode, { onSuccess: mutation.reset }),
       }}
     >
-      {keycode && <RemovalDelayNotice keycode={keycode} />}
+      {keycode && <RemovalDelayNotice keycode={keycode} hasReplacement />}
       <ChannelPicker previews={previews} value={channels} onChange={setPickedChannels} />
       <RecipientList stay={stay} channels={sendableChannels} />
       {children}

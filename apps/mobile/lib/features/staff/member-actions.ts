@@ -41,7 +41,9 @@ export function describeMemberAction(type: MemberActionType, member: PropertyMem
     case "deactivate":
       return {
         title: `Deactivate ${objectName}?`,
-        message: `${pronoun} lose access to this property straight away. The history stays, and an admin can undo this.`,
+        message:
+          `${pronoun} lose access to this property straight away. ` +
+          "Keycodes already issued keep working, the history stays, and an admin can undo this.",
         confirmLabel: "Deactivate",
         successMessage: `${member.name} deactivated`,
         request: { method: "PATCH", url, data: { active: false } },
