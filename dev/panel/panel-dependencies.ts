@@ -1,6 +1,6 @@
 import type { FakeGateway } from "../fake-gateway/fake-gateway";
 
-export interface PanelDevice {
+interface PanelDevice {
   gatewayDeviceId: string;
   name: string;
   spaceName: string;
@@ -26,7 +26,7 @@ export interface InboxMessage {
   html?: string;
 }
 
-export interface Inbox {
+interface Inbox {
   /** Oldest first. */
   readonly messages: readonly InboxMessage[];
 }

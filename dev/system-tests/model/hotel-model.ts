@@ -7,7 +7,7 @@ export interface ModelInterval {
   end: number;
 }
 
-export interface ModelKeycode extends ModelInterval {
+interface ModelKeycode extends ModelInterval {
   id: string;
   code: string;
   listsRoom: boolean;

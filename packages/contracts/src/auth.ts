@@ -9,7 +9,7 @@ export const roleSchema = z.enum(["admin", "staff"], "Choose a role.");
 export type Role = z.infer<typeof roleSchema>;
 
 /** One of the signed-in user's own active memberships. */
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   id: idSchema,
   userId: idSchema,
   propertyId: idSchema,

@@ -86,7 +86,7 @@ export const updateDeviceBodySchema = createDeviceBodySchema.pick({ name: true, 
 export type UpdateDeviceBody = z.infer<typeof updateDeviceBodySchema>;
 
 /** Hardware that the gateway reports and that is not assigned to a space. */
-export const discoveredDeviceSchema = deviceSchema.pick({
+const discoveredDeviceSchema = deviceSchema.pick({
   gatewayDeviceId: true,
   type: true,
   online: true,

@@ -14,7 +14,7 @@ import {
 import { spaceSchema } from "./spaces";
 import { stayReferenceSchema } from "./stays";
 
-export const earlyRequestStatusSchema = z.enum(["pending", "approved", "declined"]);
+const earlyRequestStatusSchema = z.enum(["pending", "approved", "declined"]);
 export type EarlyRequestStatus = z.infer<typeof earlyRequestStatusSchema>;
 
 const systemDeclineCauseSchema = z.enum(["check_in", "cancellation", "arrival_day_change", "earlier_check_in"]);
@@ -108,7 +108,6 @@ export const declineEarlyRequestBodySchema = z.object({
   status: z.literal("declined"),
   reason: createRequiredTextSchema(200, "Choose a reason or write your own."),
 });
-export type DeclineEarlyRequestBody = z.infer<typeof declineEarlyRequestBodySchema>;
 
 export const decideEarlyRequestBodySchema = z.discriminatedUnion(
   "status",

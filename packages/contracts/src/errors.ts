@@ -2,7 +2,7 @@ import { z } from "zod";
 import { stayReferenceSchema } from "./stays";
 
 /** Codes of 409 responses. */
-export const CONFLICT_CODES = [
+const CONFLICT_CODES = [
   "already_decided",
   "device_id_in_use",
   "gateway_not_paired",
@@ -21,10 +21,10 @@ export const CONFLICT_CODES = [
 export type ConflictCode = (typeof CONFLICT_CODES)[number];
 
 /** Codes of 401 responses. */
-export const UNAUTHORIZED_CODES = ["deactivated", "invalid_credentials", "invalid_token", "token_expired"] as const;
+const UNAUTHORIZED_CODES = ["deactivated", "invalid_credentials", "invalid_token", "token_expired"] as const;
 export type UnauthorizedCode = (typeof UNAUTHORIZED_CODES)[number];
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   ...CONFLICT_CODES,
   ...UNAUTHORIZED_CODES,
   "bad_request",
@@ -38,7 +38,7 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-export const errorDetailsSchema = z.object({
+const errorDetailsSchema = z.object({
   /** The conflicting stay, for `stay_overlap`, `room_occupied` and `space_in_use`. */
   stay: stayReferenceSchema.optional(),
   /** The duplicate names, for `space_name_taken`. */

@@ -63,7 +63,7 @@ export const deviceReportSchema = z.object({
 });
 export type DeviceReport = z.infer<typeof deviceReportSchema>;
 
-export const snapshotLockSchema = z.object({
+const snapshotLockSchema = z.object({
   gatewayDeviceId: gatewayDeviceIdSchema,
   /** False when the server awaits confirmation that the lock does not hold the code. */
   shouldInstall: z.boolean(),
@@ -89,7 +89,7 @@ export const snapshotKeycodeSchema = z.object({
 });
 export type SnapshotKeycode = z.infer<typeof snapshotKeycodeSchema>;
 
-export const gatewayEventPayloadSchema = z.discriminatedUnion("type", [
+const gatewayEventPayloadSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("command_result"), operationId: operationIdSchema, error: commandErrorSchema.nullable() }),
   /** A lock command that the gateway sent by itself: after `relockDelayMs`, or after an unlock that landed late. */
   z.object({
@@ -150,7 +150,7 @@ export const gatewayMessageSchema = z.discriminatedUnion("type", [
 ]);
 export type GatewayMessage = z.infer<typeof gatewayMessageSchema>;
 
-export const commandMessageSchema = z.object({
+const commandMessageSchema = z.object({
   type: z.literal("command"),
   operationId: operationIdSchema,
   gatewayDeviceId: gatewayDeviceIdSchema,
@@ -162,7 +162,7 @@ export const commandMessageSchema = z.object({
 });
 export type CommandMessage = z.infer<typeof commandMessageSchema>;
 
-export const keycodeSnapshotMessageSchema = z.object({
+const keycodeSnapshotMessageSchema = z.object({
   type: z.literal("keycode_snapshot"),
   /** Increments with each snapshot on one connection. */
   revision: z.int(),

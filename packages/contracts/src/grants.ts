@@ -7,7 +7,7 @@ import { stayReferenceSchema } from "./stays";
 const MAX_DEVICES_PER_UPDATE = 1000;
 
 /** One stay's access to one device of its room or of a common area. */
-export const grantSchema = z.object({
+const grantSchema = z.object({
   /** Null, like `grantAllowed` and the `updated` fields, until staff change the default. */
   id: idSchema.nullable(),
   stayId: idSchema,
@@ -50,7 +50,7 @@ export const updateGrantsBodySchema = z.object({
 export type UpdateGrantsBody = z.infer<typeof updateGrantsBodySchema>;
 
 /** A guest who can use a device now. */
-export const deviceGuestSchema = z.object({
+const deviceGuestSchema = z.object({
   stay: stayReferenceSchema,
   /** The member who allowed the device. Null when access follows from the room or from a keycode's spaces. */
   grantedByName: z.string().nullable(),

@@ -20,7 +20,7 @@ export type LockSyncStatus = z.infer<typeof lockSyncStatusSchema>;
 export const lockSyncErrorSchema = z.enum(["no_free_slot", "refused", "code_missing", "slot_unknown"]);
 export type LockSyncError = z.infer<typeof lockSyncErrorSchema>;
 
-export const lockSyncSchema = z.object({
+const lockSyncSchema = z.object({
   deviceId: idSchema,
   deviceName: z.string(),
   spaceId: idSchema,
@@ -78,4 +78,3 @@ export const issueKeycodeBodySchema = z.object({
 export type IssueKeycodeBody = z.infer<typeof issueKeycodeBodySchema>;
 
 export const resendKeycodeBodySchema = z.object({ channels: channelsSchema });
-export type ResendKeycodeBody = z.infer<typeof resendKeycodeBodySchema>;

@@ -79,7 +79,7 @@ export type OperationKind = z.infer<typeof operationKindSchema>;
 export const commandErrorSchema = z.enum(["timeout", "refused", "device_offline", "unknown_device"]);
 export type CommandError = z.infer<typeof commandErrorSchema>;
 
-export const operationErrorSchema = z.enum([
+const operationErrorSchema = z.enum([
   ...commandErrorSchema.options,
   ...lockSyncErrorSchema.options,
   "gateway_offline",
@@ -91,7 +91,7 @@ export const operationErrorSchema = z.enum([
 export type OperationError = z.infer<typeof operationErrorSchema>;
 
 /** Why an operation happened, where the action and the actor do not say. */
-export const operationCauseSchema = z.enum([
+const operationCauseSchema = z.enum([
   "issue",
   "resend",
   "revocation",
@@ -113,7 +113,7 @@ export const operationCauseSchema = z.enum([
 export type OperationCause = z.infer<typeof operationCauseSchema>;
 
 /** Ids, numbers, UTC instants and enumerated values only. Operations are immutable, so they hold no personal text. */
-export const operationParamsSchema = z.object({
+const operationParamsSchema = z.object({
   cause: operationCauseSchema.optional(),
   temperatureC: z.number().optional(),
   reason: z.enum(UNLOCK_REASONS).optional(),
@@ -138,7 +138,6 @@ export const operationParamsSchema = z.object({
 export type OperationParams = z.infer<typeof operationParamsSchema>;
 
 export const actorTypeSchema = z.enum(["member", "guest", "system"]);
-export type ActorType = z.infer<typeof actorTypeSchema>;
 
 export const operationResultSchema = z.enum(["pending", "done", "failed"]);
 export type OperationResult = z.infer<typeof operationResultSchema>;
@@ -177,7 +176,7 @@ export type Operation = z.infer<typeof operationSchema>;
 /** Inclusive. A date without a time means that whole hotel day. */
 const rangeBoundSchema = z.union([z.iso.date("Choose a date."), instantInputSchema], "Choose a date.");
 
-export const operationFilterSchema = z.object({
+const operationFilterSchema = z.object({
   from: rangeBoundSchema.optional(),
   to: rangeBoundSchema.optional(),
   actorType: actorTypeSchema.optional(),
@@ -205,7 +204,7 @@ export const operationCountSchema = z.object({ count: z.number() });
 export type OperationCount = z.infer<typeof operationCountSchema>;
 
 /** A current or former member, as every member may see them. */
-export const operationActorSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema, active: z.boolean() });
+const operationActorSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema, active: z.boolean() });
 export type OperationActor = z.infer<typeof operationActorSchema>;
 
 export const operationActorPageSchema = createPageSchema(operationActorSchema);
@@ -213,7 +212,7 @@ export const operationActorPageSchema = createPageSchema(operationActorSchema);
 export const outageFilterSchema = operationFilterSchema.pick({ from: true, to: true, deviceId: true, spaceId: true });
 export type OutageFilter = z.infer<typeof outageFilterSchema>;
 
-export const outageSchema = z.object({
+const outageSchema = z.object({
   startOperationId: operationIdSchema,
   /** Null for the gateway. */
   deviceName: z.string().nullable(),

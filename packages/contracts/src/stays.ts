@@ -24,10 +24,10 @@ export const stayReferenceSchema = z.object({
 export type StayReference = z.infer<typeof stayReferenceSchema>;
 
 /** The most urgent state among a stay's keycodes. */
-export const stayKeycodeStatusSchema = z.enum(["none", "failed", "pending", "sent", "issued", "removing"]);
+const stayKeycodeStatusSchema = z.enum(["none", "failed", "pending", "sent", "issued", "removing"]);
 export type StayKeycodeStatus = z.infer<typeof stayKeycodeStatusSchema>;
 
-export const staySchema = stayReferenceSchema.extend({
+const staySchema = stayReferenceSchema.extend({
   propertyId: idSchema,
   roomFloor: z.number().nullable(),
   /** Null only after erasure. */

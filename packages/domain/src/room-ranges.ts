@@ -1,4 +1,4 @@
-export const MAX_ROOMS_PER_RANGE = 200;
+const MAX_ROOMS_PER_RANGE = 200;
 
 /** "101-120", "A1 to A10" or "Cabin 1–8". */
 const RANGE_PATTERN = /^(\D*)(\d{1,6})\s*(?:[-\u2010-\u2015\u2212]|to)\s*(?:\1)?(\d{1,6})$/i;

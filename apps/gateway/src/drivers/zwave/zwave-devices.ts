@@ -20,7 +20,7 @@ export interface ZwaveDevice {
 
 type NodeEndpoint = Pick<ZwaveDevice, "node" | "endpoint">;
 
-export function findDeviceValue({ node, endpoint }: NodeEndpoint, selector: ValueSelector): CachedValue | undefined {
+function findDeviceValue({ node, endpoint }: NodeEndpoint, selector: ValueSelector): CachedValue | undefined {
   return node.findValue({ ...selector, endpoint });
 }
 

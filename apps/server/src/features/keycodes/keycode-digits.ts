@@ -5,7 +5,7 @@ import { CompactEncrypt } from "jose";
 
 const STRAIGHT_RUNS = ["01234567890", "09876543210"];
 
-export function isGuessableCode(code: string): boolean {
+function isGuessableCode(code: string): boolean {
   return new Set(code).size === 1 || STRAIGHT_RUNS.some((run) => run.includes(code));
 }
 
