@@ -21,7 +21,7 @@ function createOperation(overrides) {
   };
 }
 
-it.each(operationActionSchema.options)("words %s without a leftover identifier or space", (action) => {
+it.each(operationActionSchema.options)("formats %s without a raw identifier or extra whitespace", (action) => {
   const operations = ["done", "failed"].map((result) => createOperation({ action, result }));
 
   const titles = [...operations.map(formatOperationTitle), ...operations.map(formatOperationTitleWithoutDevice)];
@@ -40,14 +40,14 @@ it.each([
   [{ action: "stay_change", params: { previousSpaceId: "1" } }, "Elena Rossi moved to Room 203"],
   [{ action: "stay_change", params: { changedFields: ["checkOutAt"] } }, "Elena Rossi's dates changed"],
   [{ action: "added_by_a_newer_server" }, "Other activity"],
-])("titles %j as %s", (overrides, expectedTitle) => {
+])("formats %j as %s", (overrides, expectedTitle) => {
   expect(formatOperationTitle(createOperation(overrides))).toBe(expectedTitle);
 });
 
 it.each([
   ["keypad_entry", "Opened with ••••07"],
   ["keycode_add", "Added ••••07"],
-])("titles %s as %s on the device's own screen", (action, expectedTitle) => {
+])("formats %s without the device as %s", (action, expectedTitle) => {
   expect(formatOperationTitleWithoutDevice(createOperation({ action }))).toBe(expectedTitle);
 });
 
@@ -61,12 +61,12 @@ it.each([
   expect(formatOperationActor(operation)).toBe(expectedActor);
 });
 
-it("gives both the reason and the cause of a late unlock", () => {
+it("returns both the reason and the cause of a late unlock", () => {
   const operation = createOperation({ params: { reason: "emergency", cause: "late_result" } });
 
   expect(formatOperationReason(operation)).toBe("emergency, happened after the timeout");
 });
 
-it("does not word a jam as a refusal", () => {
+it("does not format a jam as a refusal", () => {
   expect(formatOperationError(createOperation({ action: "jam", error: "refused" }))).toBe("the bolt couldn't move");
 });

@@ -7,7 +7,7 @@ import {
 } from "@innlatch/domain";
 import type { Operation, OperationAction } from "./operations";
 
-/** The fields from which the app and the CSV export word an operation. */
+/** The fields from which the app and the CSV export format an operation. */
 export type DescribedOperation = Pick<
   Operation,
   | "action"

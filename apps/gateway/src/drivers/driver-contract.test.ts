@@ -82,7 +82,7 @@ const LOCK_FIXTURES = [
 ];
 
 describe.each([...LOCK_FIXTURES, ["Shelly", startShellyFixture]])("%s driver", (_name, startFixture) => {
-  it("makes reports that the gateway protocol accepts", async () => {
+  it("emits reports that the gateway protocol accepts", async () => {
     const { reports } = await startFixture();
 
     expect(deviceReportSchema.array().min(1).parse(reports)).toEqual(reports);
@@ -134,7 +134,7 @@ describe.each([...LOCK_FIXTURES, ["Shelly", startShellyFixture]])("%s driver", (
     await waitForReport(switchId, { online: true, state: { isOn: false } });
   });
 
-  it("makes no report when it stops", async () => {
+  it("emits no report when it stops", async () => {
     const { driver, reports } = await startFixture();
     const reportCount = reports.length;
 

@@ -165,7 +165,7 @@ describe("after the secret is revoked", () => {
     return { ...fixture, clearSlot };
   }
 
-  it("logs the remedy", async () => {
+  it("logs the instruction to pair again", async () => {
     const { gateway } = await startRevokedGateway();
 
     expect(gateway.logLines.join()).toContain("run the pair command");

@@ -25,7 +25,7 @@ describe("computeConsumptionKwh", () => {
     ["a small decrease", 30, 29.9, 0],
     ["an impossible increase", 100, 4_294_967, null],
     ["the return from a spurious zero", 0, 900, null],
-  ])("handles %s from %d to %d kWh", (_, previousKwh, totalKwh, expectedKwh) => {
+  ])("computes the consumption for %s from %d to %d kWh", (_, previousKwh, totalKwh, expectedKwh) => {
     const previous = { totalKwh: previousKwh, readAt: getTime("11T10:00").toJSDate() };
 
     expect(computeConsumptionKwh(previous, { totalKwh, readAt: getTime("11T10:01").toJSDate() })).toBe(expectedKwh);
