@@ -4,7 +4,7 @@ import { STACK_OPTIONS } from "@/lib/navigation/screen-options";
 
 export const unstable_settings = { anchor: "sign-in" };
 
-export default function AuthLayout(): ReactElement {
+export default function SignedOutLayout(): ReactElement {
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="sign-in" />

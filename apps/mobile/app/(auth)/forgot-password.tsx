@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from "@/lib/features/auth/ForgotPasswordScreen";
+export { PasswordResetRequestScreen as default } from "@/lib/features/auth/PasswordResetRequestScreen";

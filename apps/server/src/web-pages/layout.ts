@@ -26,7 +26,7 @@ export interface PageMessage {
   link?: { label: string; url: string };
 }
 
-const renderDocument = compileTemplate<WebPage>(/* html */ `<!doctype html>
+const renderDocumentTemplate = compileTemplate<WebPage>(/* html */ `<!doctype html>
   <html lang="en">
     <head>
       <meta charset="utf-8">
@@ -50,7 +50,7 @@ export const renderHero = compileTemplate<Hero>(/* html */ `
   </header>
 `);
 
-const renderMessage = compileTemplate<PageMessage>(/* html */ `
+const renderMessageTemplate = compileTemplate<PageMessage>(/* html */ `
   <div class="message stack">
     <span class="halo tone-<%= it.tone %>"><%~ it.renderIcon(it.iconName) %></span>
     <h1><%= it.heading %></h1>
@@ -61,12 +61,12 @@ const renderMessage = compileTemplate<PageMessage>(/* html */ `
 
 /** A page with one icon, one heading and one paragraph. */
 export function createMessagePage(message: PageMessage): WebPage {
-  return { title: message.heading, body: renderMessage(message) };
+  return { title: message.heading, body: renderMessageTemplate(message) };
 }
 
 export function sendPage(reply: FastifyReply, page: WebPage): FastifyReply {
   if (page.refresh !== undefined) {
     void reply.header("Refresh", `${page.refresh.delaySeconds}; url=${page.refresh.url}`);
   }
-  return reply.type("text/html; charset=utf-8").send(renderDocument(page));
+  return reply.type("text/html; charset=utf-8").send(renderDocumentTemplate(page));
 }

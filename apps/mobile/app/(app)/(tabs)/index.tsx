@@ -1,1 +1,1 @@
-export { DashboardScreen as default } from "@/lib/features/dashboard/DashboardScreen";
+export { PropertyDashboardScreen as default } from "@/lib/features/dashboard/PropertyDashboardScreen";

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/lib/features/settings/SettingsScreen";
+export { UserSettingsScreen as default } from "@/lib/features/settings/UserSettingsScreen";

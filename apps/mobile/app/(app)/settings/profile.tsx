@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from "@/lib/features/settings/ProfileScreen";
+export { EditProfileScreen as default } from "@/lib/features/settings/EditProfileScreen";

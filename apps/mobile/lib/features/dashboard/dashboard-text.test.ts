@@ -1,4 +1,4 @@
-import { formatDeviceStatus, getGreeting } from "./dashboard-text";
+import { formatDeviceStatus, formatTimeOfDayGreeting } from "./dashboard-text";
 
 it.each([
   ["04:59", "Good evening"],
@@ -6,7 +6,7 @@ it.each([
   ["12:00", "Good afternoon"],
   ["18:00", "Good evening"],
 ])("greets at %s hotel time with %s", (time, expectedGreeting) => {
-  expect(getGreeting(`2027-06-11T${time}:00.000+09:00`)).toBe(expectedGreeting);
+  expect(formatTimeOfDayGreeting(`2027-06-11T${time}:00.000+09:00`)).toBe(expectedGreeting);
 });
 
 it.each([

@@ -3,7 +3,7 @@ import { formatCount } from "@/lib/text";
 import { parseLocalTime } from "@/lib/time";
 
 /** "Good morning" from 05:00, "Good afternoon" from 12:00 and "Good evening" from 18:00, in hotel time. */
-export function getGreeting(now: string): string {
+export function formatTimeOfDayGreeting(now: string): string {
   const hour = parseLocalTime(now).hour();
   if (hour < 5 || hour >= 18) {
     return "Good evening";

@@ -32,7 +32,7 @@ const MAX_ESTIMATED_PROGRESS = 0.97;
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
 
-function formatFileSize(byteCount: number): string {
+function formatByteCount(byteCount: number): string {
   return byteCount < MEGABYTE ? `${Math.ceil(byteCount / KILOBYTE)} kB` : `${(byteCount / MEGABYTE).toFixed(1)} MB`;
 }
 
@@ -46,7 +46,7 @@ function DownloadProgress({ byteCount, rowCount }: { byteCount: number; rowCount
     <Column gap="sm">
       <ProgressBar label="Download progress" progress={progress} />
       <Text variant="caption" color="muted" isTabular>
-        {formatFileSize(byteCount)} downloaded
+        {formatByteCount(byteCount)} downloaded
       </Text>
     </Column>
   );

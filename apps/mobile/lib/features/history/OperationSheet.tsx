@@ -86,10 +86,14 @@ interface OperationSheetProps {
 }
 
 export function OperationSheet({ operation, operations, onClose }: OperationSheetProps): ReactElement {
-  const latest = operations?.find(({ id }) => id === operation?.id) ?? operation;
+  const latestOperation = operations?.find(({ id }) => id === operation?.id) ?? operation;
   return (
-    <BottomSheet isOpen={latest !== null} onClose={onClose} title={latest ? formatOperationTitle(latest) : ""}>
-      {latest && <OperationDetails operation={latest} onClose={onClose} />}
+    <BottomSheet
+      isOpen={latestOperation !== null}
+      onClose={onClose}
+      title={latestOperation ? formatOperationTitle(latestOperation) : ""}
+    >
+      {latestOperation && <OperationDetails operation={latestOperation} onClose={onClose} />}
     </BottomSheet>
   );
 }

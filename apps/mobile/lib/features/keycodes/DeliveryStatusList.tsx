@@ -25,7 +25,7 @@ export function DeliveryStatusList({ keycode, messages, stay }: DeliveryStatusLi
   const { isGatewayConnected } = useProperty();
   const now = useHotelNow();
 
-  function renderMessage(message: MessageLog): ReactElement {
+  function renderMessageRow(message: MessageLog): ReactElement {
     const { id, channel, status } = message;
     const recipient = stay && hasCurrentRecipient(message, stay) ? formatRecipient(stay, channel) : message.to;
     return (
@@ -57,7 +57,7 @@ export function DeliveryStatusList({ keycode, messages, stay }: DeliveryStatusLi
           />
         ),
       )}
-      {messages.map(renderMessage)}
+      {messages.map(renderMessageRow)}
     </RowGroup>
   );
 }

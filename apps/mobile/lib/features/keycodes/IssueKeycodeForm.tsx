@@ -27,7 +27,7 @@ export const ISSUE_KEYCODE_TITLE = "Issue keycode";
 
 const formSchema = issueKeycodeBodySchema.required();
 
-function GuestCard({ stay }: { stay: Stay }): ReactElement {
+function RecipientCard({ stay }: { stay: Stay }): ReactElement {
   return (
     <RowGroup>
       <ListRow
@@ -91,7 +91,7 @@ export function IssueKeycodeForm({ options }: { options: KeycodeOptions }): Reac
     return (
       <StackScreen title={ISSUE_KEYCODE_TITLE} isModal>
         <ScrollContent>
-          <GuestCard stay={stay} />
+          <RecipientCard stay={stay} />
           <EmptyState {...blocker} />
         </ScrollContent>
       </StackScreen>
@@ -110,7 +110,7 @@ export function IssueKeycodeForm({ options }: { options: KeycodeOptions }): Reac
         onPress: form.handleSubmit(issueKeycode),
       }}
     >
-      <GuestCard stay={stay} />
+      <RecipientCard stay={stay} />
       <Controller
         control={control}
         name="spaceIds"

@@ -22,7 +22,7 @@ export function MessagesSection({ stay }: { stay: Stay }): ReactElement | null {
     return null;
   }
 
-  function renderMessage(message: MessageLog): ReactElement {
+  function renderMessageRow(message: MessageLog): ReactElement {
     return (
       <MessageRow
         key={message.id}
@@ -40,7 +40,7 @@ export function MessagesSection({ stay }: { stay: Stay }): ReactElement | null {
       <QueryContent query={query} isCompact>
         {({ length }) =>
           length > 0 ? (
-            <RowGroup label="Messages">{visibleMessages.map(renderMessage)}</RowGroup>
+            <RowGroup label="Messages">{visibleMessages.map(renderMessageRow)}</RowGroup>
           ) : (
             <EmptyState
               icon="chatbubble-outline"

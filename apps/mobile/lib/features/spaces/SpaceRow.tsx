@@ -5,7 +5,7 @@ import { useHotelNow } from "@/lib/time";
 import { ListRow, MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
 import { getSpaceIcon } from "./space-icon";
 import { openSpace } from "./space-navigation";
-import { formatDeviceSummary, formatOccupancy, getRoomStatus } from "./space-text";
+import { formatDeviceSummary, formatOccupancy, getOccupancyPill } from "./space-text";
 
 export function SpaceRow({ space }: { space: Space }): ReactElement {
   const now = useHotelNow();
@@ -19,7 +19,7 @@ export function SpaceRow({ space }: { space: Space }): ReactElement {
       <ListRow
         {...rowProps}
         leading={<RoomBadge name={space.name} />}
-        trailing={<StatusPill {...getRoomStatus(space, now)} />}
+        trailing={<StatusPill {...getOccupancyPill(space, now)} />}
       />
     );
   }

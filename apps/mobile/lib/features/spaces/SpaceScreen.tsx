@@ -31,7 +31,7 @@ import {
 } from "@/lib/ui";
 import { DeleteSpaceSheet } from "./DeleteSpaceSheet";
 import { useSpace } from "./space-queries";
-import { formatOccupancy, getRoomStatus, SPACE_NOUNS } from "./space-text";
+import { formatOccupancy, getOccupancyPill, SPACE_NOUNS } from "./space-text";
 
 const SKELETON = (
   <>
@@ -50,7 +50,7 @@ function SpaceHero({ space }: { space: Space }): ReactElement {
           <Text variant="overline" color="onHeroMuted">
             {floor !== null && `${formatFloorName(floor)} · `}Holds {capacity}
           </Text>
-          {space.kind === "room" && <StatusPill label={getRoomStatus(space, now).label} tone="onHero" />}
+          {space.kind === "room" && <StatusPill label={getOccupancyPill(space, now).label} tone="onHero" />}
         </Row>
         <Text variant="title" color="onHero">
           {formatSpaceName(space)}

@@ -25,7 +25,7 @@ export function formatDeviceSummary({ deviceCount, lockCount }: Space): string {
 
 export const SPACE_NOUNS: Record<SpaceKind, string> = { room: "room", common: "area" };
 
-export function getRoomStatus({ currentStay }: Space, now: string): Pill {
+export function getOccupancyPill({ currentStay }: Space, now: string): Pill {
   if (currentStay?.status === "in_house") {
     return { label: "Occupied", tone: "primary" };
   }

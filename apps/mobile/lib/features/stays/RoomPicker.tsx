@@ -16,8 +16,8 @@ import {
 import { isRoomFree, listSuggestedRooms, type RoomAvailability } from "./room-availability";
 import { useRoomAvailability } from "./use-room-availability";
 
-const BOOKED_MARK = { label: "Booked", tone: "danger", icon: "alert-circle" } as const;
-const OCCUPIED_MARK = { label: "Occupied", tone: "warning", icon: "bed" } as const;
+const BOOKED_PILL = { label: "Booked", tone: "danger", icon: "alert-circle" } as const;
+const OCCUPIED_PILL = { label: "Occupied", tone: "warning", icon: "bed" } as const;
 
 interface RoomPickerProps {
   /** When the room is needed. Without `checkInAt`, from now. */
@@ -30,11 +30,11 @@ interface RoomPickerProps {
   ref?: Ref<{ focus: () => void }>;
 }
 
-function getBusyMark({
+function getUnavailabilityPill({
   overlappingStay,
   occupant,
-}: RoomAvailability): typeof BOOKED_MARK | typeof OCCUPIED_MARK | undefined {
-  return overlappingStay ? BOOKED_MARK : occupant && OCCUPIED_MARK;
+}: RoomAvailability): typeof BOOKED_PILL | typeof OCCUPIED_PILL | undefined {
+  return overlappingStay ? BOOKED_PILL : occupant && OCCUPIED_PILL;
 }
 
 function toRoomOption(availability: RoomAvailability): Option {
@@ -46,7 +46,7 @@ function toRoomOption(availability: RoomAvailability): Option {
     description: stay
       ? `${stay.guestName} · ${formatDateRange(stay.checkInAt, stay.checkOutAt)}`
       : `Up to ${formatCount(room.capacity, "guest")}`,
-    pill: getBusyMark(availability),
+    pill: getUnavailabilityPill(availability),
   };
 }
 
@@ -62,15 +62,15 @@ export function RoomPicker({ interval, value, onChange, errorMessage, ref }: Roo
 
   function renderChip(availability: RoomAvailability): ReactElement {
     const { id, name } = availability.room;
-    const mark = getBusyMark(availability);
+    const pill = getUnavailabilityPill(availability);
     return (
       <Chip
         key={id}
         role="radio"
         label={name}
-        accessibleName={mark ? `${formatRoomName(name)}, ${mark.label.toLowerCase()}` : formatRoomName(name)}
-        icon={mark?.icon}
-        tone={mark?.tone}
+        accessibleName={pill ? `${formatRoomName(name)}, ${pill.label.toLowerCase()}` : formatRoomName(name)}
+        icon={pill?.icon}
+        tone={pill?.tone}
         isSelected={id === value}
         onPress={() => onChange(id)}
       />

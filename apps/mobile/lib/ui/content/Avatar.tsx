@@ -11,7 +11,7 @@ interface AvatarProps {
 
 const LABEL_STYLE = { fontFamily: FONT_FAMILY.semibold, fontSize: TYPOGRAPHY.body.fontSize };
 
-function getInitials(name: string): string {
+function extractNameInitials(name: string): string {
   const [first = "", ...others] = name.split(" ").map((word) => Array.from(word)[0]);
   return `${first}${others.at(-1) ?? ""}`.toUpperCase();
 }
@@ -21,7 +21,7 @@ export function Avatar({ name, tone = "primary", isProminent }: AvatarProps): Re
   return (
     <PaperAvatar.Text
       aria-hidden
-      label={getInitials(name)}
+      label={extractNameInitials(name)}
       size={isProminent ? SIZE.avatar : SIZE.badge}
       color={isProminent ? colors.onPrimary : colors[tone]}
       style={{ backgroundColor: isProminent ? colors[tone] : colors[`${tone}Container`] }}

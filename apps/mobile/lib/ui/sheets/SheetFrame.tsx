@@ -46,7 +46,7 @@ function SheetModal(props: SheetFrameProps): ReactElement {
   }, [isOpen, progress]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
+  const translationStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: `${(1 - progress.get()) * 100}%` }, { translateY: dragDistance.get() }],
   }));
   const dragGesture = Gesture.Pan()
@@ -74,7 +74,7 @@ function SheetModal(props: SheetFrameProps): ReactElement {
                 styles.sheet,
                 isTall && styles.fill,
                 { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-                slideStyle,
+                translationStyle,
               ]}
             >
               <GestureDetector gesture={dragGesture}>

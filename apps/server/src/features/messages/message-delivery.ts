@@ -9,7 +9,7 @@ import { getGuestUrl } from "../guest-link/guest-link";
 import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import { getPropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
-import { renderMessage, renderMessageHtml, type MessageValues } from "./message-rendering";
+import { renderStayMessage, renderMessageHtml, type MessageValues } from "./message-rendering";
 import {
   findQueuedMessageRow,
   listKeycodeMessageRows,
@@ -49,7 +49,7 @@ async function transmitMessage(
     reason: message.declineReason ?? "",
     ...codeValues,
   };
-  const { subject, body } = renderMessage(message, values);
+  const { subject, body } = renderStayMessage(message, values);
   let error: DeliveryError | null;
   if (message.channel === "sms" && smsSender !== null) {
     error = await attemptDelivery(() => smsSender.send(to, body));

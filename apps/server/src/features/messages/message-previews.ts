@@ -7,7 +7,7 @@ import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
 import { listEventTemplateRows, type TemplateRow } from "../templates/template-repository";
 import { getRecipient } from "./message-delivery";
-import { renderMessage, type MessageValues } from "./message-rendering";
+import { renderStayMessage, type MessageValues } from "./message-rendering";
 
 function getAvailability(
   { smsSender, mailer }: ServerContext,
@@ -47,7 +47,7 @@ export async function listMessagePreviews(
   const items = templates.map((template) => ({
     channel: template.channel,
     availability: getAvailability(context, stay, template),
-    ...renderMessage(template, values),
+    ...renderStayMessage(template, values),
   }));
   return { items, nextCursor: null };
 }

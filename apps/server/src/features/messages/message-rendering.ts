@@ -26,7 +26,7 @@ export interface RenderedMessage {
   body: string;
 }
 
-export function renderMessage(
+export function renderStayMessage(
   template: Pick<TemplateRow, "channel" | "subject" | "body">,
   { property, stay, guestUrl, code, validFrom, validTo, reason }: MessageValues,
 ): RenderedMessage {

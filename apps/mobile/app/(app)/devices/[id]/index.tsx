@@ -1,1 +1,1 @@
-export { DeviceScreen as default } from "@/lib/features/devices/DeviceScreen";
+export { DeviceDetailScreen as default } from "@/lib/features/devices/DeviceDetailScreen";

@@ -1,1 +1,1 @@
-export { StayScreen as default } from "@/lib/features/stays/StayScreen";
+export { StayDetailScreen as default } from "@/lib/features/stays/StayDetailScreen";

@@ -46,17 +46,17 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
   );
 }
 
-export function StayScreen(): ReactElement {
+export function StayDetailScreen(): ReactElement {
   const { id, isNew } = useLocalSearchParams<{ id: string; isNew?: string }>();
   const now = useHotelNow();
   const query = useStay(id);
   const stay = query.data;
-  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
+  const [isNameOffscreen, setIsNameScrolledAway] = useState(false);
   const shouldOfferKeycode = isNew === "true" && stay !== undefined && needsKeycode(stay, now);
 
   return (
     <StackScreen
-      title={stay && isNameScrolledAway ? stay.guestName : "Stay"}
+      title={stay && isNameOffscreen ? stay.guestName : "Stay"}
       actions={stay && <StayMenu stay={stay} />}
       footer={
         shouldOfferKeycode && (

@@ -19,7 +19,7 @@ import { NotificationPromptCard } from "@/lib/features/alerts/NotificationPrompt
 import { SetupChecklist } from "@/lib/features/properties/SetupChecklist";
 import { AttentionSection } from "./AttentionSection";
 import { useDashboardSummary } from "./dashboard-queries";
-import { getGreeting } from "./dashboard-text";
+import { formatTimeOfDayGreeting } from "./dashboard-text";
 import { EarlyRequestsRow } from "./EarlyRequestsRow";
 import { EnergyChartCard, hasEnergyReadings } from "./EnergyChartCard";
 import { MetricGrid } from "./MetricGrid";
@@ -68,11 +68,11 @@ function DashboardContent({ summary }: { summary: DashboardSummary }): ReactElem
   );
 }
 
-export function DashboardScreen(): ReactElement {
+export function PropertyDashboardScreen(): ReactElement {
   const query = useDashboardSummary();
   const { name: propertyName } = useProperty();
   const [firstName = ""] = useMembership().name.split(" ");
-  const greeting = getGreeting(useHotelNow());
+  const greeting = formatTimeOfDayGreeting(useHotelNow());
   const isNarrow = useIsNarrow();
   return (
     <TabScreen

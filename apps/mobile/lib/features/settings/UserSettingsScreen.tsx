@@ -49,7 +49,7 @@ function SignOutButton(): ReactElement {
   );
 }
 
-export function SettingsScreen(): ReactElement {
+export function UserSettingsScreen(): ReactElement {
   const { user } = useAccount();
   const appearance = useAppearanceStore((state) => state.preference);
 

@@ -7,7 +7,7 @@ import { goBack } from "@/lib/navigation/go-back";
 import { useAccount } from "@/lib/session";
 import { FormScreen, FormTextField, ListRow, RowGroup } from "@/lib/ui";
 
-export function ProfileScreen(): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { user } = useAccount();
   const form = useForm({ resolver: zodResolver(updateProfileBodySchema), defaultValues: { name: user.name } });
   const { isDirty, errors } = form.formState;

@@ -46,7 +46,7 @@ function DeviceSections({ device, updatedAtMs }: DeviceControlProps): ReactEleme
   );
 }
 
-export function DeviceScreen(): ReactElement {
+export function DeviceDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useDevice(id);
   return (

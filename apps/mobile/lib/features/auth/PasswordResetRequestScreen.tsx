@@ -9,7 +9,7 @@ import { Button, EmptyState, FormScreen, FormTextField, IconHalo, ScrollContent,
 
 const TITLE = "Forgot password";
 
-export function ForgotPasswordScreen(): ReactElement {
+export function PasswordResetRequestScreen(): ReactElement {
   const { email = "" } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({ resolver: zodResolver(forgotPasswordBodySchema), defaultValues: { email } });
   const mutation = useApiMutation({
