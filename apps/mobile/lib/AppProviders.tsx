@@ -10,7 +10,7 @@ import { queryClient } from "@/lib/api";
 import { startConnectivityMonitor } from "@/lib/api/connectivity-monitor";
 import { persistOptions } from "@/lib/api/query-persistence";
 import { PlatformServicesContext, type PlatformServices } from "@/lib/platform/platform-services";
-import { restoreSession } from "@/lib/session";
+import { loadStoredSession } from "@/lib/session";
 import { endSession, useSessionStore } from "@/lib/session/session-store";
 import { FONT_ASSETS } from "@/lib/theme";
 import { ThemeProvider } from "@/lib/theme/ThemeProvider";
@@ -47,7 +47,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   useEffect(() => deleteDownloadsOnSignOut(services), [services]);
 
   useEffect(() => {
-    void restoreSession(services)
+    void loadStoredSession(services)
       .catch(() => endSession("Your saved sign-in couldn't be read. Sign in again."))
       .finally(() => setIsSessionRestored(true));
   }, [services]);

@@ -2,7 +2,7 @@ import type { Account } from "@innlatch/contracts";
 import { fakeNotificationPermission, fakePushService } from "@innlatch/dev-mobile/fake-push-service";
 import { NativeStyledTextInput } from "@/lib/platform/NativeStyledTextInput";
 import type { PlatformServices } from "@/lib/platform/platform-services";
-import { restoreSession, signIn } from "@/lib/session";
+import { loadStoredSession, signIn } from "@/lib/session";
 import { createTestAccount, TEST_TOKENS } from "./fixtures";
 import { startStubServer, type StubServer } from "./stub-server";
 
@@ -41,7 +41,7 @@ export async function createSignedOutSession(account: Account = createTestAccoun
   server.setHandler("POST /auth/login", () => ({ body: { ...account, ...TEST_TOKENS } }));
   server.setHandler("GET /me", () => ({ body: account }));
   const services = createTestServices(server.url);
-  await restoreSession(services);
+  await loadStoredSession(services);
   return { server, services };
 }
 

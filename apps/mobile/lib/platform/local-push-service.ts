@@ -4,7 +4,7 @@ import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
 import { apiClient, ApiError } from "@/lib/api";
 import { subscribeToStream } from "@/lib/api/live-updates";
-import { restoreSession, useSessionStore } from "@/lib/session";
+import { loadStoredSession, useSessionStore } from "@/lib/session";
 import { getTokens } from "@/lib/session/tokens";
 import {
   createAlertChannel,
@@ -50,7 +50,7 @@ async function deliverAlerts(pendingAlerts: Promise<Alert[]>, callback?: (alert:
 async function runBackgroundPoll(sessionServices: SessionServices): Promise<BackgroundTask.BackgroundTaskResult> {
   // When the system relaunches a closed app for the task, no component mounts to restore the session.
   if (getTokens() === null) {
-    await restoreSession(sessionServices);
+    await loadStoredSession(sessionServices);
   }
   await deliverAlerts(fetchUndeliveredAlerts());
   return BackgroundTask.BackgroundTaskResult.Success;

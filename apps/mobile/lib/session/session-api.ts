@@ -5,7 +5,9 @@ import { endSession, startSession, updateAccount, useSessionStore } from "./sess
 import { getTokens, loadTokens, saveTokens } from "./tokens";
 
 /** Points the API client at the server and loads the stored session. It needs no network. */
-export async function restoreSession(services: Pick<PlatformServices, "apiBaseUrl" | "tokenStorage">): Promise<void> {
+export async function loadStoredSession(
+  services: Pick<PlatformServices, "apiBaseUrl" | "tokenStorage">,
+): Promise<void> {
   apiClient.defaults.baseURL = services.apiBaseUrl;
   await useSessionStore.persist.rehydrate();
   await loadTokens(services.tokenStorage);

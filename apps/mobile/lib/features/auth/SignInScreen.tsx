@@ -9,16 +9,14 @@ import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { signIn, useSessionStore } from "@/lib/session";
 import { SPACING } from "@/lib/theme";
 import {
-  AppLogo,
   Button,
-  Column,
   ErrorNotice,
   FormTextField,
   InlineNotice,
+  LogoHeader,
   playHaptic,
   Screen,
   ScrollContent,
-  Text,
 } from "@/lib/ui";
 
 export function SignInScreen(): ReactElement {
@@ -30,17 +28,12 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <ScrollContent>
-        <Column gap="gutter" style={styles.brand}>
-          <AppLogo />
-          <Column gap="xs">
-            <Text role="heading" variant="headline" align="center">
-              Innlatch
-            </Text>
-            <Text color="muted" align="center">
-              Keys and rooms, ready for every guest
-            </Text>
-          </Column>
-        </Column>
+        <LogoHeader
+          title="Innlatch"
+          titleVariant="headline"
+          subtitle="Keys and rooms, ready for every guest"
+          style={styles.brand}
+        />
         {notice !== null && mutation.isIdle && <InlineNotice tone="warning" message={notice} />}
         <FormTextField
           control={form.control}

@@ -7,8 +7,7 @@ import {
   type DeviceAccessInput,
 } from "@innlatch/domain";
 import { formatList } from "@/lib/text";
-import type { Tone } from "@/lib/theme";
-import type { IconName } from "@/lib/ui";
+import type { IconName, Notice } from "@/lib/ui";
 
 type AccessStay = DeviceAccessInput["stay"];
 
@@ -22,10 +21,8 @@ export interface SpaceChoice {
   isDecidedByGrants: boolean;
 }
 
-export interface SpaceNotice {
-  tone: Tone;
+export interface SpaceNotice extends Notice {
   icon: IconName;
-  message: string;
 }
 
 function wouldOpenLock(stay: AccessStay, space: KeycodeSpace, lock: KeycodeLock, spaceIds: readonly string[]): boolean {

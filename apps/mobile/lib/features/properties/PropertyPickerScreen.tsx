@@ -5,19 +5,18 @@ import { DeleteAccountButton } from "@/lib/features/data-deletion/DeleteAccountB
 import { ROLE_LABELS, selectProperty, signOut, useAccount, useAccountQuery, useSessionStore } from "@/lib/session";
 import { SPACING } from "@/lib/theme";
 import {
-  AppLogo,
   Button,
   Column,
   EmptyState,
   InlineNotice,
   ListRow,
+  LogoHeader,
   MenuRow,
   Row,
   RowGroup,
   Screen,
   ScrollContent,
   StatusPill,
-  Text,
 } from "@/lib/ui";
 import { useReturnOnBackPress } from "./use-return-on-back-press";
 
@@ -54,17 +53,11 @@ export function PropertyPickerScreen(): ReactElement {
   return (
     <Screen>
       <ScrollContent isRefreshable>
-        <Column gap="gutter" style={styles.header}>
-          <AppLogo />
-          <Column gap="xs">
-            <Text role="heading" variant="title" align="center">
-              {hasProperties ? "Choose a property" : "Welcome to Innlatch"}
-            </Text>
-            <Text color="muted" align="center">
-              Signed in as {user.email}
-            </Text>
-          </Column>
-        </Column>
+        <LogoHeader
+          title={hasProperties ? "Choose a property" : "Welcome to Innlatch"}
+          subtitle={`Signed in as ${user.email}`}
+          style={styles.header}
+        />
         {notice !== null && <InlineNotice tone="warning" message={notice} />}
         {hasProperties ? (
           <RowGroup>

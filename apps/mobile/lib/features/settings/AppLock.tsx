@@ -5,7 +5,7 @@ import { FullWindowOverlay } from "react-native-screens";
 import { usePlatformServices } from "@/lib/platform/platform-services";
 import { signOut, useSessionStore } from "@/lib/session";
 import { SPACING, useTheme } from "@/lib/theme";
-import { AppLogo, Button, Column, Text } from "@/lib/ui";
+import { Button, LogoHeader } from "@/lib/ui";
 import { useSheetQueueEntry } from "@/lib/ui/sheets/sheet-queue";
 import { useAppLock } from "./use-app-lock";
 
@@ -31,7 +31,7 @@ export function AppLock(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isEnabled = useSessionStore((state) => state.isAppLockEnabled);
-  const userName = useSessionStore((state) => state.account?.user.name);
+  const userName = useSessionStore((state) => state.account?.user.name ?? "");
   const { isLocked, requestUnlock } = useAppLock(isEnabled, usePlatformServices().biometrics);
   // A sheet that opened later would be presented above the lock.
   useSheetQueueEntry(isLocked);
@@ -49,17 +49,7 @@ export function AppLock(): ReactElement | null {
           { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.card },
         ]}
       >
-        <Column gap="gutter" justify="center" style={styles.message}>
-          <AppLogo />
-          <Column gap="xs">
-            <Text role="heading" variant="title" align="center">
-              Innlatch is locked
-            </Text>
-            <Text color="muted" align="center">
-              Signed in as {userName}
-            </Text>
-          </Column>
-        </Column>
+        <LogoHeader title="Innlatch is locked" subtitle={`Signed in as ${userName}`} style={styles.message} />
         <Button label="Unlock" icon="finger-print" onPress={requestUnlock} />
         <Button variant="text" label="Sign out and use a password" onPress={signOut} />
       </ScrollView>

@@ -1,9 +1,8 @@
 import type { Invitation, MessageError, PropertyMember, Role } from "@innlatch/contracts";
 import { ROLE_LABELS } from "@/lib/session";
 import { formatCount } from "@/lib/text";
-import type { Tone } from "@/lib/theme";
 import { formatDate } from "@/lib/time";
-import type { Pill } from "@/lib/ui";
+import type { Notice, Pill } from "@/lib/ui";
 
 export const MEMBER_GROUPS = ["Invited", "Active", "Deactivated"] as const;
 
@@ -44,7 +43,7 @@ export function getMemberPill({ active, invitation, role }: PropertyMember): Pil
   return { label: ROLE_LABELS[role], tone: role === "admin" ? "primary" : "neutral" };
 }
 
-export function describeInvitation({ status, error, expiresAt }: Invitation): { message: string; tone: Tone } {
+export function describeInvitation({ status, error, expiresAt }: Invitation): Notice {
   switch (status) {
     case "queued":
       return { tone: "neutral", message: "Sending the invitation…" };

@@ -51,7 +51,7 @@ export function StayDetailScreen(): ReactElement {
   const now = useHotelNow();
   const query = useStay(id);
   const stay = query.data;
-  const [isNameOffscreen, setIsNameScrolledAway] = useState(false);
+  const [isNameOffscreen, setIsNameOffscreen] = useState(false);
   const shouldOfferKeycode = isNew === "true" && stay !== undefined && needsKeycode(stay, now);
 
   return (
@@ -66,7 +66,7 @@ export function StayDetailScreen(): ReactElement {
     >
       <ScrollContent
         isRefreshable
-        onScroll={({ nativeEvent }) => setIsNameScrolledAway(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+        onScroll={({ nativeEvent }) => setIsNameOffscreen(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
       >
         <QueryContent query={query} skeleton={SKELETON}>
           {(data) => <StaySections stay={data} />}

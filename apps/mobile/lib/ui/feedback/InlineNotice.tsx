@@ -17,6 +17,11 @@ export const ICON_BY_TONE: Record<Tone, IconName> = {
   danger: "alert-circle",
 };
 
+export interface Notice {
+  message: string;
+  tone: Tone;
+}
+
 interface InlineNoticeProps {
   message: string;
   tone?: Tone;

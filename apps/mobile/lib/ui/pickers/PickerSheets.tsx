@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { combineDateAndTime, formatDate, formatDateRange, formatTime, toLocalDate, toLocalDateTime } from "@/lib/time";
+import { combineDateAndTime, formatDate, formatDateRange, formatTime, toLocalDateTime } from "@/lib/time";
 import { Text } from "../content/Text";
 import { Button } from "../controls/Button";
 import { SegmentedControl } from "../controls/SegmentedControl";
@@ -35,17 +35,6 @@ export function TimeSheet(props: PickerSheetProps): ReactElement {
   return (
     <SheetFrame {...props}>
       <DraftEditor {...props}>{(draft, setDraft) => <TimeGrid value={draft} onChange={setDraft} />}</DraftEditor>
-    </SheetFrame>
-  );
-}
-
-/** Picks a local date, "2027-06-11". */
-export function DateSheet({ minDate, maxDate, ...props }: PickerSheetProps & DateLimits): ReactElement {
-  return (
-    <SheetFrame {...props}>
-      <DraftEditor {...props} value={toLocalDate(props.value)}>
-        {(draft, setDraft) => <DayCalendar value={draft} onChange={setDraft} minDate={minDate} maxDate={maxDate} />}
-      </DraftEditor>
     </SheetFrame>
   );
 }
