@@ -16,3 +16,8 @@ export function matchesSearch(text: string, search: string): boolean {
     .split(/\s+/)
     .every((word) => normalizedText.includes(word));
 }
+
+/** Whether `text` is the whole of `name`, ignoring case, accents, apostrophes and spaces. */
+export function matchesName(text: string, name: string): boolean {
+  return normalizeSearchText(text).replace(/\s/g, "") === normalizeSearchText(name).replace(/\s/g, "");
+}

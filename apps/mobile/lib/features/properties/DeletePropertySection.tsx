@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { apiClient, useApiMutation } from "@/lib/api";
 import { closeDeletedProperty, useProperty } from "@/lib/session";
-import { matchesSearch } from "@/lib/text";
+import { matchesName } from "@/lib/text";
 import { ConfirmSheet, ListRow, RowGroup, runAfterSheetsClose, TextField } from "@/lib/ui";
 
 export function DeletePropertySection(): ReactElement {
@@ -46,7 +46,7 @@ export function DeletePropertySection(): ReactElement {
         error={mutation.error}
         confirm={{
           label: "Delete property",
-          isDisabled: !matchesSearch(typedName, property.name),
+          isDisabled: !matchesName(typedName, property.name),
           isLoading: mutation.isPending,
           onPress: () => mutation.mutate(),
         }}
