@@ -1,3 +1,4 @@
+import PQueue from "p-queue";
 import { createDatabase } from "./database/database";
 import { EventBus } from "./events/event-bus";
 import { startAlertMonitor } from "./features/alerts/alert-monitor";
@@ -9,6 +10,7 @@ import { startPeriodicTask } from "./jobs/periodic-task";
 import { JOBS, PERIODIC_TASKS } from "./jobs/registry";
 import type { ServerContext, ServerDependencies } from "./server-context";
 
+const MAX_GATEWAY_TRANSACTION_COUNT = 6;
 const SHUTDOWN_GRACE_PERIOD_MS = 8000;
 
 export interface Server {
@@ -36,6 +38,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     database: createDatabase(pool),
     eventBus: new EventBus(pool, logger),
     backgroundTasks: new BackgroundTasks(logger),
+    gatewayTransactionQueue: new PQueue({ concurrency: MAX_GATEWAY_TRANSACTION_COUNT }),
   };
 
   const app = await createHttpApp(context);

@@ -1,3 +1,4 @@
+import type PQueue from "p-queue";
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Database } from "./database/database";
@@ -47,4 +48,6 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   eventBus: EventBus;
   backgroundTasks: BackgroundTasks;
+  /** Limits the gateways' share of the pool, so that a burst of reports waits instead of making requests time out. */
+  gatewayTransactionQueue: PQueue;
 }

@@ -35,12 +35,22 @@ export async function batchEvents<Result>(
   return result;
 }
 
+/** Merges the ids of events of one type, so that a subscriber loads them with one query. */
+function addToBatch(batch: PropertyEvent[], event: PropertyEvent): void {
+  const previous = batch.findLast(({ type, propertyId }) => type === event.type && propertyId === event.propertyId);
+  if (previous && "ids" in previous && "ids" in event && previous.ids.length + event.ids.length <= MAX_IDS_PER_EVENT) {
+    previous.ids.push(...event.ids);
+  } else {
+    batch.push(event);
+  }
+}
+
 async function publishEvent(database: Database, event: PropertyEvent): Promise<void> {
   const batch = batchesByTransaction.get(database);
   if (batch === undefined) {
     await sendNotifications(database, [event]);
   } else {
-    batch.push(event);
+    addToBatch(batch, event);
   }
 }
 

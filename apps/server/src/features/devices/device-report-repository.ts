@@ -1,6 +1,6 @@
 import { sql, type Selectable } from "kysely";
 import type { Database } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
+import { isAnyOf, selectJsonRows } from "../../database/expressions";
 import type { DeviceReports } from "../../database/generated-schema";
 
 export type DeviceReportRow = Selectable<DeviceReports>;
@@ -60,7 +60,7 @@ export function listUnassignedReportRows(database: Database, propertyId: string)
 export async function upsertDeviceReportRows(database: Database, rows: readonly DeviceReportRow[]): Promise<void> {
   await database
     .insertInto("deviceReports")
-    .values(rows)
+    .expression(selectJsonRows("deviceReports", rows))
     .onConflict((conflict) =>
       conflict.columns(["propertyId", "gatewayDeviceId"]).doUpdateSet({
         type: sql`excluded.type`,

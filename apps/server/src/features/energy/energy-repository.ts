@@ -1,6 +1,6 @@
 import { sql, type Selectable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
-import { isAnyOf } from "../../database/expressions";
+import { isAnyOf, selectJsonRows } from "../../database/expressions";
 import type { EnergyMeters, EnergyReadings } from "../../database/generated-schema";
 
 export type MeterRow = Omit<Selectable<EnergyMeters>, "propertyId">;
@@ -24,9 +24,10 @@ export async function upsertMeterRows(
   propertyId: string,
   meters: readonly MeterRow[],
 ): Promise<void> {
+  const rows = meters.map((meter) => ({ ...meter, propertyId }));
   await transaction
     .insertInto("energyMeters")
-    .values(meters.map((meter) => ({ ...meter, propertyId })))
+    .expression(selectJsonRows("energyMeters", rows))
     .onConflict((conflict) =>
       conflict
         .columns(["propertyId", "gatewayDeviceId"])

@@ -146,11 +146,16 @@ export class GatewayConnection {
     return gateway;
   }
 
+  private enqueueTransaction(runStatements: (transaction: Transaction) => Promise<void>): Promise<void> {
+    const { database, gatewayTransactionQueue } = this.context;
+    return gatewayTransactionQueue.add(() => runPropertyTransaction(database, this.key.propertyId, runStatements));
+  }
+
   /** Only the current connection may write, so a replaced gateway cannot affect the property. */
   private runTransaction(
     runStatements: (transaction: Transaction, gateway: GatewayRow) => Promise<void>,
   ): Promise<void> {
-    return runPropertyTransaction(this.context.database, this.key.propertyId, async (transaction) => {
+    return this.enqueueTransaction(async (transaction) => {
       const gateway = await this.getCurrentGateway(transaction);
       // Heartbeats wait behind a backlog, so progress on the backlog counts as activity.
       this.idleTimer?.refresh();
@@ -184,7 +189,7 @@ export class GatewayConnection {
 
   private async acceptHandshake(storeId: string, softwareVersion: string): Promise<void> {
     const { propertyId, connectionId } = this.key;
-    await runPropertyTransaction(this.context.database, propertyId, async (transaction) => {
+    await this.enqueueTransaction(async (transaction) => {
       const gateway = await findGatewayByProperty(transaction, propertyId);
       if (gateway?.id !== this.gateway.id) {
         throw new ProtocolError("The gateway's secret has been revoked");
