@@ -42,9 +42,11 @@ class PreparingClient implements PostgresPoolClient {
   }
 }
 
+/** Statement names belong to the connection, which several Kysely instances can share. */
+const preparingClients = new WeakMap<pg.PoolClient, PreparingClient>();
+
 /** Adapts `pool` for Kysely so that each connection parses a statement once and can reuse its plan. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
-  const preparingClients = new WeakMap<pg.PoolClient, PreparingClient>();
   return {
     async connect() {
       const client = await pool.connect();

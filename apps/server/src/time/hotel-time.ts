@@ -14,7 +14,7 @@ export function toHotelTime(instant: Date, timeZone: string): DateTime<true> {
 }
 
 export function isSameHotelDay(first: Date, second: Date, timeZone: string): boolean {
-  return toHotelTime(first, timeZone).hasSame(toHotelTime(second, timeZone), "day");
+  return toHotelTime(first, timeZone).toISODate() === toHotelTime(second, timeZone).toISODate();
 }
 
 /** ISO 8601 with the property's UTC offset. */

@@ -5,6 +5,7 @@ CREATE TABLE spaces (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   property_id uuid NOT NULL REFERENCES properties,
   name text COLLATE natural_order NOT NULL,
+  search_name text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   kind space_kind NOT NULL,
   floor integer,
   capacity integer NOT NULL,
@@ -23,6 +24,7 @@ CREATE TABLE devices (
   gateway_device_id text NOT NULL,
   type device_type NOT NULL,
   name text NOT NULL,
+  search_name text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   deleted_at timestamptz(3)
 );
 CREATE UNIQUE INDEX devices_gateway_device_id_unique ON devices (property_id, gateway_device_id)

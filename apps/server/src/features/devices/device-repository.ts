@@ -123,7 +123,14 @@ export function listDeviceRows(
     conditions.push(sql`devices.space_id = ${spaceId}`);
   }
   for (const term of searchTerms) {
-    conditions.push(sql`(${containsSearchTerm("devices.name", term)} OR ${containsSearchTerm("spaces.name", term)})`);
+    conditions.push(sql`(
+      ${containsSearchTerm("devices.searchName", term)}
+      OR ${containsSearchTerm("spaces.searchName", term)}
+      OR spaces.id IN (
+        SELECT room_id FROM stays
+        WHERE property_id = ${propertyId} AND status = 'in_house' AND ${containsSearchTerm("stays.guestSearchName", term)}
+      )
+    )`);
   }
   if (cursor !== null) {
     conditions.push(sql`

@@ -8,12 +8,7 @@ import type { PropertyRow } from "../properties/property-repository";
 import { toStayReference } from "../stays/room-occupancy";
 import { findInHouseStayRow, listStayRowsById } from "../stays/stay-repository";
 import { listNamedGrantRows } from "./grant-repository";
-import { listLockKeycodeRows, type LockKeycodeRow } from "./lock-keycode-repository";
-
-/** A gateway that is offline installs a scheduled keycode without reporting it, so `validFrom` counts too. */
-function mayOpenLock({ status, isInstalled, validFrom }: LockKeycodeRow): boolean {
-  return isInstalled || (status !== "suspended" && validFrom <= new Date());
-}
+import { listCurrentLockKeycodeRows } from "./lock-keycode-repository";
 
 /** The guests who can use the device now, ordered by room. A guest stays listed until the lock confirms a removal. */
 export async function listDeviceGuests(
@@ -26,10 +21,10 @@ export async function listDeviceGuests(
   const [occupant, grants, lockKeycodes] = await Promise.all([
     findInHouseStayRow(database, property.id, device.spaceId),
     listNamedGrantRows(database, { deviceId }),
-    listLockKeycodeRows(database, { deviceId }),
+    listCurrentLockKeycodeRows(database, deviceId),
   ]);
   const grantsByStayId = keyBy(grants, (grant) => grant.stayId);
-  const keycodesByStayId = groupBy(lockKeycodes.filter(mayOpenLock), (keycode) => keycode.stayId);
+  const keycodesByStayId = groupBy(lockKeycodes, (keycode) => keycode.stayId);
   const candidateStays = await listStayRowsById(database, property.id, [
     ...(occupant === undefined ? [] : [occupant.id]),
     ...Object.keys(grantsByStayId),

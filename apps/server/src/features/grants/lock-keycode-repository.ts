@@ -1,5 +1,5 @@
 import type { LockSyncError, LockSyncStatus } from "@innlatch/contracts";
-import { sql } from "kysely";
+import { sql, type Expression, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
 
 /** A keycode that a lock holds, may still hold or is due to hold. */
@@ -15,10 +15,7 @@ export interface LockKeycodeRow {
 }
 
 /** Oldest keycode first. */
-export function listLockKeycodeRows(
-  database: Database,
-  filter: { stayId: string } | { deviceId: string },
-): Promise<LockKeycodeRow[]> {
+function queryLockKeycodeRows(database: Database, condition: Expression<SqlBool>): Promise<LockKeycodeRow[]> {
   return database
     .selectFrom("lockSyncs")
     .innerJoin("keycodes", "keycodes.id", "lockSyncs.keycodeId")
@@ -32,8 +29,18 @@ export function listLockKeycodeRows(
       "isInstalled",
       "lockSyncs.validFrom",
     ])
-    .where((expressionBuilder) => expressionBuilder.and(filter))
+    .where(condition)
     .where("lockSyncs.status", "!=", sql.lit("removed"))
     .orderBy("issuedAt")
     .execute();
+}
+
+export function listStayLockKeycodeRows(database: Database, stayId: string): Promise<LockKeycodeRow[]> {
+  return queryLockKeycodeRows(database, sql`stay_id = ${stayId}`);
+}
+
+/** The keycodes that may open the lock now. An offline gateway installs a scheduled one without reporting it. */
+export function listCurrentLockKeycodeRows(database: Database, deviceId: string): Promise<LockKeycodeRow[]> {
+  const isDue = sql`lock_syncs.status <> 'suspended' AND lock_syncs.valid_from <= ${new Date()}`;
+  return queryLockKeycodeRows(database, sql`device_id = ${deviceId} AND (is_installed OR (${isDue}))`);
 }

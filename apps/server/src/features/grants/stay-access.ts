@@ -6,7 +6,7 @@ import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import { listSpaceRowsById } from "../spaces/space-repository";
 import type { StayRow } from "../stays/stay-repository";
 import { listNamedGrantRows, type NamedGrantRow } from "./grant-repository";
-import { listLockKeycodeRows, type LockKeycodeRow } from "./lock-keycode-repository";
+import { listStayLockKeycodeRows, type LockKeycodeRow } from "./lock-keycode-repository";
 
 export interface StayDeviceAccess extends DeviceAccess {
   device: DeviceRow;
@@ -22,7 +22,7 @@ export async function listStayDeviceAccess(database: Database, stay: StayRow): P
   const spacesById = keyBy(await listSpaceRowsById(database, stay.propertyId, spaceIds), (space) => space.id);
   const grants = await listNamedGrantRows(database, { stayId: stay.id });
   const activeKeycodes = await listActiveKeycodeRows(database, stay);
-  const lockKeycodes = await listLockKeycodeRows(database, { stayId: stay.id });
+  const lockKeycodes = await listStayLockKeycodeRows(database, stay.id);
 
   const accessList = devices.map((device) => {
     const grant = grants.find(({ deviceId }) => deviceId === device.id);

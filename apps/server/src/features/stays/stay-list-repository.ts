@@ -1,7 +1,7 @@
 import type { StayKeycodeStatus, StayListQuery, StayPage } from "@innlatch/contracts";
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
-import { containsSearchTerm, createSearchPattern } from "../../database/expressions";
+import { containsSearchTerm, isAnyOf } from "../../database/expressions";
 import type { DB } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 import type { InstantCursor } from "../../http/pagination";
@@ -68,16 +68,25 @@ interface StaySearch {
   phoneDigits: string | null;
 }
 
+/** The rooms are read first. With a subquery, the planner expects ten of them and scans every stay for a rare term. */
+async function createTermCondition(database: Database, propertyId: string, term: string): Promise<RawBuilder<SqlBool>> {
+  const rooms = await database
+    .selectFrom("spaces")
+    .select("id")
+    .where("propertyId", "=", propertyId)
+    .where(containsSearchTerm("searchName", term))
+    .execute();
+  const roomIds = rooms.map((room) => room.id);
+  return sql`(${containsSearchTerm("guestSearchName", term)} OR ${isAnyOf("roomId", roomIds)})`;
+}
+
 /** Matches the phone number, or every term in either the guest's name or the room's name. */
-function createSearchCondition(propertyId: string, { terms, phoneDigits }: StaySearch): RawBuilder<SqlBool> {
-  const termConditions = terms.map(
-    (term) => sql`(
-      guest_search_name LIKE ${createSearchPattern(term)}
-      OR room_id = ANY(ARRAY(
-        SELECT id FROM spaces AS rooms WHERE property_id = ${propertyId} AND ${containsSearchTerm("rooms.name", term)}
-      ))
-    )`,
-  );
+async function createSearchCondition(
+  database: Database,
+  propertyId: string,
+  { terms, phoneDigits }: StaySearch,
+): Promise<RawBuilder<SqlBool>> {
+  const termConditions = await Promise.all(terms.map((term) => createTermCondition(database, propertyId, term)));
   const phoneCondition = phoneDigits === null ? sql`false` : sql`guest_phone LIKE ${`%${phoneDigits}%`}`;
   return sql`(${phoneCondition} OR ${sql.join(termConditions, sql` AND `)})`;
 }
@@ -89,7 +98,7 @@ interface StayListOptions {
   rowCount: number;
 }
 
-export function listStaySummaryRows(
+export async function listStaySummaryRows(
   database: Database,
   propertyId: string,
   { status, search, cursor, rowCount }: StayListOptions,
@@ -98,7 +107,7 @@ export function listStaySummaryRows(
   const sortInstant = sql.ref<Date>(sortColumn);
   let query = selectStaySummaries(database, propertyId).select(sortInstant.as("sortInstant")).where(condition);
   if (search.terms.length > 0) {
-    query = query.where(createSearchCondition(propertyId, search));
+    query = query.where(await createSearchCondition(database, propertyId, search));
   }
   if (cursor !== null) {
     const operator = direction === "asc" ? ">" : "<";
