@@ -1,9 +1,11 @@
 import type { Query } from "@tanstack/react-query";
 import { queryClient, type QueryDependency } from "./query-client";
 
-/** Collects the events of one server transaction into one refetch. */
-const BATCH_DELAY_MS = 150;
-const MIN_INTERVAL_MS = 2000;
+/** Longer than the interval between a gateway's report batches, so that a burst causes one refetch. */
+const DEBOUNCE_MS = 250;
+const REFETCH_INTERVAL_MS = 2000;
+/** Shorter, because staff wait at the desk for each lock to confirm a code. */
+const KEYCODE_REFETCH_INTERVAL_MS = 500;
 
 async function invalidateQuery(query: Query): Promise<void> {
   // A request in flight may predate the change. It is awaited, since cancelling it would starve a slow connection.
@@ -26,14 +28,18 @@ interface InvalidationThrottle {
   cancel: () => void;
 }
 
-/** Merges scheduled dependencies and invalidates their queries at most once per MIN_INTERVAL_MS. */
+/**
+ * Merges scheduled dependencies and invalidates their queries when the events pause. The refetch interval is both the
+ * minimum time between two invalidations and the maximum delay of one.
+ */
 export function createInvalidationThrottle(): InvalidationThrottle {
   const pendingDependencies = new Set<QueryDependency>();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let firstPendingMs: number | undefined;
   let lastFlushMs = -Infinity;
 
   function flushDependencies(): void {
-    timer = undefined;
+    firstPendingMs = undefined;
     lastFlushMs = performance.now();
     void invalidateDependents([...pendingDependencies]);
     pendingDependencies.clear();
@@ -42,8 +48,12 @@ export function createInvalidationThrottle(): InvalidationThrottle {
   return {
     schedule(dependencies) {
       dependencies.forEach((dependency) => pendingDependencies.add(dependency));
-      const delayMs = Math.max(BATCH_DELAY_MS, lastFlushMs + MIN_INTERVAL_MS - performance.now());
-      timer ??= setTimeout(flushDependencies, delayMs);
+      const nowMs = performance.now();
+      firstPendingMs ??= nowMs;
+      const intervalMs = pendingDependencies.has("keycodes") ? KEYCODE_REFETCH_INTERVAL_MS : REFETCH_INTERVAL_MS;
+      const earliestFlushMs = Math.max(nowMs + DEBOUNCE_MS, lastFlushMs + intervalMs);
+      clearTimeout(timer);
+      timer = setTimeout(flushDependencies, Math.min(earliestFlushMs, firstPendingMs + intervalMs) - nowMs);
     },
     cancel: () => clearTimeout(timer),
   };
