@@ -6,11 +6,13 @@ import { createDatabase } from "./database";
 import { MAX_STATEMENT_COUNT } from "./prepared-statements";
 import { isTransientDatabaseError } from "./transient-errors";
 
-const it = apiTest.extend("database", ({ backend }, { onCleanup }) => {
-  const database = createDatabase(new pg.Pool({ connectionString: backend.databaseUrl, max: 1 }));
-  onCleanup(() => database.destroy());
-  return database;
-});
+const it = apiTest
+  .extend("pool", ({ backend }, { onCleanup }) => {
+    const pool = new pg.Pool({ connectionString: backend.databaseUrl, max: 1 });
+    onCleanup(() => pool.end());
+    return pool;
+  })
+  .extend("database", ({ pool }) => createDatabase(pool));
 
 async function listPreparedStatements(database) {
   const { rows } = await sql`SELECT statement FROM pg_prepared_statements`.execute(database);
@@ -22,6 +24,13 @@ it("prepares a repeated statement once", async ({ database }) => {
   await sql`SELECT ${2}::int`.execute(database);
 
   expect(await listPreparedStatements(database)).toEqual(["SELECT $1::int"]);
+});
+
+it("gives distinct names to the statements of two databases on one pool", async ({ pool, database }) => {
+  await sql`SELECT ${1}::int`.execute(database);
+  await sql`SELECT ${1}::text`.execute(createDatabase(pool));
+
+  expect(await listPreparedStatements(database)).toHaveLength(2);
 });
 
 it("does not prepare a statement with a LIMIT parameter", async ({ database }) => {
