@@ -97,7 +97,7 @@ export function DevicesScreen(): ReactElement {
       {isSearching && (
         <SearchField
           label="Search devices"
-          placeholder="Room, area or device"
+          placeholder="Room, guest or device"
           value={searchText}
           onChange={setSearchText}
           autoFocus

@@ -1,4 +1,10 @@
-import { createSpaceWithLock, createTestDevice, fetchDevice, waitUntil } from "@innlatch/dev/testing";
+import {
+  createInHouseStay,
+  createSpaceWithLock,
+  createTestDevice,
+  fetchDevice,
+  waitUntil,
+} from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
 
@@ -43,6 +49,13 @@ describe("GET /devices", () => {
     await createTestDevice(hotel, { spaceId: hotel.room.id, type: "light" });
 
     expect((await fetchDevicePage(hotel, { search: "room 101 DOOR" })).items).toMatchObject([{ id: hotel.lock.id }]);
+  });
+
+  it("matches the name of the guest who is in the room", async ({ hotel }) => {
+    await createSpaceWithLock(hotel, { name: "102" });
+    await createInHouseStay(hotel, { guestName: "Zoë Martin" });
+
+    expect((await fetchDevicePage(hotel, { search: "zoe" })).items).toMatchObject([{ id: hotel.lock.id }]);
   });
 
   it("pages by space and then by type", async ({ hotel }) => {
