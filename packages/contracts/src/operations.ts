@@ -173,8 +173,11 @@ export const operationSchema = z.object({
 });
 export type Operation = z.infer<typeof operationSchema>;
 
+/** An export stores its range as ISO text, which PostgreSQL cannot cast for the years 0 and 10000. */
+const rangeDateSchema = z.iso.date("Choose a date.").regex(/^(19|2\d)/, "Choose a date.");
+
 /** Inclusive. A date without a time means that whole hotel day. */
-const rangeBoundSchema = z.union([z.iso.date("Choose a date."), instantInputSchema], "Choose a date.");
+const rangeBoundSchema = z.union([rangeDateSchema, instantInputSchema], "Choose a date.");
 
 const operationFilterSchema = z.object({
   from: rangeBoundSchema.optional(),

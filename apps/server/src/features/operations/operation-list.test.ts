@@ -90,6 +90,8 @@ describe("filters", () => {
   it.for([
     ["from", { from: "yesterday" }],
     ["from", { from: "2027-02-30" }],
+    ["from", { from: "0001-01-01" }],
+    ["to", { to: "9999-12-31" }],
     ["to", { to: "2027-06-10T25:00" }],
     ["to", { from: "2027-06-11", to: "2027-06-10" }],
     ["deviceId", { deviceId: "101" }],
