@@ -1,6 +1,7 @@
 import { MAX_GATEWAY_MESSAGE_BYTES } from "@innlatch/contracts/gateway";
 import { range } from "es-toolkit";
 import { describe, expect } from "vitest";
+import { DEMO_PASSWORD } from "../demo/demo-logins";
 import { createTestMember, createTestStay, fetchDevice, openTestStream, patchStay, startTestBackend } from "../testing";
 import { it } from "../testing/api-test";
 import { createGatewaySecret, createLockReport, GatewaySocket } from "./support/gateway-socket";
@@ -8,7 +9,9 @@ import { createGatewaySecret, createLockReport, GatewaySocket } from "./support/
 const GATEWAY_MESSAGE_LIMIT = 50;
 
 it.override("backend", async ({}, { onCleanup }) => {
-  const backend = await startTestBackend({ rateLimits: { perGateway: GATEWAY_MESSAGE_LIMIT } });
+  const backend = await startTestBackend({
+    rateLimits: { perGateway: GATEWAY_MESSAGE_LIMIT, signInPerAccount: 1, signInPerIpAddress: 2 },
+  });
   onCleanup(() => backend.stop());
   return backend;
 });
@@ -17,6 +20,31 @@ it("returns 413 for a body above 64 KiB", async ({ hotel }) => {
   const response = await hotel.client.post("/stays", { guestName: "x".repeat(64 * 1024) });
 
   expect(response).toMatchObject({ status: 413, data: { code: "payload_too_large" } });
+});
+
+describe("sign-in throttling", () => {
+  async function attemptSignIn({ app }, remoteAddress, email, password = "a wrong guess") {
+    const response = await app.inject({ method: "POST", url: "/auth/login", remoteAddress, body: { email, password } });
+    return response.statusCode;
+  }
+
+  it("counts the addresses of one IPv6 network together", async ({ backend, hotel }) => {
+    await attemptSignIn(backend, "2001:db8:0:1::1", hotel.admin.email);
+
+    expect(await attemptSignIn(backend, "2001:db8:0:1::2", hotel.admin.email)).toBe(429);
+  });
+
+  it("does not lock an account for its owner at another address", async ({ backend, hotel }) => {
+    await Promise.all(range(3).map(() => attemptSignIn(backend, "192.0.2.1", hotel.admin.email)));
+
+    expect(await attemptSignIn(backend, "192.0.2.2", hotel.admin.email, DEMO_PASSWORD)).toBe(200);
+  });
+
+  it("limits guesses that one address spreads over accounts", async ({ backend }) => {
+    const attempts = range(3).map((index) => attemptSignIn(backend, "192.0.2.3", `user-${index}@innlatch.example`));
+
+    expect((await Promise.all(attempts)).sort()).toEqual([401, 401, 429]);
+  });
 });
 
 describe("the length of a stay", () => {

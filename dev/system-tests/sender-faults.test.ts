@@ -1,6 +1,6 @@
 import { createKannelSmsSender } from "@innlatch/server/integrations/kannel-sms-sender";
 import { createSmtpMailer } from "@innlatch/server/integrations/smtp-mailer";
-import { expect, vi } from "vitest";
+import { expect, it, vi } from "vitest";
 import {
   createArrivingStay,
   createInstalledKeycode,

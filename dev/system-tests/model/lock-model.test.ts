@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect } from "vitest";
 import { it } from "../../testing/api-test";
 import { assertNoHiddenCodes, assertSettledLocks, startModelRun } from "./model-run";
-import { STEP_NAMES, stepArbitrary } from "./model-steps";
+import { createStepsArbitrary, STEP_NAMES } from "./model-steps";
 
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 300);
@@ -14,10 +14,9 @@ it(
   { timeout: 60_000 + STEP_COUNT * 1000 },
   async ({ backend, annotate }) => {
     const appliedCounts = {};
-    const stepsArbitrary = fc.array(stepArbitrary, { minLength: STEP_COUNT_PER_RUN, maxLength: STEP_COUNT_PER_RUN });
 
     await fc.assert(
-      fc.asyncProperty(stepsArbitrary, async (steps) => {
+      fc.asyncProperty(createStepsArbitrary(STEP_COUNT_PER_RUN), async (steps) => {
         const run = await startModelRun(backend);
         for (const step of steps) {
           if (await step.applyTo(run)) {

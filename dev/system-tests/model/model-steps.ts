@@ -1,6 +1,6 @@
 import type { IssuedKeycode } from "@innlatch/contracts";
 import type { AxiosResponse } from "axios";
-import { pull } from "es-toolkit";
+import { pull, range } from "es-toolkit";
 import fc from "fast-check";
 import { expect } from "vitest";
 import { getResponseData } from "../../testing";
@@ -144,6 +144,17 @@ const approveEarlyRequest = defineStayAction(isBooked, async (run, { startIndex,
   );
 });
 
+/** An overdue guest is in house, and the room's next guest has a keycode that is valid now. */
+const createTurnover: StepAction = async (run, choices) => {
+  const selectNewestStay = (): ModelRun => ({ ...run, stays: run.stays.slice(-1) });
+  return (
+    (await createStay(run, { ...choices, startIndex: 0, endIndex: 0 })) &&
+    (await checkInStay(selectNewestStay(), choices)) &&
+    (await createStay(run, { ...choices, startIndex: run.startTimes.findLastIndex((time) => time < Date.now()) })) &&
+    issueKeycode(selectNewestStay(), { ...choices, setsStart: false, spaceIndexes: [0, 1] })
+  );
+};
+
 function defineFaultAction(applyFault: (run: ModelRun, choices: Choices) => Promise<void> | void): StepAction {
   return async (run, choices) => {
     await applyFault(run, choices);
@@ -164,8 +175,8 @@ const ACTIONS_BY_WEIGHT: [number, Record<string, StepAction>][] = [
   [8, { createStay }],
   [4, { setGrant, approveEarlyRequest, settleAndCompare }],
   [3, { checkInStay, changeStayDates, changeStayRoom, resendKeycode, setLockOnline }],
-  [2, { revokeKeycode, checkOutStay, setGatewayConnected, restartGateway }],
-  [1, { cancelStay, setDriverMode }],
+  [2, { createTurnover, cancelStay, revokeKeycode, checkOutStay, setGatewayConnected, restartGateway }],
+  [1, { setDriverMode }],
 ];
 
 export const STEP_NAMES = ACTIONS_BY_WEIGHT.flatMap(([, actions]) => Object.keys(actions));
@@ -177,15 +188,26 @@ export interface ModelStep {
   toString(): string;
 }
 
-export const stepArbitrary: fc.Arbitrary<ModelStep> = fc.oneof(
-  ...ACTIONS_BY_WEIGHT.flatMap(([weight, actions]) =>
-    Object.entries(actions).map(([name, applyAction]) => ({
-      weight,
-      arbitrary: choicesArbitrary.map((choices): ModelStep => ({
-        name,
-        applyTo: (run) => applyAction(run, choices),
-        toString: () => name,
+function createStepArbitrary(name: string, applyAction: StepAction): fc.Arbitrary<ModelStep> {
+  return choicesArbitrary.map((choices): ModelStep => ({
+    name,
+    applyTo: (run) => applyAction(run, choices),
+    toString: () => name,
+  }));
+}
+
+/** Random steps rarely reach a turnover by themselves, so each sequence starts with one. */
+export function createStepsArbitrary(stepCount: number): fc.Arbitrary<ModelStep[]> {
+  const stepArbitrary = fc.oneof(
+    ...ACTIONS_BY_WEIGHT.flatMap(([weight, actions]) =>
+      Object.entries(actions).map(([name, applyAction]) => ({
+        weight,
+        arbitrary: createStepArbitrary(name, applyAction),
       })),
-    })),
-  ),
-);
+    ),
+  );
+  return fc.tuple(
+    createStepArbitrary("createTurnover", createTurnover),
+    ...range(1, stepCount).map(() => stepArbitrary),
+  );
+}

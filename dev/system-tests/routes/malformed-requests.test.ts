@@ -1,7 +1,7 @@
 import { partition, sumBy } from "es-toolkit";
 import fc from "fast-check";
 import { beforeEach, describe, expect, vi } from "vitest";
-import { startTestBackend } from "../../testing";
+import { createTestProperty, startTestBackend } from "../../testing";
 import { it as apiTest } from "../../testing/api-test";
 import { createLogRecorder } from "../support/log-recorder";
 import { createMutationArbitrary, getFuzzParameters, malformedValueArbitrary } from "../support/malformed-values";
@@ -142,3 +142,14 @@ describe.for([
     }
   });
 });
+
+it.for([{ from: "0000-01-01" }, { to: "9999-12-31" }])(
+  "keeps the history readable after an export with %o",
+  async (params, { backend }) => {
+    const hotel = await createTestProperty(backend, { timeZone: "America/New_York" });
+
+    await hotel.client.get("/operations.csv", { params });
+
+    await assertReadable(hotel);
+  },
+);
