@@ -48,12 +48,15 @@ export const timeOfDaySchema = z
 /** An output instant: ISO 8601 with the property's UTC offset. */
 export const instantSchema = z.string().meta({ format: "date-time" });
 
-/** An input instant: ISO 8601. Without an offset it is the property's local time. */
+/**
+ * An input instant: ISO 8601. Without an offset it is the property's local time.
+ * The year is at most 2899, so that no offset moves it past 2999, the last year of the gateway protocol.
+ */
 export const instantInputSchema = z
   .string("Choose a date and time.")
   .trim()
   .regex(
-    /^2\d{3}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/,
+    /^2[0-8]\d{2}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?$/,
     "Choose a date and time.",
   );
 

@@ -72,6 +72,7 @@ describe("POST /stays", () => {
     ["guestPhone", "123"],
     ["guestEmail", "omar@"],
     ["checkInAt", "tomorrow"],
+    ["checkInAt", "2999-12-31T23:00"],
     ["checkOutAt", JUNE_DATES.checkInAt],
   ])("returns 422 on %s for the value %j", async ([field, value], { hotel }) => {
     const response = await postStay(hotel, { [field]: value });
