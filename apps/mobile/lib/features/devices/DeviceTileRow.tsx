@@ -4,7 +4,15 @@ import { TileRow } from "@/lib/ui";
 import type { DeviceGridRow } from "./device-grid-rows";
 import { DeviceTile } from "./DeviceTile";
 
-export function DeviceTileRow({ row: { first, second } }: { row: DeviceGridRow }): ReactElement {
+export function DeviceTileRow({ row: { first, second, isFirstOfSpace } }: { row: DeviceGridRow }): ReactElement {
+  // A space's only tile takes the full width, or a list of locks would have an empty second column.
+  if (isFirstOfSpace && !second) {
+    return (
+      <TileRow>
+        <DeviceTile device={first} />
+      </TileRow>
+    );
+  }
   return (
     <TileRow>
       <DeviceTile device={first} />

@@ -39,6 +39,10 @@ describe("listSuggestedRooms", () => {
     expect(listSuggestedNames(3, [])).toEqual(["1", "2", "3"]);
   });
 
+  it("omits the busy rooms when not all rooms fit", () => {
+    expect(listSuggestedNames(11, [])).toEqual(["3", "4", "5", "6", "7", "8", "9", "10", "11"]);
+  });
+
   it("takes the pinned rooms and the first free ones of 500", () => {
     expect(listSuggestedNames(500, ["room-2", "room-480"])).toEqual([
       "2",

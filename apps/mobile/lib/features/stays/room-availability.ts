@@ -34,13 +34,16 @@ export function isRoomFree({ overlappingStay, occupant }: RoomAvailability): boo
   return overlappingStay === undefined && occupant === undefined;
 }
 
-/** The rooms that get a chip, in name order: `pinnedRoomIds`, then free rooms, then busy ones up to the limit. */
+/** The rooms that get a chip, in name order: all if they fit, or else `pinnedRoomIds` and the first free rooms. */
 export function listSuggestedRooms(
   rooms: readonly RoomAvailability[],
   pinnedRoomIds: readonly string[],
 ): RoomAvailability[] {
+  if (rooms.length <= MAX_SUGGESTED_ROOM_COUNT) {
+    return [...rooms];
+  }
   const pinnedRooms = rooms.filter(({ room }) => pinnedRoomIds.includes(room.id));
-  const rankedRooms = new Set([...pinnedRooms, ...rooms.filter(isRoomFree), ...rooms]);
+  const rankedRooms = new Set([...pinnedRooms, ...rooms.filter(isRoomFree)]);
   const suggestedRooms = [...rankedRooms].slice(0, MAX_SUGGESTED_ROOM_COUNT);
   return rooms.filter((room) => suggestedRooms.includes(room));
 }
