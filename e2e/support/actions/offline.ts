@@ -19,6 +19,8 @@ export async function openAppAndFillCache(page: Page, member: TestMember): Promi
   for (const path of PREFETCHED_PATHS) {
     await expect.poll(() => readStoredCache(page)).toContain(`"${path}"`);
   }
+  // Several lists share the path /devices.
+  await expect.poll(() => readStoredCache(page)).toContain(`"filter":"all"`);
 }
 
 /** setOffline would also block the bundle, which a phone has installed. */
