@@ -2,13 +2,20 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
 
-// Checks the output of `expo export` for apps/mobile.
-const BUNDLE_DIRECTORY = path.join(import.meta.dirname, "../apps/mobile/dist/_expo/static/js");
+// Checks the output of `expo export`. The optional argument replaces the directory apps/mobile/dist.
+const EXPORT_DIRECTORY = process.argv[2] ?? path.join(import.meta.dirname, "../apps/mobile/dist");
+const BUNDLE_DIRECTORY = path.join(EXPORT_DIRECTORY, "_expo/static/js");
 const MAX_BUNDLE_BYTES = 6_500_000;
 /** Source paths are relative to the repository root. */
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|e2e|apps\/mobile\/testing|node_modules\/react-native-web)\//;
+const FONT_PATTERN = /\.[ot]tf$/;
+const USED_FONT_PATTERN = /\/(Inter_(400Regular|500Medium|600SemiBold|700Bold)|Ionicons)\.ttf$/;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function isUnusedFont(source: string): boolean {
+  return FONT_PATTERN.test(source) && !USED_FONT_PATTERN.test(source);
+}
 
 function listBundleProblems(platform: string): string[] {
   const directory = path.join(BUNDLE_DIRECTORY, platform);
@@ -22,7 +29,7 @@ function listBundleProblems(platform: string): string[] {
   console.log(`${platform}: ${size} bytes, ${sources.length} modules`);
 
   const problems = sources
-    .filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source))
+    .filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source) || isUnusedFont(source))
     .map((source) => `contains ${source}`);
   if (!sources.some((source) => /^\/?apps\/mobile\/index/.test(source))) {
     problems.push("has a source map whose paths are not relative to the repository root");

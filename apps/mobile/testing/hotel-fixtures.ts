@@ -17,7 +17,11 @@ import { createJuneInstant, createStayFixture } from "./stay-fixtures";
 const propertyId = TEST_PROPERTY.id;
 const EVENT_TIME = createJuneInstant(10, "09:00");
 
-export const TEST_STAY: StayDetail = { ...createStayFixture(), guestUrl: "https://innlatch.example/g/token" };
+export const TEST_STAY: StayDetail = {
+  ...createStayFixture(),
+  guestUrl: "https://innlatch.example/g/token",
+  formattedGuestPhone: "+44 7700 900142",
+};
 
 export const TEST_ROOM: Space = {
   id: TEST_STAY.roomId,

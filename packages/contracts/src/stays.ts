@@ -44,7 +44,11 @@ const staySchema = stayReferenceSchema.extend({
 });
 export type Stay = z.infer<typeof staySchema>;
 
-export const stayDetailSchema = staySchema.extend({ guestUrl: z.string().nullable() });
+export const stayDetailSchema = staySchema.extend({
+  guestUrl: z.string().nullable(),
+  /** `guestPhone` with its digits grouped for reading. */
+  formattedGuestPhone: z.string().nullable(),
+});
 export type StayDetail = z.infer<typeof stayDetailSchema>;
 
 export const stayListQuerySchema = pageQuerySchema.extend({

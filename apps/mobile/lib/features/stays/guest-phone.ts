@@ -1,7 +1,6 @@
-import type { Stay } from "@innlatch/contracts";
-import { formatIncompletePhoneNumber } from "libphonenumber-js";
+import type { Stay, StayDetail } from "@innlatch/contracts";
 
-/** Groups the digits as the number's country does: "+44 7700 900142". Null after erasure. */
-export function formatGuestPhone({ guestPhone }: Stay): string | null {
-  return guestPhone === null ? null : formatIncompletePhoneNumber(guestPhone);
+/** "+44 7700 900142", or the ungrouped number for a stay from a list. Null after erasure. */
+export function formatGuestPhone(stay: Stay & Partial<StayDetail>): string | null {
+  return stay.formattedGuestPhone ?? stay.guestPhone;
 }

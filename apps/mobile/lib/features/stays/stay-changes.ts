@@ -1,6 +1,5 @@
 import type { ChangeStayBody, Keycode, Stay } from "@innlatch/contracts";
 import { computeChangedKeycodeWindow, formatMaskedKeycode, type TimeInterval } from "@innlatch/domain";
-import { formatRecipient } from "@/lib/features/messages/message-text";
 import { formatDateTime, parseLocalTime, toHotelInstant, toLocalDateTime } from "@/lib/time";
 import { formatGuestPhone } from "./guest-phone";
 import type { Notice } from "./stay-transition-text";
@@ -39,7 +38,9 @@ export function isSentToReplacedRecipient(
   previousStay: Stay,
   stay: Stay,
 ): boolean {
-  return channels.some((channel) => formatRecipient(previousStay, channel) !== formatRecipient(stay, channel));
+  return channels
+    .map((channel) => (channel === "sms" ? "guestPhone" : "guestEmail"))
+    .some((field) => previousStay[field] !== stay[field]);
 }
 
 /** Wall-clock milliseconds, because a picked time has no offset. */

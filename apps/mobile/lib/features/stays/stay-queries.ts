@@ -50,10 +50,13 @@ export function defineOverlappingStaysQuery(params: OverlappingStaysQuery): Quer
   return defineQuery({ path: "/stays/overlapping", params, dependsOn: ["stays"], isPersisted: false });
 }
 
-/** Starts from the stay's row in a cached list, which has no `guestUrl`. */
+/** Starts from the stay's row in a cached list, which has no `guestUrl` or `formattedGuestPhone`. */
 export function useStay(stayId: string): UseQueryResult<StayDetail> {
   const cached = findCachedListItem<Stay>("/stays", (stay) => stay.id === stayId);
-  return useApiQuery({ ...defineStayQuery(stayId), placeholderData: cached && { ...cached.item, guestUrl: null } });
+  return useApiQuery({
+    ...defineStayQuery(stayId),
+    placeholderData: cached && { ...cached.item, guestUrl: null, formattedGuestPhone: null },
+  });
 }
 
 /** Stores the response of a write, so that Stay detail shows it before the refetch ends. */

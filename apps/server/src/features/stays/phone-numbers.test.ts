@@ -1,5 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { normalizePhoneNumber } from "./phone-numbers";
+import { formatPhoneNumber, normalizePhoneNumber } from "./phone-numbers";
+
+describe("formatPhoneNumber", () => {
+  it.each(["+44 7700 900142", "+1 202 555 0142"])("groups the digits as %s", (expectedText) => {
+    expect(formatPhoneNumber(expectedText.replaceAll(" ", ""))).toBe(expectedText);
+  });
+});
 
 describe("normalizePhoneNumber", () => {
   it.each([

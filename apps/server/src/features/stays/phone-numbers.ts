@@ -1,4 +1,9 @@
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from "libphonenumber-js";
+import {
+  formatIncompletePhoneNumber,
+  isSupportedCountry,
+  parseDigits,
+  parsePhoneNumberFromString,
+} from "libphonenumber-js";
 import { ValidationError } from "../../http/errors";
 
 const PHONE_SEARCH_PATTERN = /^[\d\s+()./\u2010-\u2015-]+$/;
@@ -19,6 +24,11 @@ export function normalizePhoneNumber(text: string, countryCode: string | null): 
       ? "Start with the country code, like +44 7700 900123."
       : "That isn't a complete phone number. Check the digits.",
   });
+}
+
+/** Groups the digits of an E.164 number as its country does: "+44 7700 900142". */
+export function formatPhoneNumber(phoneNumber: string | null): string | null {
+  return phoneNumber === null ? null : formatIncompletePhoneNumber(phoneNumber);
 }
 
 /** The digits to find in an E.164 number, or null when `search` is not part of a phone number. */

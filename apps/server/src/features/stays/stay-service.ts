@@ -10,7 +10,7 @@ import type { Member } from "../auth/actor";
 import { generateGuestLinkColumns, getGuestUrl } from "../guest-link/guest-link";
 import { recordOperation } from "../operations/record-operation";
 import type { PropertyRow } from "../properties/property-repository";
-import { getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
+import { formatPhoneNumber, getPhoneSearchDigits, normalizePhoneNumber } from "./phone-numbers";
 import { assertNoOverlap, toStayReference } from "./room-occupancy";
 import { countOpenStays, getStaySummaryRow, listStaySummaryRows, type StaySummaryRow } from "./stay-list-repository";
 import { insertStay } from "./stay-repository";
@@ -38,7 +38,11 @@ export async function getStayDetail(
   stayId: string,
 ): Promise<StayDetail> {
   const row = await getStaySummaryRow(database, property.id, stayId);
-  return { ...toStay(row, property.timeZone), guestUrl: getGuestUrl(row, settings) };
+  return {
+    ...toStay(row, property.timeZone),
+    guestUrl: getGuestUrl(row, settings),
+    formattedGuestPhone: formatPhoneNumber(row.guestPhone),
+  };
 }
 
 export async function listStays(
