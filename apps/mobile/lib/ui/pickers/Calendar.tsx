@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Calendar, enGB, registerTranslation } from "react-native-paper-dates";
 import { SPACING } from "@/lib/theme";
 import { toLocalDate } from "@/lib/time";
@@ -44,7 +44,8 @@ interface CalendarProps<Value> extends DateLimits {
 
 export function DayCalendar({ value, onChange, ...limits }: CalendarProps<string>): ReactElement {
   return (
-    <View style={styles.month}>
+    // React Native logs an error when the nearest ScrollView around the calendar's vertical year list is vertical too.
+    <ScrollView horizontal scrollEnabled={false} style={styles.month} contentContainerStyle={styles.fullWidth}>
       <Calendar
         {...CALENDAR_OPTIONS}
         mode="single"
@@ -52,7 +53,7 @@ export function DayCalendar({ value, onChange, ...limits }: CalendarProps<string
         date={toCalendarDate(value)}
         onChange={({ date }) => onChange(date ? fromCalendarDate(date) : value)}
       />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -74,4 +75,5 @@ export function RangeCalendar({ value, onChange, ...limits }: CalendarProps<Part
 const styles = StyleSheet.create({
   // Seven days at their full touch size need the whole width of a 320-point screen.
   month: { height: MONTH_HEIGHT, marginHorizontal: -SPACING.gutter, marginVertical: -SPACING.gap },
+  fullWidth: { width: "100%" },
 });
