@@ -1,8 +1,8 @@
 import type { ChangeStayBody, Keycode, Stay } from "@innlatch/contracts";
 import { computeChangedKeycodeWindow, formatMaskedKeycode, type TimeInterval } from "@innlatch/domain";
 import { formatDateTime, parseLocalTime, toHotelInstant, toLocalDateTime } from "@/lib/time";
+import type { Notice } from "@/lib/ui";
 import { formatGuestPhone } from "./guest-phone";
-import type { Notice } from "./stay-transition-text";
 import type { StayFormValues } from "./use-stay-form";
 
 export function toStayFormValues(stay: Stay): StayFormValues {

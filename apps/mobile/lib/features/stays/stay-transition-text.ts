@@ -1,14 +1,9 @@
 import type { Stay, StayWarnings } from "@innlatch/contracts";
 import { formatDeviceName, formatMaskedKeycode, formatRoomName } from "@innlatch/domain";
 import { formatList } from "@/lib/text";
-import type { Tone } from "@/lib/theme";
 import { countCalendarDays, formatShortDateTime, isBefore } from "@/lib/time";
+import type { Notice } from "@/lib/ui";
 import { hasActiveKeycode, isPastCheckOut } from "./stay-state";
-
-export interface Notice {
-  message: string;
-  tone: Tone;
-}
 
 /** The question to ask before a check-in, or null when the check-in needs no confirmation. */
 export function getCheckInQuestion(
