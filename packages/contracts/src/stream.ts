@@ -6,6 +6,8 @@ export const STREAM_PING_INTERVAL_MS = 15_000;
 export const ENTITY_NAMES = [
   "alerts",
   "deletion_requests",
+  // A device went online or offline. "devices" also covers its state and readings, which change far more often.
+  "device_connections",
   "devices",
   "early_requests",
   "energy",

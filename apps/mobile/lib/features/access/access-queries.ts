@@ -5,13 +5,13 @@ export function defineGrantsQuery(stayId: string): QueryDefinition<Grant[]> {
   return defineAllItemsQuery({
     path: "/grants",
     params: { stayId },
-    dependsOn: ["grants", "keycodes", "stays", "devices", "spaces", "operations"],
+    dependsOn: ["grants", "keycodes", "stays", "device_connections", "spaces", "operations"],
   });
 }
 
 export function defineDeviceGuestsQuery(deviceId: string): PagedQueryDefinition<DeviceGuestPage> {
   return definePagedQuery({
     path: `/devices/${deviceId}/guests`,
-    dependsOn: ["grants", "keycodes", "stays", "devices", "members"],
+    dependsOn: ["grants", "keycodes", "stays", "members"],
   });
 }

@@ -4,7 +4,7 @@ import { defineAllItemsQuery, defineQuery, type QueryDefinition, type QueryDepen
 /** What issuing, resending or revoking a keycode can alter. */
 export const KEYCODE_WRITE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "messages", "operations"];
 
-const KEYCODE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "devices", "members"];
+const KEYCODE_DEPENDENCIES: readonly QueryDependency[] = ["keycodes", "device_connections", "members"];
 
 /** Newest first. */
 export function defineKeycodesQuery(stayId: string): QueryDefinition<Keycode[]> {
@@ -18,7 +18,7 @@ export function defineKeycodeQuery(keycodeId: string): QueryDefinition<Keycode> 
 export function defineKeycodeOptionsQuery(stayId: string): QueryDefinition<KeycodeOptions> {
   return defineQuery({
     path: `/stays/${stayId}/keycode-options`,
-    dependsOn: ["stays", "keycodes", "grants", "spaces", "devices", "templates", "property"],
+    dependsOn: ["stays", "keycodes", "grants", "spaces", "device_connections", "templates", "property"],
     isPersisted: false,
   });
 }

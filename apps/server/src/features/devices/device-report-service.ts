@@ -117,6 +117,9 @@ export async function storeDeviceReports(
   if (changes.some(isDisplayedChange)) {
     await publishEntityChange(transaction, propertyId, ["devices"]);
   }
+  if (changes.some(({ previous, current }) => previous?.online !== current.online)) {
+    await publishEntityChange(transaction, propertyId, ["device_connections"]);
+  }
 }
 
 /** A gateway reports every device when it connects, so a device with no report since `connectedAt` is unreachable. */

@@ -25,6 +25,16 @@ describe("GET /operations/stream", () => {
       .toContainEqual({ type: "operation", data: expect.objectContaining({ id: data.id, result: "done" }) });
   });
 
+  it("names device_connections when a device goes offline", async ({ hotel }) => {
+    const stream = await openStream(hotel);
+
+    hotel.gateway.driver.updateDevice(hotel.lock.gatewayDeviceId, { online: false });
+
+    await expect
+      .poll(() => stream.events)
+      .toContainEqual({ type: "entity_changed", data: { entities: ["device_connections"] } });
+  });
+
   it("sends no event of another property", async ({ backend, hotel }) => {
     const otherProperty = await createTestProperty(backend);
     const stream = await openStream(otherProperty);
