@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { queryClient } from "@/lib/api";
 import { createKeycodeFixture } from "@/testing/keycode-fixtures";
+import { pressButton } from "@/testing/press-button";
 import { renderApp } from "@/testing/render-app";
 import { createStayFixture } from "@/testing/stay-fixtures";
 import { createSignedInSession } from "@/testing/test-session";
@@ -12,7 +13,7 @@ const STAY = createStayFixture({
   checkOutAt: "2099-06-13T11:00:00.000+02:00",
 });
 
-async function issueKeycode(smsAvailability = "available") {
+async function renderIssueScreen(smsAvailability = "available") {
   const session = await createSignedInSession();
   session.server.setHandler(`GET /stays/${STAY.id}/keycode-options`, () => ({
     body: {
@@ -31,7 +32,12 @@ async function issueKeycode(smsAvailability = "available") {
     body: { ...createKeycodeFixture(), code: "004947" },
   }));
   await renderApp(session, `/keycodes/new?stayId=${STAY.id}`);
-  await fireEventAsync.press(await screen.findByRole("button", { name: "Issue and send" }));
+  return session;
+}
+
+async function issueKeycode(smsAvailability) {
+  const session = await renderIssueScreen(smsAvailability);
+  await pressButton("Issue and send");
   await screen.findByText("Keycode issued");
   return session.server.getRequests("POST /keycodes");
 }
@@ -47,4 +53,10 @@ it("defaults to e-mail when SMS is not configured", async () => {
   const [request] = await issueKeycode("not_configured");
 
   expect(request?.body).toEqual({ stayId: STAY.id, spaceIds: [STAY.roomId], channels: ["email"] });
+});
+
+it("warns that a disabled template sends nothing", async () => {
+  await renderIssueScreen("template_disabled");
+
+  expect(await screen.findByText(/^The SMS template is switched off/)).toBeOnTheScreen();
 });

@@ -51,4 +51,12 @@ describe("listSpaceNotices", () => {
 
     expect(notices).toMatchObject([{ message: expect.stringContaining(expected) }]);
   });
+
+  it("names the occupant of a listed room", () => {
+    const options = { ...createOptions("booked", createGym(null)), occupant: { guestName: "Priya Nair" } };
+
+    expect(listSpaceNotices(options, ["room"], { isGatewayConnected: true })).toMatchObject([
+      { message: "Priya Nair is still in Room 101. This code won't open it until they check out." },
+    ]);
+  });
 });

@@ -24,7 +24,9 @@ describe("getCheckInQuestion", () => {
     const residualKeycodes = [{ id: "keycode-1", last2: "08", stayId: "stay-0", guestName: "Priya Nair" }];
     const warnings = { ...EMPTY_STAY_WARNINGS, residualKeycodes };
 
-    expect(getCheckInQuestion(createStayFixture(), warnings, createJuneInstant(11, "15:00"))).not.toBeNull();
+    expect(getCheckInQuestion(createStayFixture(), warnings, createJuneInstant(11, "15:00"))?.title).toBe(
+      "An old code may still work",
+    );
   });
 });
 
