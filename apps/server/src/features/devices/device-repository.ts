@@ -122,11 +122,13 @@ export function listDeviceRows(
   if (spaceId !== undefined) {
     conditions.push(sql`devices.space_id = ${spaceId}`);
   }
+  // Each condition refers to devices only. As a join filter, it can be evaluated for every pair of space and device.
   for (const term of searchTerms) {
     conditions.push(sql`(
       ${containsSearchTerm("devices.searchName", term)}
-      OR ${containsSearchTerm("spaces.searchName", term)}
-      OR spaces.id IN (
+      OR devices.space_id IN (
+        SELECT id FROM spaces WHERE property_id = ${propertyId} AND ${containsSearchTerm("spaces.searchName", term)}
+        UNION ALL
         SELECT room_id FROM stays
         WHERE property_id = ${propertyId} AND status = 'in_house' AND ${containsSearchTerm("stays.guestSearchName", term)}
       )
