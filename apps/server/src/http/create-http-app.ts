@@ -57,6 +57,11 @@ export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
   });
   await registerOpenApi(app);
 
+  app.addHook("onRequest", (_request, reply, done) => {
+    // A phone would otherwise keep guests' details in its HTTP disk cache, which signing out does not clear.
+    void reply.header("Cache-Control", "no-store");
+    done();
+  });
   app.addHook("onRequest", createRateLimitHook(app, rateLimits.perIpAddress));
   app.addHook("onRequest", (request, _reply, done) => {
     // HTTP clients commonly send a default Content-Type on a request without a body, which Fastify would reject.
