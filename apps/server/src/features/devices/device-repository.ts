@@ -7,7 +7,7 @@ import type { Devices } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 
 export type DeviceRow = Omit<Device, "lastSeenAt" | "currentStay"> & { lastSeenAt: Date | null };
-export type DeviceCursor = Pick<DeviceRow, "spaceKind" | "spaceName" | "type" | "id">;
+type DeviceCursor = Pick<DeviceRow, "spaceKind" | "spaceName" | "type" | "id">;
 
 const ACTIVE_LOCK_SYNCS = sql`
   lock_syncs WHERE lock_syncs.device_id = devices.id AND target = 'present' AND lock_syncs.status <> 'removed'`;
