@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +9,7 @@ import { Spinner } from "../feedback/Spinner";
 import { Column } from "../layout/Flex";
 import { ScrollContent } from "../screens/ScrollContent";
 import { usePullToRefresh } from "./use-pull-to-refresh";
+import { VirtualList } from "./VirtualList";
 
 type PagingState = Pick<UseInfiniteQueryResult, "hasNextPage" | "isFetchingNextPage" | "isFetchNextPageError"> & {
   fetchNextPage: () => unknown;
@@ -80,7 +81,7 @@ export function QueryList<Item>(props: QueryListProps<Item> & { hasItemGap?: boo
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={hasItemGap && styles.spaced}>{renderItem(item, index)}</View>}

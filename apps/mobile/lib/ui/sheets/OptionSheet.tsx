@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { matchesSearch } from "@/lib/text";
@@ -11,6 +10,7 @@ import { SearchField } from "../forms/SearchField";
 import { ListRow } from "../lists/ListRow";
 import { SheetBody } from "./BottomSheet";
 import { SheetFrame, type SheetProps } from "./SheetFrame";
+import { VirtualList } from "../lists/VirtualList";
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
@@ -77,7 +77,7 @@ function SearchableOptions<Value extends string>(props: OptionListProps<Value>):
           {query ? <QueryContent query={query}>{() => emptyText}</QueryContent> : emptyText}
         </View>
       ) : (
-        <FlashList
+        <VirtualList
           // A new search starts at the top.
           key={search.value}
           data={matches}
