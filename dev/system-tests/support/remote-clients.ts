@@ -1,10 +1,10 @@
-import { createApiClient, type ClientOwner, type TestMember, type TestProperty } from "../../testing";
+import { createApiClient, type ClientOwner, type TestProperty } from "../../testing";
 
 /** A client of the same property on another server process. The default member is the admin. */
 export function createRemoteClient(
   server: { url: string },
   { property, admin }: TestProperty,
-  member: TestMember = admin,
+  member = admin,
 ): ClientOwner {
   return { client: createApiClient(server.url, { accessToken: member.session.accessToken, propertyId: property.id }) };
 }

@@ -18,12 +18,12 @@ export interface StayIntervalChange {
  * other edge is clamped. Returns null when no part of the window is left after `nowMs`.
  */
 export function computeChangedKeycodeWindow(
-  window: TimeInterval,
+  validity: TimeInterval,
   { previousStay, nextStay, earlyWindowMinutes, nowMs }: StayIntervalChange,
 ): TimeInterval | null {
   const earliestStartMs = nextStay.startMs - earlyWindowMinutes * MINUTE_MS;
   const startMs =
-    window.startMs === previousStay.startMs ? nextStay.startMs : Math.max(window.startMs, earliestStartMs);
-  const endMs = window.endMs === previousStay.endMs ? nextStay.endMs : Math.min(window.endMs, nextStay.endMs);
+    validity.startMs === previousStay.startMs ? nextStay.startMs : Math.max(validity.startMs, earliestStartMs);
+  const endMs = validity.endMs === previousStay.endMs ? nextStay.endMs : Math.min(validity.endMs, nextStay.endMs);
   return endMs > Math.max(startMs, nowMs) ? { startMs, endMs } : null;
 }

@@ -19,7 +19,7 @@ it("loads every page of an all-items query", async () => {
 });
 
 it("finds an item on any cached page of a list", async () => {
-  await queryClient.prefetchInfiniteQuery({ ...definePagedQuery(SPACES_REQUEST), pages: 2 });
+  await queryClient.infiniteQuery({ ...definePagedQuery(SPACES_REQUEST), pages: 2 });
 
   expect(findCachedListItem("/spaces", (name) => name === "102")).toMatchObject({ item: "102" });
 });

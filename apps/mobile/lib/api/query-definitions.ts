@@ -48,13 +48,13 @@ function bindRequest(shape: "single" | "paged" | "all", request: QueryRequest): 
   };
 }
 
-/** Defines one GET request. Pass the result to useApiQuery or queryClient.prefetchQuery. */
+/** Defines one GET request. Pass the result to useApiQuery or queryClient.query. */
 export function defineQuery<Data>(request: QueryRequest): QueryDefinition<Data> {
   const { options, fetchData } = bindRequest("single", request);
   return { ...options, queryFn: ({ signal }) => fetchData<Data>(signal) };
 }
 
-/** Defines a list that loads page by page. Pass the result to usePagedQuery or queryClient.prefetchInfiniteQuery. */
+/** Defines a list that loads page by page. Pass the result to usePagedQuery or queryClient.infiniteQuery. */
 export function definePagedQuery<PageData extends Page<unknown>>(
   request: QueryRequest,
 ): PagedQueryDefinition<PageData> {

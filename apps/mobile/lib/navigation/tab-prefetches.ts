@@ -7,18 +7,20 @@ import { defineOperationsQuery, defineVerificationQuery } from "@/lib/features/h
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 
-/** Each runs when a property opens, so that every tab shows at once and is available offline. */
-export const TAB_PREFETCHES: (() => Promise<void>)[] = [
-  () => queryClient.prefetchQuery(defineDashboardQuery()),
-  () => queryClient.prefetchInfiniteQuery(defineAlertsQuery()),
-  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "booked" })),
-  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "in_house" })),
-  () => queryClient.prefetchInfiniteQuery(defineStaysQuery({ status: "past" })),
-  () => queryClient.prefetchInfiniteQuery(defineDevicesQuery({ filter: "all" })),
-  () => queryClient.prefetchInfiniteQuery(defineDevicesQuery({ filter: "low_battery" })),
-  () => queryClient.prefetchInfiniteQuery(defineDevicesQuery({ filter: "weak_signal" })),
-  () => queryClient.prefetchInfiniteQuery(defineEarlyRequestsQuery({ status: "pending" })),
-  () => queryClient.prefetchQuery(defineSpacesQuery()),
-  () => queryClient.prefetchInfiniteQuery(defineOperationsQuery()),
-  () => queryClient.prefetchQuery(defineVerificationQuery()),
-];
+/** Makes every tab show at once and work offline. A failure stays in its query, for its screen to show. */
+export function prefetchTabs(): void {
+  void Promise.allSettled([
+    queryClient.query(defineDashboardQuery()),
+    queryClient.infiniteQuery(defineAlertsQuery()),
+    queryClient.infiniteQuery(defineStaysQuery({ status: "booked" })),
+    queryClient.infiniteQuery(defineStaysQuery({ status: "in_house" })),
+    queryClient.infiniteQuery(defineStaysQuery({ status: "past" })),
+    queryClient.infiniteQuery(defineDevicesQuery({ filter: "all" })),
+    queryClient.infiniteQuery(defineDevicesQuery({ filter: "low_battery" })),
+    queryClient.infiniteQuery(defineDevicesQuery({ filter: "weak_signal" })),
+    queryClient.infiniteQuery(defineEarlyRequestsQuery({ status: "pending" })),
+    queryClient.query(defineSpacesQuery()),
+    queryClient.infiniteQuery(defineOperationsQuery()),
+    queryClient.query(defineVerificationQuery()),
+  ]);
+}

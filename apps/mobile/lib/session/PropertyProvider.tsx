@@ -3,7 +3,7 @@ import { focusManager, useIsRestoring, useQuery } from "@tanstack/react-query";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { defineQuery, useIsOnline } from "@/lib/api";
 import { startLiveUpdates } from "@/lib/api/live-updates";
-import { TAB_PREFETCHES } from "@/lib/navigation/tab-prefetches";
+import { prefetchTabs } from "@/lib/navigation/tab-prefetches";
 import { Button, QueryContent, Screen, ScrollContent, SkeletonRows, SkeletonShape } from "@/lib/ui";
 import { PropertyContext } from "./property-context";
 import { openPropertyPicker, useMembership } from "./session-store";
@@ -17,10 +17,6 @@ const SKELETON = (
     <SkeletonRows />
   </>
 );
-
-function prefetchTabs(): void {
-  TAB_PREFETCHES.forEach((prefetchTab) => void prefetchTab());
-}
 
 /** Repeats on each return to the foreground, or an app left open overnight would go offline with yesterday's lists. */
 function startTabPrefetching(): () => void {

@@ -30,6 +30,6 @@ export function selectJsonRows<Table extends keyof DB>(
   table: Table,
   rows: readonly Selectable<DB[Table]>[],
 ): RawBuilder<unknown> {
-  const records = rows.map((row) => mapKeys(row, (_value, key) => getColumnName(String(key))));
+  const records = rows.map((row) => mapKeys(row, (_value, key) => getColumnName(key)));
   return sql`SELECT * FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(records)})`;
 }

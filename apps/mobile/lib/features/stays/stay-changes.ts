@@ -72,19 +72,19 @@ export function getKeycodeEffect(
   const name = `Keycode ${formatMaskedKeycode(keycode.last2)}`;
   const nowMs = parseLocalTime(now).valueOf();
   const nextStay = toLocalInterval(changes.checkInAt ?? stay.checkInAt, changes.checkOutAt ?? stay.checkOutAt);
-  const window = computeChangedKeycodeWindow(toLocalInterval(keycode.validFrom, keycode.validTo), {
+  const validity = computeChangedKeycodeWindow(toLocalInterval(keycode.validFrom, keycode.validTo), {
     previousStay: toLocalInterval(stay.checkInAt, stay.checkOutAt),
     nextStay,
     earlyWindowMinutes,
     nowMs,
   });
-  const effect = { keycodeId: keycode.id, isRevocation: window === null };
+  const effect = { keycodeId: keycode.id, isRevocation: validity === null };
 
-  if (window === null) {
+  if (validity === null) {
     return { ...effect, tone: "warning", message: `${name} has no time left in the new dates and will be revoked.` };
   }
-  if (window.startMs > Math.max(nextStay.startMs, nowMs) || window.endMs < nextStay.endMs) {
-    const range = `from ${formatLocalMs(window.startMs)} until ${formatLocalMs(window.endMs)}`;
+  if (validity.startMs > Math.max(nextStay.startMs, nowMs) || validity.endMs < nextStay.endMs) {
+    const range = `from ${formatLocalMs(validity.startMs)} until ${formatLocalMs(validity.endMs)}`;
     return { ...effect, tone: "warning", message: `${name} has its own times and will work only ${range}.` };
   }
   const isMoving = changes.roomId !== undefined && keycode.spaceIds.includes(stay.roomId);
@@ -92,6 +92,6 @@ export function getKeycodeEffect(
   return {
     ...effect,
     tone: "success",
-    message: `${name} keeps its digits and will ${outcome} until ${formatLocalMs(window.endMs)}.`,
+    message: `${name} keeps its digits and will ${outcome} until ${formatLocalMs(validity.endMs)}.`,
   };
 }
