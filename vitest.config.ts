@@ -8,12 +8,15 @@ export default defineConfig({
     maxWorkers: 4,
     slowTestThreshold: 15_000,
     projects: [
-      { test: { name: "unit", include: ["packages/**/*.test.ts"] } },
+      { test: { name: "unit", include: ["packages/**/*.test.ts"], isolate: false } },
       {
         test: {
           name: "server",
           include: ["apps/server/**/*.test.ts", "dev/**/*.test.ts"],
           exclude: ["**/node_modules", "dev/mobile", "dev/system-tests/zwave-*.test.ts", "**/*.kannel.test.ts"],
+          // Each file has its own server and database, and loading the server's modules again takes seconds.
+          isolate: false,
+          restoreMocks: true,
           ...INTEGRATION_TIMEOUTS,
         },
       },

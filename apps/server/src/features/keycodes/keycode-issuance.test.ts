@@ -10,10 +10,8 @@ import {
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect, vi } from "vitest";
-import { generateCode } from "./keycode-digits";
+import * as keycodeDigits from "./keycode-digits";
 import { getKeycodeRow } from "./keycode-repository";
-
-vi.mock("./keycode-digits", { spy: true });
 
 function postKeycode(hotel, stay, overrides = {}, headers = {}) {
   return hotel.client.post(
@@ -66,7 +64,7 @@ describe("POST /keycodes", () => {
   it("regenerates digits that are in use at the property", async ({ hotel }) => {
     const stay = await createTestStay(hotel);
     const firstKeycode = await createTestKeycode(hotel, stay);
-    vi.mocked(generateCode).mockReturnValueOnce(firstKeycode.code).mockReturnValueOnce("004729");
+    vi.spyOn(keycodeDigits, "generateCode").mockReturnValueOnce(firstKeycode.code).mockReturnValueOnce("004729");
 
     const secondKeycode = await createTestKeycode(hotel, stay);
 
