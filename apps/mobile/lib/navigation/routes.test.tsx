@@ -16,7 +16,7 @@ const ROUTE_CASES = [
   ["(app)/alerts", "/alerts", "Urgent"],
   ["(app)/devices/[id]/edit", "/devices/lock-1/edit", "lock-101"],
   ["(app)/devices/[id]/guests", "/devices/lock-1/guests", "Elena Rossi"],
-  ["(app)/devices/[id]/index", "/devices/lock-1", "Unlock"],
+  ["(app)/devices/[id]/index", "/devices/lock-1", "Staying in this room"],
   ["(app)/devices/[id]/index", "/devices/light-1", "Turn on"],
   ["(app)/devices/[id]/index", "/devices/thermostat-1", "Room is 19.5 °C"],
   ["(app)/devices/new", "/devices/new", "1 new device found"],
@@ -59,8 +59,9 @@ function createSessionForRoute(file) {
 async function renderRoute(file, path) {
   const session = await createSessionForRoute(file);
   setHotelHandlers(session.server);
+  // An opened stream would refetch every query.
+  session.server.setHandler("GET /operations/stream", () => "no_response");
   await renderApp(session, path);
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 /** React Native cannot display these, whereas a browser and the test renderer accept them. */
@@ -95,6 +96,7 @@ it.each(ROUTE_CASES)("renders %s at %s", async (file, path, expectedText) => {
   await renderRoute(file, path);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(listStringsOutsideText(screen.root)).toEqual([]);
   expect(console.error).not.toHaveBeenCalled();
 });
@@ -102,7 +104,7 @@ it.each(ROUTE_CASES)("renders %s at %s", async (file, path, expectedText) => {
 it("renders the calendar inside a scrolling sheet without an error", async () => {
   await renderRoute("(app)/stays/new", "/stays/new");
 
-  await fireEventAsync.press(screen.getByRole("button", { name: /^Check-out:/ }));
+  await fireEventAsync.press(await screen.findByRole("button", { name: /^Check-out:/ }));
 
   expect(await screen.findByRole("button", { name: "Done" })).toBeOnTheScreen();
   expect(console.error).not.toHaveBeenCalled();
