@@ -186,7 +186,8 @@ export class LockReconciler {
 
   private scheduleNextPass(passStartedAtMs: number): void {
     const { clock } = this.context;
-    let dueAtMs = findNextTransitionMs(this.desiredCodes.values(), passStartedAtMs);
+    // A clock correction during the pass can move the time back before a transition.
+    let dueAtMs = findNextTransitionMs(this.desiredCodes.values(), Math.min(passStartedAtMs, clock.getTimeMs()));
     this.failedPassCount = this.failures.size > 0 || this.hasPassTimedOut ? this.failedPassCount + 1 : 0;
     if (this.failedPassCount > 0) {
       dueAtMs = Math.min(dueAtMs, clock.getTimeMs() + computeBackoffDelayMs(SYNC_RETRY_BACKOFF, this.failedPassCount));

@@ -2,6 +2,7 @@ import { expect, it, vi } from "vitest";
 import { DAY_MS, HOUR_MS, waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import { CODE, createTestKeycode, LOCK_ID, reviseKeycode } from "../testing/test-keycodes";
+import { ServerClock } from "../time/server-clock";
 import { INITIAL_SNAPSHOT_TIMEOUT_MS } from "./keycode-synchronizer";
 
 it.each([true, false])("schedules a keycode years ahead without a slot (lock online: %s)", async (online) => {
@@ -88,4 +89,21 @@ it("is removing and then scheduled when validFrom moves later while the lock is 
 
   await gateway.waitForSyncStatus(keycode, "scheduled");
   expect(gateway.getSlots()).toEqual({});
+});
+
+it("installs at validFrom when the clock moves back before it during a pass", async () => {
+  const { server, gateway, driver } = await startTestGateway();
+  const keycode = await createTestKeycode(server, { startsInMs: 0 });
+  const getTimeMs = vi.spyOn(ServerClock.prototype, "getTimeMs");
+  vi.spyOn(driver.lockSlots, "isSlotOccupied").mockImplementationOnce(async () => {
+    getTimeMs.mock.contexts[0].synchronize(Date.parse(keycode.validFrom) - 1_000, 0);
+    return false;
+  });
+  await gateway.sendSnapshot([keycode]);
+  await gateway.waitForSyncStatus(keycode, "scheduled");
+
+  vi.advanceTimersByTime(1_000);
+
+  await gateway.waitForSyncStatus(keycode, "confirmed");
+  expect(gateway.getSlots()).toEqual({ 1: CODE });
 });
