@@ -25,7 +25,8 @@ export async function startBackendOnDatabase(
     host,
     port,
     publicUrl: `http://${host}:${port}`,
-    logger: pino({ level: process.env.LOG_LEVEL ?? "error" }),
+    // Silent by default, because many tests cause a fault on purpose.
+    logger: pino({ level: process.env.LOG_LEVEL ?? "silent" }),
     ...options,
   });
   return {
