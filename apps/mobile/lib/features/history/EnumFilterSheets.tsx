@@ -13,7 +13,7 @@ const KIND_DESCRIPTIONS: Record<OperationKind, string> = {
   command: "Remote unlocks, lights, temperature",
   keycode: "Issued, added to locks, removed",
   access: "Devices allowed or denied to guests",
-  stay: "Bookings, check-ins and check-outs",
+  stay: "Bookings, arrivals and departures",
   outage: "Gateway or device offline",
   administration: "Staff, set-up, settings and exports",
 };

@@ -41,7 +41,7 @@ export function ResendMessageSheets({ stay, message, onClose }: ResendMessageShe
     <InlineNotice
       tone="warning"
       message={`This ${RECIPIENT_LABELS[channel]} was rejected. Check it with the guest.`}
-      action={{ label: "Correct", isWrite: true, onPress: correctRecipient }}
+      action={{ label: "Edit", isWrite: true, onPress: correctRecipient }}
     />
   );
 

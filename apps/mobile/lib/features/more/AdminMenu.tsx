@@ -5,12 +5,13 @@ import { getGatewayStatus } from "@/lib/features/gateway/gateway-status";
 import { summarizeStaff } from "@/lib/features/staff/member-text";
 import { useMembers } from "@/lib/features/staff/staff-queries";
 import { useProperty } from "@/lib/session";
-import { MenuRow, RowGroup, SectionHeader } from "@/lib/ui";
+import { MenuRow, RowGroup, SectionHeader, useIsNarrow } from "@/lib/ui";
 
 export function AdminMenu(): ReactElement {
   const property = useProperty();
   const { data: members } = useMembers();
   const { data: deletionRequests = [] } = useDeletionRequests();
+  const checkOutPrefix = useIsNarrow() ? "\nCheck-out" : " · check-out";
   const gatewayStatus = getGatewayStatus(property);
   const staffSummary = members && summarizeStaff(members, deletionRequests.length);
 
@@ -34,7 +35,7 @@ export function AdminMenu(): ReactElement {
         <MenuRow
           icon="business-outline"
           title="Property"
-          subtitle={`Check-in ${property.standardCheckIn} · check-out ${property.checkOut}`}
+          subtitle={`Check-in ${property.standardCheckIn}${checkOutPrefix} ${property.checkOut}`}
           onPress={() => router.push("/property")}
         />
         <MenuRow

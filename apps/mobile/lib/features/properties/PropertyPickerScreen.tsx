@@ -33,9 +33,9 @@ function NoPropertyState({ canCreateProperty }: { canCreateProperty: boolean }):
   }
   return (
     <RowGroup>
-      <ListRow icon="business-outline" title="Name your property" subtitle="With its check-in and check-out times" />
+      <ListRow icon="business-outline" title="Name your property" subtitle="And set its check-in time" />
       <ListRow icon="bed-outline" title="Add rooms and locks" subtitle="A whole floor of rooms at once" />
-      <ListRow icon="key-outline" title="Welcome your first guest" subtitle="With a keycode by SMS or e-mail" />
+      <ListRow icon="key-outline" title="Welcome your first guest" subtitle="With a keycode for their door" />
     </RowGroup>
   );
 }

@@ -10,10 +10,14 @@ function formatEarlyWindow(minutes: number): string {
   return minutes === 0 ? "Not before check-in" : `${formatDuration(minutes)} before check-in`;
 }
 
-const EARLY_WINDOW_OPTIONS = [0, 30, 60, 120, 240, 480, MAX_EARLY_WINDOW_MINUTES].map((minutes) => ({
-  value: String(minutes),
-  label: formatEarlyWindow(minutes),
-}));
+const EARLY_WINDOW_PRESET_MINUTES = [0, 30, 60, 120, 240, 480, MAX_EARLY_WINDOW_MINUTES];
+
+/** Includes `currentMinutes`, because the API accepts values other than the presets. */
+function listEarlyWindowOptions(currentMinutes: number): { value: string; label: string }[] {
+  return [...new Set([...EARLY_WINDOW_PRESET_MINUTES, currentMinutes])]
+    .sort((first, second) => first - second)
+    .map((minutes) => ({ value: String(minutes), label: formatEarlyWindow(minutes) }));
+}
 
 function TemperatureRow({ title, ...stepperProps }: { title: string } & ComponentProps<typeof Stepper>): ReactElement {
   return (
@@ -36,9 +40,9 @@ export function PropertyRuleFields(): ReactElement {
       <SectionHeader variant="overline" title="Keycodes" />
       <SelectField
         label="Early window"
-        placeholder={formatEarlyWindow(earlyWindow.field.value)}
+        placeholder="Choose how early"
         icon="time-outline"
-        options={EARLY_WINDOW_OPTIONS}
+        options={listEarlyWindowOptions(earlyWindow.field.value)}
         value={String(earlyWindow.field.value)}
         onChange={(value) => earlyWindow.field.onChange(Number(value))}
       />

@@ -17,8 +17,8 @@ interface DeleteSpaceSheetProps {
 function formatConsequence({ deviceCount, lockCount }: Space): string {
   const sentences = [
     deviceCount > 0 && `This also removes its ${formatCount(deviceCount, "device")}.`,
-    lockCount > 0 && "Old codes may remain on a lock that can't be reached.",
     "Its history is kept.",
+    lockCount > 0 && "Old codes may remain on a lock that can't be reached.",
   ];
   return sentences.filter((sentence) => sentence !== false).join(" ");
 }

@@ -9,11 +9,16 @@ export function formatShortOccupancy(stay: StayReference, now: string): string {
   return stay.status === "in_house" ? stay.guestName : `arriving ${formatShortDateTime(stay.checkInAt, now)}`;
 }
 
+/** Joins the day and the time with a no-break space, so that they wrap together. */
+function formatNonBreakingDateTime(value: string, now: string): string {
+  return formatShortDateTime(value, now).replace(/ (?=\S+$)/, "\u00a0");
+}
+
 /** "Elena Rossi · until Sun 11:00" or "Elena Rossi · from 15:00". */
 export function formatOccupancy(stay: StayReference, now: string): string {
   return stay.status === "in_house"
-    ? `${stay.guestName} · until ${formatShortDateTime(stay.checkOutAt, now)}`
-    : `${stay.guestName} · from ${formatShortDateTime(stay.checkInAt, now)}`;
+    ? `${stay.guestName} · until ${formatNonBreakingDateTime(stay.checkOutAt, now)}`
+    : `${stay.guestName} · from ${formatNonBreakingDateTime(stay.checkInAt, now)}`;
 }
 
 export function formatDeviceSummary({ deviceCount, lockCount }: Space): string {

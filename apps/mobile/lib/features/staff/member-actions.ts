@@ -80,7 +80,7 @@ export function describeMemberAction(type: MemberActionType, member: PropertyMem
       return {
         title: isSelf ? "Erase your data?" : `Erase ${member.name}'s data?`,
         message:
-          `${pronoun} lose access, and the name and e-mail address are removed from this property. ` +
+          `${pronoun} lose access. The name and e-mail address are removed from this property. ` +
           "History will read “Deleted user”. This can't be undone.",
         confirmLabel: "Erase data",
         successMessage: "Data erased",

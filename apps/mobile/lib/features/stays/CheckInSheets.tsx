@@ -37,21 +37,23 @@ export function CheckInSheets({ stay, checkIn }: { stay: Stay; checkIn: CheckIn 
         isOpen={conflict !== null}
         onClose={dismissPrompt}
         title={`${formatRoomName(stay.roomName)} isn't free`}
+        footer={
+          conflict && (
+            <>
+              <Button label="Open their stay" onPress={() => closeAndNavigate(() => openStay(conflict.stay.id))} />
+              <Button
+                variant="tonal"
+                label="Choose another room"
+                isWrite
+                onPress={() => closeAndNavigate(() => openChangeStay(stay.id))}
+              />
+            </>
+          )
+        }
       >
-        {conflict && (
-          <>
-            <Text role="alert" color="muted">
-              {conflict.message}
-            </Text>
-            <Button label="Open their stay" onPress={() => closeAndNavigate(() => openStay(conflict.stay.id))} />
-            <Button
-              variant="tonal"
-              label="Choose another room"
-              isWrite
-              onPress={() => closeAndNavigate(() => openChangeStay(stay.id))}
-            />
-          </>
-        )}
+        <Text role="alert" color="muted">
+          {conflict?.message}
+        </Text>
       </BottomSheet>
     </>
   );

@@ -12,7 +12,7 @@ import { MessagePreview } from "@/lib/ui";
 export function TemplatePreview({ text, context }: { text: TemplateText; context: TemplateContext }): ReactElement {
   return (
     <MessagePreview
-      title="Preview with sample values"
+      title="Sample preview"
       subject={text.subject && expandPlaceholders(text.subject, getSampleValues(context))}
       body={renderSampleBody(text.body, context)}
       maxLength={context.channel === "sms" ? MAX_SMS_LENGTH : undefined}
