@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACING, useTheme, type Tone } from "@/lib/theme";
 import { Icon, type IconName } from "./Icon";
 
-/** A large icon in two concentric circles: solid with a `tone`, and on the surface colour without one. */
+/** A large icon in two concentric circles: solid with a `tone`, and on the raised surface colour without one. */
 export function IconHalo({ icon, tone }: { icon: IconName; tone?: Tone }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.ring, { backgroundColor: tone ? colors[`${tone}Container`] : colors.subtleFill }]}>
-      <View style={[styles.disc, { backgroundColor: colors[tone ?? "surface"] }]}>
+      <View style={[styles.disc, { backgroundColor: colors[tone ?? "raisedSurface"] }]}>
         <Icon name={icon} size="xxl" color={tone ? "onPrimary" : "primary"} />
       </View>
     </View>

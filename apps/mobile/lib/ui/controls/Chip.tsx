@@ -32,7 +32,9 @@ export function Chip(props: ChipProps): ReactElement {
   const { label, onPress, role = "button", isSelected = false, icon, tone, accessibleName = label } = props;
   const { colors } = useTheme();
   const isDisabled = useIsDisabled(props);
-  const { background, border, foreground } = getChipColors(isSelected, tone);
+  // A selected, disabled chip is tonal instead of dimmed, because onPrimary text loses its contrast at reduced opacity.
+  const { background, border, foreground } =
+    isSelected && isDisabled ? getChipColors(false, tone ?? "primary") : getChipColors(isSelected, tone);
   const colorStyle = { backgroundColor: colors[background], borderColor: colors[border] };
 
   function handlePress(): void {
@@ -49,7 +51,7 @@ export function Chip(props: ChipProps): ReactElement {
       onPress={handlePress}
       style={styles.target}
     >
-      <View style={[styles.chip, colorStyle, isDisabled && styles.disabled]}>
+      <View style={[styles.chip, colorStyle, isDisabled && !isSelected && styles.disabled]}>
         {icon && <Icon name={icon} size="xs" color={foreground} />}
         <Text variant="captionMedium" color={foreground} style={styles.label}>
           {label}

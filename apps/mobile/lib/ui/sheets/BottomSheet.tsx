@@ -17,16 +17,17 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactElement
 
 /** The scrolling content and the footer of a SheetFrame, for a component whose state should reset on each opening. */
 export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
+  const hasFooter = Boolean(footer);
   return (
     <>
       <KeyboardAwareScrollView
         alwaysBounceVertical={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
+        style={[styles.scroll, hasFooter && styles.scrollAboveFooter]}
+        contentContainerStyle={[styles.content, hasFooter && styles.contentAboveFooter]}
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? <SheetFooter>{footer}</SheetFooter> : null}
+      {hasFooter && <SheetFooter>{footer}</SheetFooter>}
     </>
   );
 }
@@ -42,5 +43,8 @@ export function BottomSheet({ children, footer, ...sheetProps }: SheetProps & Sh
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.card },
+  // Half of the bottom spacing is outside the scroll view, so that overflowing content is clipped clear of the buttons.
+  scrollAboveFooter: { marginBottom: SPACING.sm },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.card },
 });

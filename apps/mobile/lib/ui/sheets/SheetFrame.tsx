@@ -10,6 +10,8 @@ import { SHEET_EXIT_MS, SheetDepthContext, useIsSheetPresented } from "./sheet-q
 
 const DISMISS_DRAG_DISTANCE = 80;
 const HANDLE_SIZE = { width: 38, height: 5 };
+/** The backdrop above a full-height sheet: a touch target that also clears the screen's title. */
+const MIN_BACKDROP_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -65,7 +67,7 @@ function SheetModal(props: SheetFrameProps): ReactElement {
         <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
           <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]} />
           <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-            <View style={[!isTall && styles.fill, { minHeight: insets.top + MIN_TOUCH_SIZE }]}>
+            <View style={[!isTall && styles.fill, { minHeight: insets.top + MIN_BACKDROP_HEIGHT }]}>
               <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
               {!isTall && <Toast />}
             </View>
