@@ -30,7 +30,7 @@ function OutageEffects(): ReactElement {
           icon="key-outline"
           tone="success"
           title="Codes on the locks keep working"
-          subtitle="With power, it still starts and ends them on time"
+          subtitle="They start and end on time as long as the gateway has power"
         />
         <ListRow
           icon="sync-outline"

@@ -2,17 +2,18 @@ import type { PairingToken } from "@innlatch/contracts";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { formatTime } from "@/lib/time";
-import { Button, Card, HeroCard, Row, SectionHeader, showToast, Spinner, Text } from "@/lib/ui";
+import { Button, Card, Column, HeroCard, Row, SectionHeader, showToast, Spinner, Text } from "@/lib/ui";
 
 export function PairingInstructions({
   pairing: { token, serverUrl, expiresAt },
 }: {
   pairing: PairingToken;
 }): ReactElement {
-  const commandArguments = `pair --server ${serverUrl} --token ${token}`;
+  // Each option has its own line, because text wrapping can break between its two hyphens.
+  const commandParts = [`pair --server ${serverUrl}`, `--token ${token}`];
 
   async function copyCommandArguments(): Promise<void> {
-    await setStringAsync(commandArguments);
+    await setStringAsync(commandParts.join(" "));
     showToast("Copied");
   }
 
@@ -32,9 +33,13 @@ export function PairingInstructions({
       <SectionHeader title="On the gateway's computer" />
       <Card>
         <Text color="muted">Run the Innlatch gateway program with this command, then start it.</Text>
-        <Text selectable variant="labelStrong">
-          {commandArguments}
-        </Text>
+        <Column gap="none">
+          {commandParts.map((commandPart) => (
+            <Text key={commandPart} selectable variant="labelStrong">
+              {commandPart}
+            </Text>
+          ))}
+        </Column>
         <Button
           variant="tonal"
           size="compact"
