@@ -37,8 +37,8 @@ function listReadings({ online, lastSeenAt, batteryPct, rssiDbm }: Device, now: 
   return readings;
 }
 
-export function DeviceTile({ device }: { device: Device }): ReactElement {
-  const isNarrow = useIsNarrow();
+export function DeviceTile({ device, isFullWidth }: { device: Device; isFullWidth?: boolean }): ReactElement {
+  const isStacked = useIsNarrow() && !isFullWidth;
   const readings = listReadings(device, useHotelNow());
   const { label, icon, tone } = getDeviceAppearance(device);
   // Voice control requires the visible text, in order, inside the name.
@@ -47,7 +47,7 @@ export function DeviceTile({ device }: { device: Device }): ReactElement {
 
   return (
     <Card variant="tile" gap="sm" label={accessibleName} onPress={() => openDevice(device.id)} style={styles.tile}>
-      <View style={isNarrow ? styles.stackedSummary : styles.summary}>
+      <View style={isStacked ? styles.stackedSummary : styles.summary}>
         <IconBadge icon={icon} tone={tone} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{device.name}</Text>

@@ -9,7 +9,7 @@ export function DeviceTileRow({ row: { first, second, isFirstOfSpace } }: { row:
   if (isFirstOfSpace && !second) {
     return (
       <TileRow>
-        <DeviceTile device={first} />
+        <DeviceTile device={first} isFullWidth />
       </TileRow>
     );
   }
