@@ -66,6 +66,9 @@ a, button, label, summary { cursor: pointer; touch-action: manipulation; }
 }
 .hero p { color: #cdd7f5; font-size: 0.8125rem; }
 .hero .overline { font-size: 0.6875rem; font-weight: 600; letter-spacing: 0.07em; text-transform: uppercase; }
+@media (max-width: 359px) {
+  .hero h1 { font-size: 1.375rem; }
+}
 
 .card {
   padding: 16px; border: 1px solid var(--divider); border-radius: 20px;

@@ -5,6 +5,7 @@ h2 { padding-top: 4px; }
 
 .row { display: flex; align-items: center; gap: 12px; }
 .row-text { display: grid; flex: 1; }
+.row-text .caption { text-wrap: balance; }
 .badge { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; }
 .pill { flex: none; padding: 4px 10px; border-radius: 999px; font-size: 0.75rem; font-weight: 600; }
 .rows { padding-block: 0; }
