@@ -18,7 +18,9 @@ export function isStaleStatementError(error: unknown): boolean {
 /** Whether the database was unreachable or busy, so that the same statements can succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
-    return error.severity === "FATAL" || TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? "") || isStaleStatementError(error);
+    return (
+      error.severity === "FATAL" || TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? "") || isStaleStatementError(error)
+    );
   }
   // Node reports one error for each address of a host name.
   if (error instanceof AggregateError) {
