@@ -1,11 +1,15 @@
+import type { LockSync } from "@innlatch/contracts";
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool, type Updateable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import { isAnyOf } from "../../database/expressions";
 import type { DB, Keycodes } from "../../database/generated-schema";
 import { NotFoundError } from "../../http/errors";
 import type { InstantCursor } from "../../http/pagination";
+import { KEYCODE_LOCK_SYNCS } from "../lock-sync/lock-sync-repository";
 
 export type KeycodeRow = Selectable<Keycodes> & { isActive: boolean; issuedByName: string };
+/** Read in one statement, so that `status` and `lockSyncs` come from the same snapshot. */
+export type KeycodeDetailRow = KeycodeRow & { lockSyncs: LockSync[] };
 
 /** Also true between validTo and the next run of the expiry task. */
 export const IS_UNREVOKED_KEYCODE = sql<boolean>`(keycodes.status = 'active' AND keycodes.revocation_requested_at IS NULL)`;
@@ -46,6 +50,17 @@ export async function getKeycodeRow(database: Database, propertyId: string, keyc
   return row;
 }
 
+export function getKeycodeDetailRow(
+  database: Database,
+  propertyId: string,
+  keycodeId: string,
+): Promise<KeycodeDetailRow> {
+  return selectKeycodes(database, propertyId)
+    .select(KEYCODE_LOCK_SYNCS.as("lockSyncs"))
+    .where("keycodes.id", "=", keycodeId)
+    .executeTakeFirstOrThrow(() => new NotFoundError("Keycode", keycodeId));
+}
+
 export function findKeycodeByIdempotencyKey(
   transaction: Transaction,
   propertyId: string,
@@ -69,12 +84,12 @@ export function listActiveKeycodeRows(
 }
 
 /** Newest first. */
-export function listKeycodeRows(
+export function listKeycodeDetailRows(
   database: Database,
   propertyId: string,
   { stayId, cursor, rowCount }: { stayId?: string; cursor: InstantCursor | null; rowCount: number },
-): Promise<KeycodeRow[]> {
-  let query = selectKeycodes(database, propertyId);
+): Promise<KeycodeDetailRow[]> {
+  let query = selectKeycodes(database, propertyId).select(KEYCODE_LOCK_SYNCS.as("lockSyncs"));
   if (stayId !== undefined) {
     query = query.where("stayId", "=", stayId);
   }

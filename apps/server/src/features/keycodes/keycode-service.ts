@@ -2,12 +2,11 @@ import type { Keycode, KeycodeListQuery, Page } from "@innlatch/contracts";
 import type { Database } from "../../database/database";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
-import { listKeycodeLockSyncs, type KeycodeLockSync } from "../lock-sync/lock-sync-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow } from "../stays/stay-repository";
-import { getKeycodeRow, listKeycodeRows, type KeycodeRow } from "./keycode-repository";
+import { getKeycodeDetailRow, listKeycodeDetailRows, type KeycodeDetailRow } from "./keycode-repository";
 
-function toKeycode(row: KeycodeRow, lockSyncs: KeycodeLockSync[], timeZone: string): Keycode {
+function toKeycode(row: KeycodeDetailRow, timeZone: string): Keycode {
   return {
     id: row.id,
     stayId: row.stayId,
@@ -21,13 +20,12 @@ function toKeycode(row: KeycodeRow, lockSyncs: KeycodeLockSync[], timeZone: stri
     issuedBy: row.issuedBy,
     issuedByName: row.issuedByName,
     issuedAt: formatInstant(row.issuedAt, timeZone),
-    lockSyncs: lockSyncs.filter((lockSync) => lockSync.keycodeId === row.id),
+    lockSyncs: row.lockSyncs,
   };
 }
 
 export async function getKeycode(database: Database, property: PropertyRow, keycodeId: string): Promise<Keycode> {
-  const row = await getKeycodeRow(database, property.id, keycodeId);
-  return toKeycode(row, await listKeycodeLockSyncs(database, [keycodeId]), property.timeZone);
+  return toKeycode(await getKeycodeDetailRow(database, property.id, keycodeId), property.timeZone);
 }
 
 export async function listKeycodes(
@@ -36,15 +34,13 @@ export async function listKeycodes(
   { stayId, cursor, limit }: KeycodeListQuery,
 ): Promise<Page<Keycode>> {
   const stay = stayId === undefined ? undefined : await getStayRow(database, property.id, stayId);
-  const rows = await listKeycodeRows(database, property.id, {
+  const rows = await listKeycodeDetailRows(database, property.id, {
     stayId: stay?.id,
     cursor: parseCursor(cursor, instantCursorSchema),
     rowCount: limit + 1,
   });
-  const keycodeIds = rows.map((row) => row.id);
-  const lockSyncs = await listKeycodeLockSyncs(database, keycodeIds);
   return createPage(rows, limit, {
-    toItem: (row) => toKeycode(row, lockSyncs, property.timeZone),
+    toItem: (row) => toKeycode(row, property.timeZone),
     toCursor: (row) => ({ instant: row.issuedAt, id: row.id }),
   });
 }

@@ -6,7 +6,6 @@ import { isAnyOf } from "../../database/expressions";
 import type { DB, LockSyncs } from "../../database/generated-schema";
 
 export type LockSyncRow = Selectable<LockSyncs> & { spaceId: string; stayId: string; deviceDeletedAt: Date | null };
-export type KeycodeLockSync = LockSync & { keycodeId: string };
 
 interface LockSyncKey {
   keycodeId: string;
@@ -45,34 +44,27 @@ export function findLockSyncRow(
     .executeTakeFirst();
 }
 
-/** The sync states that the API shows, room first. Deleted locks are omitted. */
-export function listKeycodeLockSyncs(database: Database, keycodeIds: readonly string[]): Promise<KeycodeLockSync[]> {
-  return database
-    .selectFrom("lockSyncs")
-    .innerJoin("devices", "devices.id", "lockSyncs.deviceId")
-    .innerJoin("spaces", "spaces.id", "devices.spaceId")
-    .select([
-      "lockSyncs.keycodeId",
-      "lockSyncs.deviceId",
-      "lockSyncs.status",
-      "lockSyncs.error",
-      "devices.name as deviceName",
-      "devices.spaceId",
-      "spaces.name as spaceName",
-      "spaces.kind as spaceKind",
-      sql<boolean>`(
-        SELECT online FROM device_reports
-        WHERE (property_id, gateway_device_id) = (devices.property_id, devices.gateway_device_id)
-      ) IS TRUE`.as("isDeviceOnline"),
-    ])
-    .where(isAnyOf("keycodeId", keycodeIds))
-    .where("devices.deletedAt", "is", null)
-    .orderBy("spaces.kind")
-    .orderBy("spaces.isDefaultKeycodeSpace", "desc")
-    .orderBy("spaces.name")
-    .orderBy("devices.name")
-    .execute();
-}
+/** The sync states of the enclosing query's `keycodes` row, room first. Deleted locks are omitted. */
+export const KEYCODE_LOCK_SYNCS = sql<LockSync[]>`to_json(ARRAY(
+  SELECT json_build_object(
+    'deviceId', devices.id,
+    'deviceName', devices.name,
+    'spaceId', spaces.id,
+    'spaceName', spaces.name,
+    'spaceKind', spaces.kind,
+    'status', lock_syncs.status,
+    'error', lock_syncs.error,
+    'isDeviceOnline', (
+      SELECT online FROM device_reports
+      WHERE (property_id, gateway_device_id) = (devices.property_id, devices.gateway_device_id)
+    ) IS TRUE
+  )
+  FROM lock_syncs
+  JOIN devices ON devices.id = lock_syncs.device_id
+  JOIN spaces ON spaces.id = devices.space_id
+  WHERE lock_syncs.keycode_id = keycodes.id AND devices.deleted_at IS NULL
+  ORDER BY spaces.kind, spaces.is_default_keycode_space DESC, spaces.name, devices.name
+))`;
 
 /** Keeps `slotIndex` and `isInstalled`, which only the gateway's reports change. */
 export async function upsertLockSyncs(transaction: Transaction, rows: readonly Insertable<LockSyncs>[]): Promise<void> {
