@@ -41,7 +41,8 @@ function formatUsageMessage(subject: string, { stayCount = 0, keycodeCount = 0 }
     ...(stayCount > 0 ? [formatCount(stayCount, "booked or in-house stay")] : []),
     ...(keycodeCount > 0 ? [formatCount(keycodeCount, "active keycode")] : []),
   ];
-  return usages.length > 0 ? `${subject} still has ${usages.join(" and ")}.` : undefined;
+  const nextStep = stayCount > 0 ? "Check out or cancel each stay first." : "Revoke each keycode first.";
+  return usages.length > 0 ? `${subject} still has ${usages.join(" and ")}. ${nextStep}` : undefined;
 }
 
 function formatUnremovedKeycodeMessage({ unremovedKeycodeCount = 0 }: ErrorDetails): string | undefined {

@@ -14,7 +14,11 @@ it.each([
   ["spaceIds", "Choose one.", { code: "validation_failed", fields: { "spaceIds.0": "Choose one." } }],
   ["root", "Choose a stay.", { code: "validation_failed", fields: { stayId: "Choose a stay." } }],
   ["root", "Room 101 is booked for Freya Lindqvist, 10–12 June.", { code: "stay_overlap", details: { stay: STAY } }],
-  ["root", "This property still has 1 active keycode.", { code: "property_in_use", details: { keycodeCount: 1 } }],
+  [
+    "root",
+    "This property still has 1 active keycode. Revoke each keycode first.",
+    { code: "property_in_use", details: { keycodeCount: 1 } },
+  ],
   ["root", "Only an admin can do this.", { code: "forbidden" }],
 ])('sets the %s error to "%s"', (fieldName, expectedMessage, response) => {
   const form = createFormControl({ defaultValues: { guestPhone: "", spaceIds: [] } });

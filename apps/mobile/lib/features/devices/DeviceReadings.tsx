@@ -19,9 +19,10 @@ function Reading({ label, value, color }: { label: string; value: string | null;
 }
 
 export function DeviceReadings({ device }: { device: Device }): ReactElement {
-  const { type, batteryPct, rssiDbm, activeKeycodeCount } = device;
+  const { type, online, batteryPct, rssiDbm, activeKeycodeCount } = device;
   const isLow = isBatteryLow(batteryPct);
   const isWeak = isSignalWeak(rssiDbm);
+  const signalLabel = isWeak ? "Weak signal" : "Signal";
   return (
     <Card>
       <Row gap="none" align="flex-start">
@@ -34,7 +35,7 @@ export function DeviceReadings({ device }: { device: Device }): ReactElement {
           />
         )}
         <Reading
-          label={isWeak ? "Weak signal" : "Signal"}
+          label={online ? signalLabel : "Last signal"}
           value={rssiDbm === null ? null : formatSignalStrength(rssiDbm)}
           color={isWeak ? "warning" : undefined}
         />
