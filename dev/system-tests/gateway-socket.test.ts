@@ -13,9 +13,8 @@ import {
   fetchOperations,
   insertTestOperations,
   setGatewayConnected,
-  startTestBackend,
 } from "../testing";
-import { it } from "../testing/api-test";
+import { createApiTest } from "../testing/api-test";
 import { rejectRows } from "./support/database-faults";
 import { createEventsMessage, createGatewaySecret, createLockReport, GatewaySocket } from "./support/gateway-socket";
 import { createLogRecorder } from "./support/log-recorder";
@@ -24,11 +23,7 @@ import { createMutationArbitrary, getFuzzParameters } from "./support/malformed-
 const POLICY_VIOLATION = 1008;
 const { logger, logLines: errorLines } = createLogRecorder("error");
 
-it.override("backend", async ({}, { onCleanup }) => {
-  const backend = await startTestBackend({ logger });
-  onCleanup(() => backend.stop());
-  return backend;
-});
+const it = createApiTest({ logger });
 
 function createDoorEvent({ lock }, action) {
   return { type: "door_event", gatewayDeviceId: lock.gatewayDeviceId, action, slotIndex: null, keycodeId: null };

@@ -2,18 +2,14 @@ import { MAX_GATEWAY_MESSAGE_BYTES } from "@innlatch/contracts/gateway";
 import { range } from "es-toolkit";
 import { describe, expect } from "vitest";
 import { DEMO_PASSWORD } from "../demo/demo-logins";
-import { createTestMember, createTestStay, fetchDevice, openTestStream, patchStay, startTestBackend } from "../testing";
-import { it } from "../testing/api-test";
+import { createTestMember, createTestStay, fetchDevice, openTestStream, patchStay } from "../testing";
+import { createApiTest } from "../testing/api-test";
 import { createGatewaySecret, createLockReport, GatewaySocket } from "./support/gateway-socket";
 
 const GATEWAY_MESSAGE_LIMIT = 50;
 
-it.override("backend", async ({}, { onCleanup }) => {
-  const backend = await startTestBackend({
-    rateLimits: { perGateway: GATEWAY_MESSAGE_LIMIT, signInPerAccount: 1, signInPerIpAddress: 2 },
-  });
-  onCleanup(() => backend.stop());
-  return backend;
+const it = createApiTest({
+  rateLimits: { perGateway: GATEWAY_MESSAGE_LIMIT, signInPerAccount: 1, signInPerIpAddress: 2 },
 });
 
 it("returns 413 for a body above 64 KiB", async ({ hotel }) => {

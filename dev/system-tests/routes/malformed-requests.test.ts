@@ -1,8 +1,8 @@
 import { partition, sumBy } from "es-toolkit";
 import fc from "fast-check";
 import { beforeEach, describe, expect, vi } from "vitest";
-import { createTestProperty, startTestBackend } from "../../testing";
-import { it as apiTest } from "../../testing/api-test";
+import { createTestProperty } from "../../testing";
+import { createApiTest } from "../../testing/api-test";
 import { createLogRecorder } from "../support/log-recorder";
 import { createMutationArbitrary, getFuzzParameters, malformedValueArbitrary } from "../support/malformed-values";
 import { getRegisteredRoutes } from "./registered-routes";
@@ -29,15 +29,9 @@ const [BODY_ROUTE_NAMES, ACTION_ROUTE_NAMES] = partition(WRITE_ROUTE_NAMES, (nam
 
 const { logger, logLines: errorLines } = createLogRecorder("error");
 
-const it = apiTest
+const it = createApiTest({ logger })
   .extend("sharedHotel", { scope: "file" }, ({ backend }) => createPopulatedHotel(backend))
   .extend("registeredRoutes", { scope: "file" }, ({ backend }) => getRegisteredRoutes(backend.context));
-
-it.override("backend", async ({}, { onCleanup }) => {
-  const backend = await startTestBackend({ logger });
-  onCleanup(() => backend.stop());
-  return backend;
-});
 
 beforeEach(() => {
   errorLines.length = 0;
