@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createTestAccount, TEST_MEMBERSHIP } from "@/testing/fixtures";
 import { setHotelHandlers } from "@/testing/hotel-responses";
 import { renderApp } from "@/testing/render-app";
@@ -24,13 +24,13 @@ it.each([
 ])("opens the Dashboard for a staff member's deep link to %s", async (path) => {
   await renderAppAsStaff(path);
 
-  expect(await screen.findByRole("button", { name: "Harbour House, change property" })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole("button", { name: "Harbour House, change property" })).toBeOnTheScreen());
   expect(screen.queryByRole("button", { name: /^(Back|Close)$/ })).toBeNull();
 });
 
 it("opens /gateway for a staff member, without the admin actions", async () => {
   await renderAppAsStaff("/gateway");
 
-  expect(await screen.findByText("Connected")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("Connected")).toBeOnTheScreen());
   expect(screen.queryByText("Replace gateway")).toBeNull();
 });

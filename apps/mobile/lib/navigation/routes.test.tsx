@@ -95,7 +95,7 @@ it("has a case for each route file", () => {
 it.each(ROUTE_CASES)("renders %s at %s", async (file, path, expectedText) => {
   await renderRoute(file, path);
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(expectedText)).toBeOnTheScreen());
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(listStringsOutsideText(screen.root)).toEqual([]);
   expect(console.error).not.toHaveBeenCalled();
@@ -106,6 +106,6 @@ it("renders the calendar inside a scrolling sheet without an error", async () =>
 
   await fireEventAsync.press(await screen.findByRole("button", { name: /^Check-out:/ }));
 
-  expect(await screen.findByRole("button", { name: "Done" })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen());
   expect(console.error).not.toHaveBeenCalled();
 });

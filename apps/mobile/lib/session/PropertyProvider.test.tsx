@@ -18,7 +18,7 @@ it("shows the gateway banner when the stream reports that the property changed",
   session.server.setHandler(PROPERTY_ROUTE, () => ({ body: { ...TEST_PROPERTY, isGatewayConnected: false } }));
   session.server.sendEvent("entity_changed", { entities: ["property"] });
 
-  expect(await screen.findByText(/^Gateway offline/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/^Gateway offline/)).toBeOnTheScreen());
 });
 
 it("starts from the persisted cache when there is no network", async () => {
@@ -31,7 +31,7 @@ it("starts from the persisted cache when there is no network", async () => {
   useConnectivityStore.setState({ hasNetwork: false });
   await renderApp(session);
 
-  expect(await screen.findByText(/^Offline · last updated .*\d\d:\d\d$/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/^Offline · last updated .*\d\d:\d\d$/)).toBeOnTheScreen());
 });
 
 it("returns a deactivated member to Sign in with a notice", async () => {
@@ -40,6 +40,6 @@ it("returns a deactivated member to Sign in with a notice", async () => {
 
   await renderApp(session);
 
-  expect(await screen.findByText(/^Your account has been deactivated/)).toBeOnTheScreen();
-  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/^Your account has been deactivated/)).toBeOnTheScreen());
+  await waitFor(() => expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen());
 });

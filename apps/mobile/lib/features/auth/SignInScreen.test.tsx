@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createTestAccount, OTHER_MEMBERSHIP, TEST_MEMBERSHIP } from "@/testing/fixtures";
 import { renderApp } from "@/testing/render-app";
 import { createErrorResponse } from "@/testing/stub-server";
@@ -21,7 +21,7 @@ it("opens the tabs for a user with one property", async () => {
 
   await submitCredentials();
 
-  expect(await screen.findByText("More")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("More")).toBeOnTheScreen());
 });
 
 it("opens the property picker for a user with two properties", async () => {
@@ -29,7 +29,7 @@ it("opens the property picker for a user with two properties", async () => {
 
   await submitCredentials();
 
-  expect(await screen.findByRole("button", { name: /The Old Mill/ })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole("button", { name: /The Old Mill/ })).toBeOnTheScreen());
 });
 
 it("shows an inline error and keeps the input for wrong credentials", async () => {
@@ -39,7 +39,7 @@ it("shows an inline error and keeps the input for wrong credentials", async () =
 
   await submitCredentials();
 
-  expect(await screen.findByText("That e-mail and password don't match.")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("That e-mail and password don't match.")).toBeOnTheScreen());
   expect(screen.getByLabelText("Password")).toHaveDisplayValue("a password");
 });
 
@@ -49,6 +49,6 @@ it("shows a field error and sends nothing for a malformed e-mail address", async
 
   await submitCredentials("maya");
 
-  expect(await screen.findByText("Enter an e-mail address like name@example.com.")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("Enter an e-mail address like name@example.com.")).toBeOnTheScreen());
   expect(session.server.getRequests("POST /auth/login")).toEqual([]);
 });

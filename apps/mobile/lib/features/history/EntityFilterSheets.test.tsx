@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { setHotelHandlers } from "@/testing/hotel-responses";
 import { pressButton } from "@/testing/press-button";
 import { renderApp } from "@/testing/render-app";
@@ -14,5 +14,5 @@ it("reopens the Stay filter without the previous search, so that Any stay can cl
 
   await pressButton("Stay: Elena Rossi");
 
-  expect(await screen.findByRole("radio", { name: /Any stay/ })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole("radio", { name: /Any stay/ })).toBeOnTheScreen());
 });

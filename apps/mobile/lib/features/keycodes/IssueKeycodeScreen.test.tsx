@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { queryClient } from "@/lib/api";
 import { createKeycodeFixture } from "@/testing/keycode-fixtures";
 import { pressButton } from "@/testing/press-button";
@@ -58,5 +58,5 @@ it("defaults to e-mail when SMS is not configured", async () => {
 it("warns that a disabled template sends nothing", async () => {
   await renderIssueScreen("template_disabled");
 
-  expect(await screen.findByText(/^The SMS template is switched off/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/^The SMS template is switched off/)).toBeOnTheScreen());
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setHotelHandlers } from "@/testing/hotel-responses";
 import { pressButton } from "@/testing/press-button";
 import { renderApp } from "@/testing/render-app";
@@ -16,6 +16,6 @@ it("warns of a previous guest's code on the lock before it sends the check-in", 
 
   await pressButton("Check in");
 
-  expect(await screen.findByText("Priya Nair's code ••••08 may still open Room 101.")).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText("Priya Nair's code ••••08 may still open Room 101.")).toBeOnTheScreen());
   expect(session.server.getRequests("POST /stays/stay-1/check-in")).toEqual([]);
 });
