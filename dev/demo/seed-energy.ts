@@ -1,5 +1,6 @@
+import { DAY_MS } from "@innlatch/domain";
 import { upsertEnergyDayRows } from "@innlatch/server/features/energy/energy-repository";
-import { DAY_MS, getEarliestDate } from "@innlatch/server/time/date-arithmetic";
+import { getEarliestDate } from "@innlatch/server/time/date-arithmetic";
 import { toHotelTime } from "@innlatch/server/time/hotel-time";
 import { getDemoTime, type DemoProperty } from "./demo-hotel";
 

@@ -1,7 +1,7 @@
-import { RELOCK_DELAY_MS, type UnlockReason } from "@innlatch/domain";
+import { MINUTE_MS, RELOCK_DELAY_MS, type UnlockReason } from "@innlatch/domain";
 import { createSystemActor, type Member } from "@innlatch/server/features/auth/actor";
 import { selectStays, type StayRow } from "@innlatch/server/features/stays/stay-repository";
-import { addMilliseconds, MINUTE_MS } from "@innlatch/server/time/date-arithmetic";
+import { addMilliseconds } from "@innlatch/server/time/date-arithmetic";
 import { getDemoDevice, getDemoTime, getDeviceColumns, recordPastOperations, type DemoHotel } from "./demo-hotel";
 
 function getOccupant({ context, property }: DemoHotel, roomName: string): Promise<StayRow> {

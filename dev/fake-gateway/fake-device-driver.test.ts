@@ -1,5 +1,6 @@
 import path from "node:path";
-import { createTemporaryDirectory, HOUR_MS, useFakeClock } from "@innlatch/gateway/testing/test-environment";
+import { HOUR_MS } from "@innlatch/domain";
+import { createTemporaryDirectory, useFakeClock } from "@innlatch/gateway/testing/test-environment";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { FakeDeviceDriver } from "./fake-device-driver";
 

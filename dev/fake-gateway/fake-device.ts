@@ -1,7 +1,6 @@
 import { deviceReportSchema, type DeviceCommand, type DeviceReport } from "@innlatch/contracts/gateway";
 import type { DeviceState } from "@innlatch/contracts";
-import type { DeviceType } from "@innlatch/domain";
-import { HOUR_MS } from "@innlatch/server/time/date-arithmetic";
+import { HOUR_MS, type DeviceType } from "@innlatch/domain";
 import { z } from "zod";
 
 /** `slots` maps a slot index to its code. */

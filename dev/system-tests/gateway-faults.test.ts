@@ -1,4 +1,4 @@
-import { DAY_MS } from "@innlatch/server/time/date-arithmetic";
+import { DAY_MS } from "@innlatch/domain";
 import { describe, expect, vi } from "vitest";
 import {
   backdateOutages,

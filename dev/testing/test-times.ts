@@ -1,5 +1,5 @@
 import type { CreatePropertyBody, Property } from "@innlatch/contracts";
-import { HOUR_MS } from "@innlatch/server/time/date-arithmetic";
+import { HOUR_MS } from "@innlatch/domain";
 import { toHotelTime } from "@innlatch/server/time/hotel-time";
 
 /** Covers a few requests and a lock sync on a loaded machine. */

@@ -15,7 +15,7 @@ import {
   setGatewayConnected,
   waitForAlerts,
 } from "@innlatch/dev/testing";
-import { MINUTE_MS } from "@innlatch/server/time/date-arithmetic";
+import { MINUTE_MS } from "@innlatch/domain";
 import { getAlertBanner } from "../support/actions/alerts";
 import { scrollToHeading } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";

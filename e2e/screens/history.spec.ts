@@ -10,6 +10,7 @@ import {
   tamperWithHistory,
   verifyTestHistory,
 } from "@innlatch/dev/testing";
+import { MINUTE_MS } from "@innlatch/domain";
 import { closeSheet, scrollToHeading } from "../support/actions/controls";
 import { chooseHistoryFilter, getOperationRow, openHistoryFilter } from "../support/actions/history";
 import { captureRequestStates, captureScreen } from "../support/capture";
@@ -72,7 +73,7 @@ async function createRoomHistory(hotel, guestName = "Elena Rossi") {
     { action: "wrong_code", ...door, error: "refused", at: getInstantInHours(-10.4) },
     { action: "lock", ...door, params: { cause: "relock" }, at: getInstantInHours(-10.29) },
     { action: "gateway_offline", at: getInstantInHours(-7.7) },
-    { action: "gateway_online", params: { outageDurationMs: 42 * 60_000 }, at: getInstantInHours(-7) },
+    { action: "gateway_online", params: { outageDurationMs: 42 * MINUTE_MS }, at: getInstantInHours(-7) },
     { action: "manual_unlock", ...door, at: getInstantInHours(-1.6) },
   ]);
   await verifyTestHistory(hotel);

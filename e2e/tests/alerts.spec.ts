@@ -5,7 +5,7 @@ import {
   setDeviceReading,
   waitForAlerts,
 } from "@innlatch/dev/testing";
-import { MINUTE_MS } from "@innlatch/server/time/date-arithmetic";
+import { MINUTE_MS } from "@innlatch/domain";
 import { getAlertBanner, openAppAndAwaitStream } from "../support/actions/alerts";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";

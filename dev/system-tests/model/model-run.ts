@@ -1,5 +1,5 @@
 import type { Device, Keycode, Page } from "@innlatch/contracts";
-import { HOUR_MS } from "@innlatch/server/time/date-arithmetic";
+import { HOUR_MS } from "@innlatch/domain";
 import { expect } from "vitest";
 import type { DevBackend } from "../../backend/dev-backend";
 import {

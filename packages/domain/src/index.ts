@@ -3,6 +3,7 @@ export * from "./alert-text";
 export * from "./alerts";
 export * from "./commands";
 export * from "./devices";
+export * from "./durations";
 export * from "./icons";
 export * from "./keycode-window";
 export * from "./keycodes";

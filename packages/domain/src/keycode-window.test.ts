@@ -1,8 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { HOUR_MS } from "./durations";
 import { computeChangedKeycodeWindow } from "./keycode-window";
-
-const HOUR_MS = 3_600_000;
 
 function toInterval([startHour, endHour]: number[]) {
   return { startMs: startHour * HOUR_MS, endMs: endHour * HOUR_MS };

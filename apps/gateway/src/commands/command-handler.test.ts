@@ -1,6 +1,6 @@
-import { COMMAND_TIMEOUT_MS } from "@innlatch/domain";
+import { COMMAND_TIMEOUT_MS, DAY_MS } from "@innlatch/domain";
 import { describe, expect, it, vi } from "vitest";
-import { DAY_MS, waitUntil } from "../testing/test-environment";
+import { waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import { LOCK_ID } from "../testing/test-keycodes";
 

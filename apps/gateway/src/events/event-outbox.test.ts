@@ -1,6 +1,7 @@
 import { MAX_GATEWAY_BATCH_SIZE } from "@innlatch/contracts/gateway";
+import { HOUR_MS } from "@innlatch/domain";
 import { expect, it, vi } from "vitest";
-import { HOUR_MS, waitUntil } from "../testing/test-environment";
+import { waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import { CODE, LOCK_ID } from "../testing/test-keycodes";
 

@@ -1,6 +1,7 @@
+import { HOUR_MS } from "@innlatch/domain";
 import { describe, expect, it, vi } from "vitest";
 import { DriverError } from "../drivers/device-driver";
-import { HOUR_MS, waitUntil } from "../testing/test-environment";
+import { waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import {
   CODE,

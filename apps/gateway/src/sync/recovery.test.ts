@@ -1,8 +1,9 @@
 import { cpSync } from "node:fs";
 import { readdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { HOUR_MS } from "@innlatch/domain";
 import { describe, expect, it, vi } from "vitest";
-import { createTemporaryDirectory, HOUR_MS } from "../testing/test-environment";
+import { createTemporaryDirectory } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import {
   CODE,

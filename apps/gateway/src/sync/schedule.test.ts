@@ -1,5 +1,6 @@
+import { DAY_MS, HOUR_MS } from "@innlatch/domain";
 import { expect, it, vi } from "vitest";
-import { DAY_MS, HOUR_MS, waitUntil } from "../testing/test-environment";
+import { waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import { CODE, createTestKeycode, LOCK_ID, reviseKeycode } from "../testing/test-keycodes";
 import { ServerClock } from "../time/server-clock";

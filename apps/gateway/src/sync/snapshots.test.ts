@@ -1,7 +1,8 @@
 import { readFile, rm, stat } from "node:fs/promises";
 import path from "node:path";
+import { DAY_MS } from "@innlatch/domain";
 import { expect, it, vi } from "vitest";
-import { DAY_MS, listFilePaths, waitUntil } from "../testing/test-environment";
+import { listFilePaths, waitUntil } from "../testing/test-environment";
 import { startTestGateway } from "../testing/test-gateway";
 import { CODE, createTestKeycode, LOCK_ID, OTHER_CODE, reviseKeycode, revokeKeycode } from "../testing/test-keycodes";
 

@@ -3,9 +3,6 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { onTestFinished, vi } from "vitest";
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
-
 const WAIT_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 2;
 const setRealTimeout = setTimeout;

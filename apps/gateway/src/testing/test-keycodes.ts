@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { SnapshotKeycode, SnapshotLock } from "@innlatch/contracts/gateway";
-import { DAY_MS, HOUR_MS } from "./test-environment";
+import { DAY_MS, HOUR_MS } from "@innlatch/domain";
 import type { TestServer } from "./test-server";
 
 export const LOCK_ID = "lock-101";

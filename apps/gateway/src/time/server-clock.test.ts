@@ -1,11 +1,11 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@innlatch/domain";
 import { pino } from "pino";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { Journal } from "../storage/journal";
-import { createTemporaryDirectory, DAY_MS, HOUR_MS, useFakeClock } from "../testing/test-environment";
+import { createTemporaryDirectory, useFakeClock } from "../testing/test-environment";
 import { ServerClock } from "./server-clock";
 
 const SERVER_TIME_MS = Date.parse("2027-06-10T12:00:00Z");
-const MINUTE_MS = 60_000;
 
 async function createSynchronizedClock({ systemErrorMs = 0 } = {}) {
   useFakeClock();

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@innlatch/domain";
 import { z } from "zod";
 import type { Journal, JournalTable } from "../storage/journal";
 
@@ -5,7 +6,7 @@ const CHECKPOINT_KEY = "checkpoint";
 const CHECKPOINT_INTERVAL_MS = 60_000;
 /** A smaller difference between two clocks is treated as measurement error. */
 const CLOCK_TOLERANCE_MS = 1_000;
-const MAX_PLAUSIBLE_DOWNTIME_MS = 30 * 24 * 3_600_000;
+const MAX_PLAUSIBLE_DOWNTIME_MS = 30 * DAY_MS;
 /** setTimeout fires immediately for a longer delay, which is about 25 days. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 

@@ -1,10 +1,10 @@
 import { formatCount } from "@/lib/text";
-import { countCalendarDays, countElapsedMinutes, countNights, MINUTE_MS, parseLocalTime } from "./hotel-time";
+import { DAY_MS, MINUTE_MS } from "@innlatch/domain";
+import { countCalendarDays, countElapsedMinutes, countNights, parseLocalTime } from "./hotel-time";
 
 const SECOND_MS = 1000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 const DAY_NAME_BY_OFFSET: Partial<Record<number, string>> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 

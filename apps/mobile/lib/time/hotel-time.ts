@@ -13,8 +13,6 @@ dayjs.updateLocale("en", {
   monthsShort: ["Jan", "Feb", "March", "April", "May", "June", "July", "Aug", "Sept", "Oct", "Nov", "Dec"],
 });
 
-export const MINUTE_MS = 60_000;
-
 const LOCAL_PART_LENGTH = "YYYY-MM-DDTHH:mm:ss".length;
 const LOCAL_DATE_TIME_FORMAT = "YYYY-MM-DDTHH:mm";
 

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from "@innlatch/domain";
 import { useSyncExternalStore } from "react";
 import { useProperty } from "@/lib/session/property-context";
-import { MINUTE_MS, toHotelInstant } from "./hotel-time";
+import { toHotelInstant } from "./hotel-time";
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 

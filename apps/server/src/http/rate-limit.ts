@@ -1,6 +1,6 @@
 import { normalizeIP } from "@fastify/rate-limit";
+import { MINUTE_MS } from "@innlatch/domain";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { MINUTE_MS } from "../time/date-arithmetic";
 import { HttpError } from "./errors";
 import type { HttpApp } from "./http-app";
 

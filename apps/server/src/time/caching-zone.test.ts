@@ -1,8 +1,8 @@
+import { DAY_MS, MINUTE_MS } from "@innlatch/domain";
 import { range } from "es-toolkit";
 import { IANAZone } from "luxon";
 import { expect, it } from "vitest";
 import { getCachingZone } from "./caching-zone";
-import { DAY_MS, MINUTE_MS } from "./date-arithmetic";
 
 it.each([
   ["Europe/Warsaw", "2027-03-28T01:00Z"],

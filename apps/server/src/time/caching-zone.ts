@@ -1,6 +1,6 @@
+import { DAY_MS } from "@innlatch/domain";
 import { memoize } from "es-toolkit";
 import { IANAZone } from "luxon";
-import { DAY_MS } from "./date-arithmetic";
 
 /** Luxon asks Intl for the offset of every instant, which takes most of the time of formatting a list. */
 class CachingZone extends IANAZone {

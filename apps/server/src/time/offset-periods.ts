@@ -1,6 +1,6 @@
+import { DAY_MS } from "@innlatch/domain";
 import { memoize } from "es-toolkit";
 import { IANAZone } from "luxon";
-import { DAY_MS } from "./date-arithmetic";
 
 const FIRST_INSTANT_MS = Date.UTC(2020, 0);
 const FUTURE_DURATION_MS = 5 * 365 * DAY_MS;

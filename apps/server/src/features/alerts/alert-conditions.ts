@@ -1,6 +1,6 @@
-import { isBatteryLow, RECOVERED_BATTERY_PCT, type AlertType } from "@innlatch/domain";
+import { HOUR_MS, isBatteryLow, MINUTE_MS, RECOVERED_BATTERY_PCT, type AlertType } from "@innlatch/domain";
 import { minBy } from "es-toolkit";
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { MIN_OUTAGE_DURATION_MS } from "../gateways/gateway-recovery-repository";
 import type { GatewayRow } from "../gateways/gateway-repository";
 import { isGatewayConnected } from "../gateways/gateway-status";

@@ -1,8 +1,9 @@
 import type { EntityName } from "@innlatch/contracts";
+import { MINUTE_MS } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { startPeriodicTask } from "../../jobs/periodic-task";
 import type { ServerContext } from "../../server-context";
-import { addMilliseconds, getEarliestDate, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds, getEarliestDate } from "../../time/date-arithmetic";
 import { getPropertyRow } from "../properties/property-repository";
 import { reconcileAlerts } from "./alert-reconciliation";
 import {

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from "@innlatch/domain";
 import { describe, expect, it } from "vitest";
-import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { hasAlertChanges, planAlertChanges } from "./alert-plan";
 
 const NOW = new Date("2027-06-11T10:00:00Z");

@@ -12,8 +12,8 @@ import {
   waitForAlerts,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
+import { MINUTE_MS } from "@innlatch/domain";
 import { describe, expect, onTestFinished } from "vitest";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 import { getPropertyRow } from "../properties/property-repository";
 import { reconcileAlerts } from "./alert-reconciliation";
 

@@ -18,8 +18,8 @@ import {
   waitForAlerts,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
+import { MINUTE_MS } from "@innlatch/domain";
 import { describe, expect } from "vitest";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 
 const UNREACHABLE_PHONE = "+447700900999";
 

@@ -1,7 +1,8 @@
 import { INVITATION_LIFETIME_DAYS, MAX_PERSON_NAME_LENGTH } from "@innlatch/contracts";
+import { DAY_MS } from "@innlatch/domain";
 import { startCase } from "es-toolkit";
 import type { Database } from "../../database/database";
-import { addMilliseconds, DAY_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { deleteOwnedAccountLinks, insertAccountLink } from "./account-link-repository";
 import { renameUser } from "./profile-service";
 import { insertUserIfMissing, updateUserRow } from "./user-repository";

@@ -1,10 +1,11 @@
 import { idSchema } from "@innlatch/contracts";
+import { HOUR_MS } from "@innlatch/domain";
 import { z } from "zod";
 import type { Database } from "../../database/database";
 import { deliverEmail, type AddressedEmail } from "../../emails/deliver-email";
 import { DeliveryError } from "../../integrations/delivery-error";
 import { enqueueJob, type Job } from "../../jobs/job";
-import { addMilliseconds, HOUR_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { countUnexpiredPasswordLinks, deleteAccountLink, insertAccountLink } from "./account-link-repository";
 import { getPasswordPageUrl } from "./password-service";
 import { findUserByEmail, lockUserRow, type UserRow } from "./user-repository";

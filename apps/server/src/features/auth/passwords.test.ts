@@ -13,9 +13,9 @@ import {
   submitAccountForm,
 } from "@innlatch/dev/testing";
 import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
+import { MINUTE_MS } from "@innlatch/domain";
 import { pino } from "pino";
 import { describe, expect, onTestFinished, vi } from "vitest";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 import { PASSWORD_RESET_JOB } from "./password-reset-job";
 
 const PASSWORD_CHANGE = { currentPassword: DEMO_PASSWORD, newPassword: NEW_TEST_PASSWORD };

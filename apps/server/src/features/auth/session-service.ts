@@ -1,9 +1,10 @@
 import type { SignInBody, SignInResponse, TokenPair } from "@innlatch/contracts";
+import { DAY_MS } from "@innlatch/domain";
 import type { Transaction } from "../../database/database";
 import { UnauthorizedError } from "../../http/errors";
 import { generateToken, hashToken } from "../../security/tokens";
 import type { ServerContext, ServerSecrets } from "../../server-context";
-import { addMilliseconds, DAY_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { signAccessToken, type Session } from "./access-tokens";
 import { getAccount } from "./authentication";
 import { verifyPassword } from "./passwords";

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from "@innlatch/domain";
 import { uniqBy } from "es-toolkit";
 import { ValidationError } from "../../http/errors";
-import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { formatHotelTime, isSameHotelDay, toHotelTime } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import type { StayRow } from "../stays/stay-repository";

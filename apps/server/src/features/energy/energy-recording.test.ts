@@ -8,9 +8,9 @@ import {
   setGatewayConnected,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
+import { DAY_MS } from "@innlatch/domain";
 import { sql } from "kysely";
 import { describe, expect } from "vitest";
-import { DAY_MS } from "../../time/date-arithmetic";
 
 const METER_ID = "air-conditioner";
 

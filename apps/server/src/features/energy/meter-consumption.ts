@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../../time/date-arithmetic";
+import { HOUR_MS } from "@innlatch/domain";
 import type { MeterRow } from "./energy-repository";
 
 /** Above the rating of any relay or plug. */

@@ -1,13 +1,14 @@
 import { createPublicKey } from "node:crypto";
 import type { PairingToken } from "@innlatch/contracts";
 import type { GatewayPublicKey, PairGatewayBody, PairGatewayResponse } from "@innlatch/contracts/gateway";
+import { MINUTE_MS } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
 import { UnauthorizedError, ValidationError } from "../../http/errors";
 import { generateToken, hashToken } from "../../security/tokens";
 import type { ServerContext } from "../../server-context";
-import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { formatInstant } from "../../time/hotel-time";
 import { createMemberActor, type Member } from "../auth/actor";
 import { markUnknownSlots } from "../lock-sync/lock-sync-repository";

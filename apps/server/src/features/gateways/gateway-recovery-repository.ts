@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "@innlatch/domain";
 import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../database/database";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 
 /** A shorter outage, such as a server restart, raises no alert and leaves no gap in the energy readings. */
 export const MIN_OUTAGE_DURATION_MS = 5 * MINUTE_MS;

@@ -1,7 +1,6 @@
-import { hasStayEnded } from "@innlatch/domain";
+import { hasStayEnded, MINUTE_MS } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import type { ServerContext } from "../../server-context";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 import { parseInstant } from "../../time/hotel-time";
 import { renderHero, type WebPage } from "../../web-pages/layout";
 import { renderNotice } from "../../web-pages/templates";

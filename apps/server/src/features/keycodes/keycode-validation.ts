@@ -1,8 +1,8 @@
 import type { IssueKeycodeBody } from "@innlatch/contracts";
-import { MAX_ACTIVE_KEYCODES_PER_STAY, type MessageChannel } from "@innlatch/domain";
+import { MAX_ACTIVE_KEYCODES_PER_STAY, MINUTE_MS, type MessageChannel } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { ConflictError, NotFoundError, ValidationError } from "../../http/errors";
-import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { formatDisplayTime, parseInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import { listSpaceRowsById } from "../spaces/space-repository";

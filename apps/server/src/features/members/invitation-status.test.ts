@@ -1,5 +1,6 @@
+import { DAY_MS, MINUTE_MS } from "@innlatch/domain";
 import { expect, it } from "vitest";
-import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { computeInvitationStatus } from "./invitation-status";
 
 it.for([

@@ -1,5 +1,6 @@
 import { INVITATION_LIFETIME_DAYS, type Invitation } from "@innlatch/contracts";
-import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../time/date-arithmetic";
+import { DAY_MS, MINUTE_MS } from "@innlatch/domain";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import type { MemberRow } from "./member-repository";
 
 /** Longer than every attempt of INVITATION_JOB. */

@@ -1,10 +1,10 @@
 import type { MessageLog, Page, PageQuery } from "@innlatch/contracts";
-import { MESSAGE_CHANNELS, type MessageChannel, type TemplateEvent } from "@innlatch/domain";
+import { MESSAGE_CHANNELS, MINUTE_MS, type MessageChannel, type TemplateEvent } from "@innlatch/domain";
 import type { Database, Transaction } from "../../database/database";
 import { publishEntityChange } from "../../events/property-events";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { enqueueJob } from "../../jobs/job";
-import { addMilliseconds, MINUTE_MS } from "../../time/date-arithmetic";
+import { addMilliseconds } from "../../time/date-arithmetic";
 import { formatInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";

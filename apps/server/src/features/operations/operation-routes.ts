@@ -9,11 +9,11 @@ import {
   outageFilterSchema,
   outageSummarySchema,
 } from "@innlatch/contracts";
+import { MINUTE_MS } from "@innlatch/domain";
 import { z } from "zod";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 import { toHotelTime } from "../../time/hotel-time";
 import { OperationExporter } from "./operation-exporter";
 import { getOperation, getOutageSummary, listOperationActors, listOperations } from "./operation-service";

@@ -1,7 +1,6 @@
-import type { StayStatus } from "@innlatch/domain";
+import { DAY_MS, type StayStatus } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import { ConflictError, ValidationError } from "../../http/errors";
-import { DAY_MS } from "../../time/date-arithmetic";
 import { parseInstant } from "../../time/hotel-time";
 import { getSpaceRow } from "../spaces/space-repository";
 import type { StayRow } from "./stay-repository";

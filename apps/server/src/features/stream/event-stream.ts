@@ -1,6 +1,6 @@
 import { Readable } from "node:stream";
 import { STREAM_PING_INTERVAL_MS, type StreamEventData } from "@innlatch/contracts";
-import { MINUTE_MS } from "../../time/date-arithmetic";
+import { MINUTE_MS } from "@innlatch/domain";
 import type { Session } from "../auth/access-tokens";
 
 /** react-native-sse buffers the whole response, so each stream is kept short. */

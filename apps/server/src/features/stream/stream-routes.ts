@@ -1,9 +1,9 @@
 import { pipeline } from "node:stream/promises";
+import { MINUTE_MS } from "@innlatch/domain";
 import { getMember, getSession } from "../../http/access-control";
 import { HttpError } from "../../http/errors";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
-import { MINUTE_MS } from "../../time/date-arithmetic";
 import { EventStream } from "./event-stream";
 import { PropertyChannel } from "./property-channel";
 
