@@ -3,7 +3,7 @@ import { createPool } from "@innlatch/server/database/database";
 import { migrateDatabase, MIGRATION_SCRIPTS } from "@innlatch/server/database/migrate";
 import type pg from "pg";
 import { pino } from "pino";
-import { createDatabaseUrl, getDevDatabaseUrl, withMaintenanceClient } from "./local-database";
+import { createDatabaseIfMissing, createDatabaseUrl, getDevDatabaseUrl, withMaintenanceClient } from "./local-database";
 
 const MIGRATIONS_DIGEST = createHash("sha256").update(JSON.stringify(MIGRATION_SCRIPTS)).digest("hex").slice(0, 12);
 /** The name changes with the migrations, so an outdated template is never cloned. */
@@ -25,11 +25,22 @@ async function createTemplateIfMissing(client: pg.Client): Promise<void> {
   await client.query("SELECT pg_advisory_unlock(hashtext($1))", [TEMPLATE_NAME]);
 }
 
+function generateDatabaseName(): string {
+  return `innlatch_test_${randomUUID().replaceAll("-", "")}`;
+}
+
+/** Creates a database without tables and returns its URL. The caller drops it with dropDatabase. */
+export async function createUnmigratedDatabase(): Promise<string> {
+  const databaseUrl = createDatabaseUrl(generateDatabaseName());
+  await createDatabaseIfMissing(databaseUrl);
+  return databaseUrl;
+}
+
 /** Creates an empty, migrated database and returns its URL. The caller drops it with dropDatabase. */
 export function createTemporaryDatabase(): Promise<string> {
   return withMaintenanceClient(getDevDatabaseUrl(), async (client) => {
     await createTemplateIfMissing(client);
-    const databaseName = `innlatch_test_${randomUUID().replaceAll("-", "")}`;
+    const databaseName = generateDatabaseName();
     await client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${TEMPLATE_NAME}`);
     return createDatabaseUrl(databaseName);
   });
