@@ -8,11 +8,12 @@ import { startDevBackend } from "./backend/dev-backend";
 import { getDevDataDirectory } from "./backend/dev-data-directory";
 import { waitForListeningPort } from "./backend/listening-port";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./database/local-database";
+import { assertDemoDatabase } from "./demo/demo-database";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/demo-logins";
 import { seedDemoHotel } from "./demo/seed-demo-hotel";
 import { startExpo } from "./expo-process";
 import { createPanelApp } from "./panel/panel-app";
-import { exitWithStartupError } from "./startup-error";
+import { exitWithStartupError, StartupError } from "./startup-error";
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 const environmentSchema = z.object({
@@ -26,7 +27,7 @@ function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   const lanAddress = addresses.find((address) => address?.family === "IPv4" && !address.internal)?.address;
   if (lanAddress === undefined) {
-    throw new Error("--lan requires a network interface with an IPv4 address");
+    throw new StartupError("--lan requires a network interface with an IPv4 address");
   }
   return lanAddress;
 }
@@ -36,20 +37,23 @@ async function runDevEnvironment(): Promise<void> {
     options: { lan: { type: "boolean", default: false }, "server-only": { type: "boolean", default: false } },
   });
   const { PORT, DEV_PANEL_PORT, APP_PORT, LOG_LEVEL } = environmentSchema.parse(process.env);
-  const apiUrl = `http://${flags.lan ? getLanAddress() : "127.0.0.1"}:${PORT}`;
   const databaseUrl = getDevDatabaseUrl();
 
   await createDatabaseIfMissing(databaseUrl);
+  await assertDemoDatabase(databaseUrl);
   const startup = new EventEmitter();
   const backend = await startDevBackend({
     seedCompletion: once(startup, "ready"),
     databaseUrl,
     host: flags.lan ? "0.0.0.0" : "127.0.0.1",
     port: PORT,
-    publicUrl: apiUrl,
+    publicHost: flags.lan ? getLanAddress() : "127.0.0.1",
     dataDirectory: getDevDataDirectory(databaseUrl),
     logger: pino({ level: LOG_LEVEL }, PinoPretty({ ignore: "pid,hostname" })),
   });
+  const apiUrl = backend.context.settings.publicUrl;
+  // Listening before the seed keeps an early Ctrl-C from leaving half a demo hotel.
+  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   await seedDemoHotel(backend);
   await backend.gateways.list();
   const panelServer = createPanelApp(backend).listen(DEV_PANEL_PORT, "127.0.0.1");
@@ -70,10 +74,7 @@ ${flags["server-only"] ? "" : `\n  App preview         http://localhost:${APP_PO
 
   const expo = flags["server-only"] ? null : startExpo({ apiUrl, port: APP_PORT, isLan: flags.lan });
   // Expo puts the terminal in raw mode and handles Ctrl-C itself, so its exit also stops everything else.
-  await new Promise((resolve) => {
-    process.on("SIGINT", resolve).on("SIGTERM", resolve);
-    expo?.once("exit", resolve);
-  });
+  await (expo === null ? stopSignal : Promise.race([stopSignal, once(expo, "exit")]));
   expo?.kill();
   panelServer.close().closeAllConnections();
   await backend.stop();

@@ -1,17 +1,27 @@
 import { z } from "zod";
-import { DatabaseUnreachableError } from "./database/local-database";
+
+/** A problem with the developer's environment. Its message says what to do. */
+export class StartupError extends Error {}
 
 const addressInUseSchema = z.object({ code: z.literal("EADDRINUSE"), port: z.number() });
+const argumentErrorSchema = z.object({ code: z.string().startsWith("ERR_PARSE_ARGS_"), message: z.string() });
+
+function describeStartupError(error: unknown): string | undefined {
+  if (error instanceof StartupError) {
+    return error.message;
+  }
+  if (error instanceof z.ZodError) {
+    return z.prettifyError(error);
+  }
+  const { data: addressInUse } = addressInUseSchema.safeParse(error);
+  if (addressInUse !== undefined) {
+    return `Port ${addressInUse.port} is in use. Stop the other program, or set PORT and DEV_PANEL_PORT.`;
+  }
+  return argumentErrorSchema.safeParse(error).data?.message;
+}
 
 /** Prints one line for a problem with the environment, and the stack trace for any other error. */
 export function exitWithStartupError(error: unknown): never {
-  const addressInUse = addressInUseSchema.safeParse(error);
-  if (addressInUse.success) {
-    console.error(`Port ${addressInUse.data.port} is in use. Stop the other program, or set PORT and DEV_PANEL_PORT.`);
-  } else if (error instanceof z.ZodError) {
-    console.error(z.prettifyError(error));
-  } else {
-    console.error(error instanceof DatabaseUnreachableError ? error.message : error);
-  }
+  console.error(describeStartupError(error) ?? error);
   process.exit(1);
 }

@@ -14,13 +14,16 @@ import { FakeSmsSender } from "../fakes/fake-sms-sender";
 import { startSmtpInbox, type SmtpInbox } from "../fakes/smtp-inbox";
 import { createDevSettings } from "./dev-settings";
 import { FakeGatewayManager } from "./fake-gateway-manager";
+import { getListeningPort } from "./listening-port";
 import { allowCrossOriginRequests } from "./preview-cors";
 
 export interface DevBackendOptions {
   databaseUrl: string;
   host: string;
+  /** 0 selects a free port. */
   port: number;
-  publicUrl: string;
+  /** The host in guest links and e-mails. */
+  publicHost: string;
   /** Holds the fake gateways' files. */
   dataDirectory: string;
   logger: Logger;
@@ -56,25 +59,25 @@ function simulateCreatedHardware(app: HttpApp, gateways: FakeGatewayManager): vo
 
 /** The real server with a fake SMS sender, a local SMTP inbox and fake gateways. */
 export async function startDevBackend(options: DevBackendOptions): Promise<DevBackend> {
-  const { databaseUrl, host, port, dataDirectory, logger, shouldPairGateways = true } = options;
+  const { databaseUrl, host, port, publicHost, dataDirectory, logger, shouldPairGateways = true } = options;
   await mkdir(dataDirectory, { recursive: true });
   const pool = createPool(databaseUrl, logger);
   await migrateDatabase(pool, logger);
 
   const smsInbox = new FakeSmsSender();
   const emailInbox = await startSmtpInbox();
-  const settings = createDevSettings(options.publicUrl);
+  const settings = createDevSettings(`http://${publicHost}:${port}`, options.rateLimits);
   const server = await createServer({
     pool,
     logger,
     smsSender: smsInbox,
     mailer: createSmtpMailer({ url: emailInbox.url, from: "Innlatch <no-reply@innlatch.example>" }),
     ...options.senders,
-    settings: { ...settings, rateLimits: { ...settings.rateLimits, ...options.rateLimits } },
+    settings,
   });
 
-  const url = `http://127.0.0.1:${port}`;
-  const gateways = new FakeGatewayManager(server.context, { serverUrl: url, dataDirectory });
+  const getServerUrl = (urlHost = "127.0.0.1"): string => `http://${urlHost}:${getListeningPort(server.app.server)}`;
+  const gateways = new FakeGatewayManager(server.context, { getServerUrl, dataDirectory });
   allowCrossOriginRequests(server.app);
   server.app.addHook("onRequest", async (request) => {
     if (request.url !== GATEWAY_PAIRING_PATH && request.url !== GATEWAY_SOCKET_PATH) {
@@ -85,10 +88,12 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
     simulateCreatedHardware(server.app, gateways);
   }
   await server.app.listen({ host, port });
+  // With port 0, the real port is known only now.
+  settings.publicUrl = getServerUrl(publicHost);
 
   return {
     ...server,
-    url,
+    url: getServerUrl(),
     databaseUrl,
     gateways,
     smsInbox,

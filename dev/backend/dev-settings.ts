@@ -1,9 +1,9 @@
-import type { ServerSettings } from "@innlatch/server/server-context";
+import type { RateLimits, ServerSettings } from "@innlatch/server/server-context";
 
 /** High enough for automated clients. */
 const DEV_RATE_LIMIT = 1_000_000;
 
-export function createDevSettings(publicUrl: string): ServerSettings {
+export function createDevSettings(publicUrl: string, rateLimits: Partial<RateLimits> = {}): ServerSettings {
   return {
     publicUrl,
     secrets: {
@@ -18,6 +18,7 @@ export function createDevSettings(publicUrl: string): ServerSettings {
       signInPerAccount: DEV_RATE_LIMIT,
       perGuestLink: DEV_RATE_LIMIT,
       perGateway: DEV_RATE_LIMIT,
+      ...rateLimits,
     },
     trustedProxies: [],
     tls: null,

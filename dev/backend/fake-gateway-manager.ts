@@ -1,6 +1,9 @@
 import path from "node:path";
+import { readCredentials } from "@innlatch/gateway/connection/credentials";
+import { pairGateway } from "@innlatch/gateway/gateway";
 import { queryDeviceRows } from "@innlatch/server/features/devices/device-repository";
 import { createPairingToken } from "@innlatch/server/features/gateways/gateway-pairing";
+import { findGatewayByProperty } from "@innlatch/server/features/gateways/gateway-repository";
 import { getPropertyRow } from "@innlatch/server/features/properties/property-repository";
 import type { ServerContext } from "@innlatch/server/server-context";
 import { FakeDeviceDriver } from "../fake-gateway/fake-device-driver";
@@ -13,7 +16,7 @@ export class FakeGatewayManager implements GatewayDirectory {
 
   constructor(
     private readonly context: ServerContext,
-    private readonly options: { serverUrl: string; dataDirectory: string },
+    private readonly options: { getServerUrl: () => string; dataDirectory: string },
   ) {}
 
   /** Starts and pairs the property's gateway if necessary, and adds the devices that it lacks. */
@@ -55,16 +58,27 @@ export class FakeGatewayManager implements GatewayDirectory {
   }
 
   private async startGateway(propertyId: string): Promise<FakeGateway> {
-    const { serverUrl, dataDirectory } = this.options;
+    const serverUrl = this.options.getServerUrl();
+    const dataDirectory = path.join(this.options.dataDirectory, propertyId);
+    if (await this.hasRevokedCredentials(propertyId, dataDirectory)) {
+      await pairGateway({ serverUrl, dataDirectory, token: await this.createAdminPairingToken(propertyId) });
+    }
     const gateway = await startFakeGateway({
       serverUrl,
-      dataDirectory: path.join(dataDirectory, propertyId),
-      driver: new FakeDeviceDriver({ hardwareFile: path.join(dataDirectory, `${propertyId}-hardware.json`) }),
+      dataDirectory,
+      driver: new FakeDeviceDriver({ hardwareFile: `${dataDirectory}-hardware.json` }),
       createPairingToken: () => this.createAdminPairingToken(propertyId),
       logger: this.context.logger.child({ name: "gateway" }),
     });
     await gateway.waitUntilConnected();
     return gateway;
+  }
+
+  /** True after another gateway has been paired with the property. */
+  private async hasRevokedCredentials(propertyId: string, dataDirectory: string): Promise<boolean> {
+    const credentials = await readCredentials(dataDirectory);
+    const pairedGateway = await findGatewayByProperty(this.context.database, propertyId);
+    return credentials !== null && credentials.gatewayId !== pairedGateway?.id;
   }
 
   private async createAdminPairingToken(propertyId: string): Promise<string> {

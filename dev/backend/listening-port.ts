@@ -1,12 +1,16 @@
 import { once } from "node:events";
 import type { Server } from "node:net";
 
-/** Resolves with the TCP port once `server` listens, and rejects when it cannot bind. */
-export async function waitForListeningPort(server: Server): Promise<number> {
-  await once(server, "listening");
+export function getListeningPort(server: Server): number {
   const address = server.address();
   if (address === null || typeof address === "string") {
     throw new Error("The server is not listening on a TCP port");
   }
   return address.port;
+}
+
+/** Resolves with the TCP port once `server` listens, and rejects when it cannot bind. */
+export async function waitForListeningPort(server: Server): Promise<number> {
+  await once(server, "listening");
+  return getListeningPort(server);
 }

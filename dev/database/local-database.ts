@@ -1,15 +1,22 @@
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 import pg from "pg";
+import { StartupError } from "../startup-error";
 
 /** Debian's socket directory. Its peer authentication needs no password, unlike its TCP default. */
 const SOCKET_DIRECTORY = "/var/run/postgresql";
 const UNDEFINED_DATABASE_CODE = "3D000";
+const EXAMPLE_URL = "postgres://user:password@localhost:5432/innlatch_dev";
 
 /** DATABASE_URL, or the local server as the operating system user. */
 export function getDevDatabaseUrl(): string {
   const host = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.5432`) ? encodeURIComponent(SOCKET_DIRECTORY) : "localhost";
-  return process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@${host}/innlatch_dev`;
+  const databaseUrl =
+    process.env.DATABASE_URL?.trim() || `postgres://${encodeURIComponent(userInfo().username)}@${host}/innlatch_dev`;
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
+    throw new StartupError(`DATABASE_URL must be a URL such as ${EXAMPLE_URL}.`);
+  }
+  return databaseUrl;
 }
 
 /** The URL of another database on the same server. */
@@ -23,14 +30,11 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export class DatabaseUnreachableError extends Error {
-  constructor(cause: unknown) {
-    const reason = cause instanceof Error && cause.message !== "" ? cause.message : "connection refused";
-    super(
-      `Cannot connect to PostgreSQL (${reason}). Start it, or set DATABASE_URL, ` +
-        "for example postgres://user:password@localhost:5432/innlatch_dev.",
-    );
-  }
+function createConnectionError(cause: unknown): StartupError {
+  const reason = cause instanceof Error && cause.message !== "" ? cause.message : "connection refused";
+  return new StartupError(
+    `Cannot connect to PostgreSQL (${reason}). Start it, or set DATABASE_URL, for example ${EXAMPLE_URL}.`,
+  );
 }
 
 /** Runs `runStatements` on the `postgres` database of the server that `databaseUrl` names. */
@@ -40,7 +44,7 @@ export async function withMaintenanceClient<Result>(
 ): Promise<Result> {
   const client = new pg.Client(createDatabaseUrl("postgres", databaseUrl));
   await client.connect().catch((error: unknown) => {
-    throw new DatabaseUnreachableError(error);
+    throw createConnectionError(error);
   });
   try {
     return await runStatements(client);
@@ -49,17 +53,24 @@ export async function withMaintenanceClient<Result>(
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function isExistingDatabase(databaseUrl: string): Promise<boolean> {
   const client = new pg.Client(databaseUrl);
   try {
     await client.connect();
     await client.end();
+    return true;
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE_CODE)) {
-      throw new DatabaseUnreachableError(error);
+    if (error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE_CODE) {
+      return false;
     }
-    await withMaintenanceClient(databaseUrl, (maintenanceClient) =>
-      maintenanceClient.query(`CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`),
+    throw createConnectionError(error);
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (!(await isExistingDatabase(databaseUrl))) {
+    await withMaintenanceClient(databaseUrl, (client) =>
+      client.query(`CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`),
     );
   }
 }

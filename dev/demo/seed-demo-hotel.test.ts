@@ -1,6 +1,6 @@
 import { describe, expect } from "vitest";
-import { signInTestMember, signInTestUser } from "../testing";
-import { it as baseTest } from "../testing/api-test";
+import { createTestUser, signInTestMember, signInTestUser } from "../testing";
+import { it as baseTest, startScopedBackend } from "../testing/api-test";
 import { DEMO_LOGINS } from "./demo-logins";
 import { seedDemoHotel } from "./seed-demo-hotel";
 
@@ -37,5 +37,14 @@ describe("seedDemoHotel", () => {
     await seedDemoHotel(backend);
 
     expect((await demoAdmin.client.get("/stays")).data.items).toHaveLength(initialPage.items.length);
+  });
+
+  it("adds nothing when the demo admin is missing and another demo account remains", async () => {
+    const backend = await startScopedBackend({});
+    await createTestUser(backend, DEMO_LOGINS.staff);
+
+    await seedDemoHotel(backend);
+
+    expect(await backend.gateways.list()).toEqual([]);
   });
 });

@@ -1,17 +1,16 @@
-import { findUserByEmail } from "@innlatch/server/features/auth/user-repository";
 import { inviteMember } from "@innlatch/server/features/members/invitation-service";
 import { verifyHistory } from "@innlatch/server/features/operation-chain/verification-service";
 import type { DevBackend } from "../backend/dev-backend";
-import { DEMO_LOGINS } from "./demo-logins";
+import { hasDemoAccount } from "./demo-database";
 import { seedAccounts } from "./seed-accounts";
 import { seedEnergy } from "./seed-energy";
 import { seedHardware, seedSpaces } from "./seed-spaces";
 import { seedStaffActivity } from "./seed-staff-activity";
 import { seedStays } from "./seed-stays";
 
-/** Creates a hotel that has been running for a week. Changes nothing when the database already has the demo admin. */
+/** Creates a hotel that has been running for a week. Changes nothing when the database already has a demo account. */
 export async function seedDemoHotel({ context, gateways }: DevBackend): Promise<void> {
-  if ((await findUserByEmail(context.database, DEMO_LOGINS.admin.email)) !== undefined) {
+  if (await hasDemoAccount(context.pool)) {
     return;
   }
   const demoProperty = await seedAccounts(context);

@@ -1,7 +1,6 @@
-import { once } from "node:events";
 import { createServer, type Socket } from "node:net";
 import { Aedes } from "aedes";
-import getPort from "get-port";
+import { waitForListeningPort } from "../backend/listening-port";
 
 const HOST = "127.0.0.1";
 
@@ -19,7 +18,7 @@ interface MqttBrokerOptions {
 
 /** Starts a password-protected broker on loopback. Its retained messages do not survive `stop`. */
 export async function startMqttBroker(options: MqttBrokerOptions = {}): Promise<LocalMqttBroker> {
-  const { port = await getPort({ host: HOST }), password = "broker-password" } = options;
+  const { password = "broker-password" } = options;
   const broker = await Aedes.createBroker({
     authenticate: (_client, _username, receivedPassword, done) => done(null, receivedPassword?.toString() === password),
   });
@@ -28,7 +27,7 @@ export async function startMqttBroker(options: MqttBrokerOptions = {}): Promise<
     sockets.add(socket.on("close", () => sockets.delete(socket)));
     broker.handle(socket);
   });
-  await once(server.listen(port, HOST), "listening");
+  const port = await waitForListeningPort(server.listen(options.port ?? 0, HOST));
 
   return {
     url: `mqtt://innlatch:${encodeURIComponent(password)}@${HOST}:${port}`,

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import getPort from "get-port";
 import { pino } from "pino";
 import { startDevBackend, type DevBackend, type DevBackendOptions } from "../backend/dev-backend";
 import { dropDatabase } from "../database/local-database";
@@ -17,14 +16,12 @@ export async function startBackendOnDatabase(
   options: TestBackendOptions = {},
 ): Promise<DevBackend> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "innlatch-test-"));
-  const host = "127.0.0.1";
-  const port = await getPort({ host });
   const backend = await startDevBackend({
     databaseUrl,
     dataDirectory,
-    host,
-    port,
-    publicUrl: `http://${host}:${port}`,
+    host: "127.0.0.1",
+    port: 0,
+    publicHost: "127.0.0.1",
     // Silent by default, because many tests cause a fault on purpose.
     logger: pino({ level: process.env.LOG_LEVEL ?? "silent" }),
     ...options,

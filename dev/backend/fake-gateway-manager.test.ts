@@ -1,0 +1,14 @@
+import { expect } from "vitest";
+import { replaceGateway } from "../system-tests/support/gateway-controls";
+import { createInstalledKeycode, createTestStay, enterKeypadCode } from "../testing";
+import { it } from "../testing/api-test";
+
+it("pairs again at its next start after another gateway has replaced it", async ({ backend, hotel }) => {
+  await replaceGateway(hotel);
+  await backend.gateways.stopGateway(hotel.property.id);
+
+  const { gateway } = await backend.gateways.syncProperty(hotel.property.id);
+
+  const { code } = await createInstalledKeycode(hotel, await createTestStay(hotel));
+  expect(enterKeypadCode({ ...hotel, gateway }, code)).toBe(true);
+});
