@@ -19,7 +19,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarLabelPosition: "below-icon",
-    tabBarStyle: { height: SIZE.tabBar + insets.bottom, elevation: 0 },
+    tabBarStyle: { height: SIZE.tabBar + insets.bottom, paddingHorizontal: SPACING.sm, elevation: 0 },
     tabBarBadgeStyle: { color: colors.onPrimary, fontFamily: FONT_FAMILY.bold, fontSize: TYPOGRAPHY.tab.fontSize },
   };
 }
@@ -46,5 +46,5 @@ export function createTabOptions(title: string, icon: IconName, focusedIcon: Ico
 
 const styles = StyleSheet.create({
   // "Dashboard" needs the tab's padding too on a 320-point screen.
-  label: { marginHorizontal: -SPACING.xs },
+  label: { marginHorizontal: -SPACING.sm },
 });

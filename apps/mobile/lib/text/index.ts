@@ -1,4 +1,5 @@
 export * from "./format-count";
 export * from "./format-list";
 export * from "./join-phrases";
+export * from "./line-breaks";
 export * from "./search-text";

@@ -39,7 +39,7 @@ describe.each([
 });
 
 describe.each([...GRADIENTS.hero, ...GRADIENTS.keycode])("gradient stop %s", (background) => {
-  it.each(["onHero", "onHeroMuted", "brass"])("%s meets WCAG AA", (foreground) => {
+  it.each(["onHero", "onHeroMuted", "onHeroDisabled", "brass"])("%s meets WCAG AA", (foreground) => {
     expect(computeContrastRatio(LIGHT_COLORS[foreground], background)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
   });
 });

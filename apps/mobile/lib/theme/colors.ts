@@ -2,8 +2,9 @@
 const HERO_COLORS = {
   onHero: "#ffffff",
   onHeroMuted: "#cdd7f5",
-  onHeroDisabled: "rgba(255, 255, 255, 0.45)",
+  onHeroDisabled: "#bac6ea",
   heroFill: "rgba(255, 255, 255, 0.16)",
+  heroDisabledFill: "rgba(255, 255, 255, 0.08)",
   hero: "#1e40af",
   brass: "#e3c16f",
   transparent: "transparent",

@@ -1,6 +1,10 @@
 import type { ReactElement } from "react";
-import { Avatar as PaperAvatar } from "react-native-paper";
-import { FONT_FAMILY, SIZE, TYPOGRAPHY, useTheme, type Tone } from "@/lib/theme";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SIZE, useTheme, type Tone } from "@/lib/theme";
+import { Text } from "./Text";
+
+/** The circle keeps its size, and two initials no longer fit in it above this scale. */
+const MAX_FONT_SCALE = 1.2;
 
 interface AvatarProps {
   name: string;
@@ -9,8 +13,6 @@ interface AvatarProps {
   isProminent?: boolean;
 }
 
-const LABEL_STYLE = { fontFamily: FONT_FAMILY.semibold, fontSize: TYPOGRAPHY.body.fontSize };
-
 function extractNameInitials(name: string): string {
   const [first = "", ...others] = name.split(" ").map((word) => Array.from(word)[0]);
   return `${first}${others.at(-1) ?? ""}`.toUpperCase();
@@ -18,14 +20,23 @@ function extractNameInitials(name: string): string {
 
 export function Avatar({ name, tone = "primary", isProminent }: AvatarProps): ReactElement {
   const { colors } = useTheme();
+  const backgroundColor = isProminent ? colors[tone] : colors[`${tone}Container`];
   return (
-    <PaperAvatar.Text
-      aria-hidden
-      label={extractNameInitials(name)}
-      size={isProminent ? SIZE.avatar : SIZE.badge}
-      color={isProminent ? colors.onPrimary : colors[tone]}
-      style={{ backgroundColor: isProminent ? colors[tone] : colors[`${tone}Container`] }}
-      labelStyle={LABEL_STYLE}
-    />
+    <View aria-hidden style={[styles.circle, isProminent && styles.prominent, { backgroundColor }]}>
+      <Text variant="bodyStrong" color={isProminent ? "onPrimary" : tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {extractNameInitials(name)}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: {
+    width: SIZE.badge,
+    height: SIZE.badge,
+    borderRadius: RADIUS.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  prominent: { width: SIZE.avatar, height: SIZE.avatar },
+});

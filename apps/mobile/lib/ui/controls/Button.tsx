@@ -25,7 +25,7 @@ type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 function getDisabledColors(variant: ButtonVariant): ColorPair {
   if (variant === "onHero" || variant === "onHeroTonal") {
-    return ["heroFill", "onHeroDisabled"];
+    return ["heroDisabledFill", "onHeroDisabled"];
   }
   return [variant === "text" ? "transparent" : "subtleFill", "disabled"];
 }

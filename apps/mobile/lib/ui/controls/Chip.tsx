@@ -25,7 +25,7 @@ function getChipColors(isSelected: boolean, tone?: Tone): Record<"background" | 
   if (tone) {
     return { background: `${tone}Container`, border: "transparent", foreground: tone };
   }
-  return { background: "surface", border: "divider", foreground: "text" };
+  return { background: "surface", border: "outline", foreground: "text" };
 }
 
 export function Chip(props: ChipProps): ReactElement {

@@ -8,6 +8,7 @@ import { Touchable } from "./Touchable";
 import { useIsDisabled, type DisabledProps } from "./use-is-disabled";
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 20;
 
 const VARIANT_COLORS = {
   plain: { background: "transparent", foreground: "text" },
@@ -50,7 +51,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
     >
       {isLoading ? <Spinner color={iconColor} /> : <Icon name={icon} size="lg" color={iconColor} />}
       {badgeCount > 0 && (
-        <Badge aria-hidden style={styles.badge}>
+        <Badge aria-hidden size={BADGE_SIZE} allowFontScaling={false} style={styles.badge}>
           {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
         </Badge>
       )}
@@ -68,5 +69,11 @@ const styles = StyleSheet.create({
   },
   large: { width: SIZE.button, height: SIZE.button },
   outlined: { borderWidth: SIZE.border },
-  badge: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs, fontFamily: FONT_FAMILY.bold },
+  badge: {
+    position: "absolute",
+    top: -SPACING.xs,
+    right: -SPACING.xs,
+    fontFamily: FONT_FAMILY.bold,
+    lineHeight: BADGE_SIZE,
+  },
 });
