@@ -23,7 +23,10 @@ export type SystemDeclineCause = z.infer<typeof systemDeclineCauseSchema>;
 const roomLockSchema = deviceSchema.pick({ id: true, name: true, online: true, batteryPct: true, state: true });
 export type RoomLock = z.infer<typeof roomLockSchema>;
 
-const precedingStaySchema = stayReferenceSchema.extend({ endedAt: instantSchema.nullable() });
+const precedingStaySchema = stayReferenceSchema.extend({
+  /** When the guest left the room, by a check-out, a cancellation or a move. After a move, `roomId` is the new room. */
+  endedAt: instantSchema.nullable(),
+});
 export type PrecedingStay = z.infer<typeof precedingStaySchema>;
 
 const roomAvailabilitySchema = z.object({

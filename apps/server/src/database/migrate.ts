@@ -14,6 +14,7 @@ import { MESSAGES_MIGRATION } from "./migrations/007-messages";
 import { OPERATION_CHAIN_MIGRATION } from "./migrations/008-operation-chain";
 import { ALERTS_MIGRATION } from "./migrations/009-alerts";
 import { ENERGY_MIGRATION } from "./migrations/010-energy";
+import { ROOM_DEPARTURES_MIGRATION } from "./migrations/011-room-departures";
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -27,6 +28,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "008-operation-chain": OPERATION_CHAIN_MIGRATION,
   "009-alerts": ALERTS_MIGRATION,
   "010-energy": ENERGY_MIGRATION,
+  "011-room-departures": ROOM_DEPARTURES_MIGRATION,
 };
 
 /** A migration, and the wait for another process's migration, may take any time. */
@@ -40,10 +42,10 @@ function createMigration(script: string): Migration {
   };
 }
 
-/** Applies the pending migrations of Innlatch and of the job queue. Concurrent calls serialize on an advisory lock. */
-export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
+/** Applies the pending `scripts` and the job queue's migrations. Concurrent calls serialize on an advisory lock. */
+export async function migrateDatabase(pool: Pool, logger: Logger, scripts = MIGRATION_SCRIPTS): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATION_SCRIPTS).map(([name, script]) => [name, createMigration(script)]),
+    Object.entries(scripts).map(([name, script]) => [name, createMigration(script)]),
   );
   const migrator = new Migrator({
     db: createDatabase(pool),

@@ -17,10 +17,10 @@ import {
 async function loadEarlyRequests(database: Database, property: PropertyRow): Promise<AlertState["earlyRequests"]> {
   const rows = await listPendingEarlyRequestRows(database, property.id);
   const requests = rows.length === 0 ? [] : await attachRoomReadiness(database, property, rows);
-  return requests.map((request) => {
-    const vacatedAt = request.readiness === "vacated" ? request.precedingStay.endedAt : null;
-    return { ...request, isRoomNewlyVacated: vacatedAt !== null && vacatedAt > request.requestedAt };
-  });
+  return requests.map(({ vacatedAt, ...request }) => ({
+    ...request,
+    isRoomNewlyVacated: vacatedAt !== null && vacatedAt > request.requestedAt,
+  }));
 }
 
 /** Reads only the rows that can cause an alert, so that a healthy property returns almost none. */

@@ -16,7 +16,7 @@ export async function listAlternativeRooms(
   property: PropertyRow,
   requestId: string,
 ): Promise<AlternativeRoom[]> {
-  const { stayId, requestedTime } = await getEarlyRequestRow(database, property.id, requestId);
+  const { stayId, requestedAt, requestedTime } = await getEarlyRequestRow(database, property.id, requestId);
   const { checkInAt, checkOutAt } = await getStayRow(database, property.id, stayId);
   const [rooms, overlappingStays] = await Promise.all([
     listRoomRows(database, property.id),
@@ -26,7 +26,7 @@ export async function listAlternativeRooms(
   const bookedRoomIds = new Set(overlappingStays.map((stay) => stay.roomId));
   const arrivals = rooms
     .filter((room) => !bookedRoomIds.has(room.id))
-    .map((room) => ({ room, roomId: room.id, checkInAt, requestedTime }));
+    .map((room) => ({ room, roomId: room.id, checkInAt, requestedAt, requestedTime }));
   const roomIds = arrivals.map((arrival) => arrival.roomId);
   const [arrivalsWithReadiness, locks] = await Promise.all([
     attachRoomReadiness(database, property, arrivals),

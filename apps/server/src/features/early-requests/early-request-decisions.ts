@@ -27,7 +27,7 @@ function resolveApprovedTime(
   if (approvedTime !== undefined) {
     return parseInstant(approvedTime, { timeZone, field: "approvedTime", edge: "start" });
   }
-  // The preceding guest can check out after requestedTime, and the two stays must not overlap.
+  // The preceding guest can leave after requestedTime, and the two stays must not overlap.
   const timeAfterCheckOut = arrival.readiness === "vacated" ? getEarliestApprovalTime(arrival) : null;
   return timeAfterCheckOut ?? arrival.requestedTime;
 }
@@ -46,7 +46,7 @@ async function changeRoom(transaction: Transaction, member: Member, stay: StayRo
 async function approveRequest(
   transaction: Transaction,
   member: Member,
-  { id, stayId, requestedTime }: EarlyRequestRow,
+  { id, stayId, requestedAt, requestedTime }: EarlyRequestRow,
   body: ApproveEarlyRequestBody,
 ): Promise<void> {
   const { property } = member;
@@ -55,7 +55,7 @@ async function approveRequest(
   const isRoomMove = roomId !== bookedStay.roomId;
   const stay = isRoomMove ? await changeRoom(transaction, member, bookedStay, roomId) : bookedStay;
 
-  const arrival = { roomId, checkInAt: stay.checkInAt, requestedTime };
+  const arrival = { roomId, checkInAt: stay.checkInAt, requestedAt, requestedTime };
   const readinessResult = await getRoomReadiness(transaction, property, arrival);
   if (readinessResult.readiness === "occupied") {
     await assertRoomUnoccupied(transaction, property, roomId);

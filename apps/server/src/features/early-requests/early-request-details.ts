@@ -33,9 +33,9 @@ export async function loadEarlyRequestDetails(
   const arrivals = rows.flatMap((row) =>
     stays
       .filter((stay) => stay.id === row.stayId)
-      .map((stay) => ({ row, stay, roomId: stay.roomId, checkInAt: stay.checkInAt, requestedTime: row.requestedTime })),
+      .map((stay) => ({ ...row, stay, roomId: stay.roomId, checkInAt: stay.checkInAt })),
   );
-  const [arrivalsWithReadiness, locks, keycodes, messages, approvalTemplates, declineTemplates] = await Promise.all([
+  const [requests, locks, keycodes, messages, approvalTemplates, declineTemplates] = await Promise.all([
     attachRoomReadiness(database, property, arrivals),
     listRoomLockRows(database, property.id, roomIds),
     listRoomKeycodeRows(database, stayIds),
@@ -44,12 +44,11 @@ export async function loadEarlyRequestDetails(
     listEventTemplateRows(database, property.id, "early_declined"),
   ]);
 
-  return arrivalsWithReadiness.map((arrival) => {
-    const { row, stay } = arrival;
+  return requests.map(({ stay, ...row }) => {
     const keycode = keycodes.find(({ stayId }) => stayId === stay.id);
     return {
       ...row,
-      ...toRoomAvailability(arrival, timeZone),
+      ...toRoomAvailability(row, timeZone),
       stay: toStayReference(stay, timeZone),
       requestedAt: formatInstant(row.requestedAt, timeZone),
       requestedTime: formatInstant(row.requestedTime, timeZone),

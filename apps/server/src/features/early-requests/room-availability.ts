@@ -1,13 +1,14 @@
 import type { RoomAvailability } from "@innlatch/contracts";
+import { getLatestDate } from "../../time/date-arithmetic";
 import { formatOptionalInstant } from "../../time/hotel-time";
 import { toStayReference } from "../stays/room-occupancy";
-import type { EarlyArrival, ReadinessResult } from "./room-readiness";
+import { getRoomReleaseTime, type EarlyArrival, type ReadinessResult } from "./room-readiness";
 
 /** The first time from `requestedTime` on at which the room is free. Null if there is none before `checkInAt`. */
 export function getEarliestApprovalTime(arrival: EarlyArrival & ReadinessResult): Date | null {
   const { readiness, precedingStay, requestedTime, checkInAt } = arrival;
   const freeAt =
-    precedingStay !== null && precedingStay.checkOutAt > requestedTime ? precedingStay.checkOutAt : requestedTime;
+    precedingStay === null ? requestedTime : getLatestDate(getRoomReleaseTime(precedingStay), requestedTime);
   return readiness !== "occupied" && freeAt < checkInAt ? freeAt : null;
 }
 
@@ -17,7 +18,7 @@ export function toRoomAvailability(arrival: EarlyArrival & ReadinessResult, time
     readiness,
     precedingStay: precedingStay && {
       ...toStayReference(precedingStay, timeZone),
-      endedAt: formatOptionalInstant(precedingStay.endedAt, timeZone),
+      endedAt: formatOptionalInstant(precedingStay.vacatedAt, timeZone),
     },
     earliestApprovalTime: formatOptionalInstant(getEarliestApprovalTime(arrival), timeZone),
   };

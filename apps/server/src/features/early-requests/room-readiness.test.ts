@@ -7,8 +7,8 @@ function createDate(dayAndTime: string) {
   return new Date(`2027-06-${dayAndTime}+12:00`);
 }
 
-function createRoomStay(status: StayStatus, checkOutAt: string, endedAt = checkOutAt) {
-  return { status, checkOutAt: createDate(checkOutAt), endedAt: status === "checked_out" ? createDate(endedAt) : null };
+function createRoomStay(status: StayStatus, checkOutAt: string, vacatedAt?: string) {
+  return { status, checkOutAt: createDate(checkOutAt), vacatedAt: vacatedAt ? createDate(vacatedAt) : null };
 }
 
 const ARRIVAL = { requestedTime: createDate("11T10:00"), checkInAt: createDate("11T14:00") };
@@ -18,7 +18,7 @@ describe("computeRoomReadiness", () => {
     { condition: "the room has no other stay", stays: [], expected: "ready" },
     {
       condition: "the last guest left the day before",
-      stays: [createRoomStay("checked_out", "10T23:30")],
+      stays: [createRoomStay("checked_out", "10T23:30", "10T23:30")],
       expected: "ready",
     },
     {
@@ -33,13 +33,28 @@ describe("computeRoomReadiness", () => {
     },
     {
       condition: "the last guest left that morning",
-      stays: [createRoomStay("checked_out", "11T08:20")],
+      stays: [createRoomStay("checked_out", "11T08:20", "11T08:20")],
       expected: "vacated",
     },
     {
       condition: "an overdue guest left that morning",
       stays: [createRoomStay("checked_out", "10T11:00", "11T07:00")],
       expected: "vacated",
+    },
+    {
+      condition: "an in_house guest moved out that morning",
+      stays: [createRoomStay("in_house", "20T11:00", "11T07:00")],
+      expected: "vacated",
+    },
+    {
+      condition: "an in_house guest moved out the day before",
+      stays: [createRoomStay("in_house", "11T11:00", "10T18:00")],
+      expected: "ready",
+    },
+    {
+      condition: "a guest moved out and back in",
+      stays: [createRoomStay("in_house", "11T11:00", "11T07:00"), createRoomStay("in_house", "11T11:00")],
+      expected: "occupied",
     },
     {
       condition: "a booked stay ends after the requested time",
@@ -78,6 +93,6 @@ describe("computeRoomReadiness", () => {
 
     const result = computeRoomReadiness(ARRIVAL, stays, { timeZone: "Pacific/Auckland", now: createDate("01T09:00") });
 
-    expect(result).toEqual({ readiness: "ready", precedingStay: bookedStay });
+    expect(result).toEqual({ readiness: "ready", precedingStay: bookedStay, vacatedAt: null });
   });
 });
