@@ -1,30 +1,36 @@
+import { foldFullWidth, foldPunctuation, normalizeLine, normalizeText } from "@innlatch/domain";
 import { z } from "zod";
 
 // Validation messages in this package are user-facing text: forms and the 422 field map show them under a field.
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+const MAX_EMAIL_LENGTH = 254;
 
-const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n]/u;
-/** Zero-width and bidirectional marks, which contact apps and web pages add to copied text. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\n]/u;
+/** Letters of any script are allowed, as in internationalized addresses. */
+const EMAIL_PATTERN = /^[\p{L}\p{M}\d.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+$/u;
 
-function normalizeText(text: string): string {
-  return text.normalize("NFC").replace(INVISIBLE_CHARACTER_PATTERN, "").replace(/\r\n?/g, "\n").trim();
-}
-
-/** Trimmed text that may be empty or contain line breaks. */
-export function createMultilineTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+function createNormalizedTextSchema(
+  normalizeValue: (text: string) => string,
+  maxLength: number,
+  requiredMessage?: string,
+): z.ZodString {
   return z
     .string(requiredMessage)
-    .overwrite(normalizeText)
+    .overwrite(normalizeValue)
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((text) => !CONTROL_CHARACTER_PATTERN.test(text), "Remove the hidden control characters.");
 }
 
+/** Trimmed text that may be empty or contain line breaks. */
+export function createMultilineTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  return createNormalizedTextSchema(normalizeText, maxLength, requiredMessage);
+}
+
 /** Trimmed single-line text that may be empty. Runs of whitespace collapse to one space. */
 export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  return createMultilineTextSchema(maxLength, requiredMessage).overwrite((text) => text.replace(/\s+/g, " "));
+  return createNormalizedTextSchema(normalizeLine, maxLength, requiredMessage);
 }
 
 export function createRequiredTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
@@ -37,9 +43,15 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** Operation ids are 64-bit integers, serialized as decimal strings. */
 export const operationIdSchema = z.string().regex(/^\d{1,18}$/);
 
-export const emailSchema = createRequiredTextSchema(254, "Enter an e-mail address.")
-  .toLowerCase()
-  .regex(/^[^\s@,;:<>()"]+@[^\s@,;:<>()".]+(\.[^\s@,;:<>()".]+)+$/, "Enter an e-mail address like name@example.com.");
+export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH, "Enter an e-mail address.")
+  .overwrite((text) => foldPunctuation(foldFullWidth(text)).toLowerCase())
+  .refine((text) => EMAIL_PATTERN.test(text), "Enter an e-mail address like name@example.com.");
+
+/** An empty field gives null. */
+export const optionalEmailSchema = createTextSchema(MAX_EMAIL_LENGTH)
+  .transform((text) => (text === "" ? null : text))
+  .pipe(emailSchema.nullable())
+  .nullish();
 
 export const timeOfDaySchema = z
   .string("Choose a time.")

@@ -1,4 +1,4 @@
-import { SPACE_KINDS } from "@innlatch/domain";
+import { foldFullWidth, SPACE_KINDS } from "@innlatch/domain";
 import { z } from "zod";
 import { createPageSchema, createRequiredTextSchema, idSchema, pageQuerySchema } from "./primitives";
 import { stayReferenceSchema } from "./stays";
@@ -24,7 +24,7 @@ export type SpaceListQuery = z.infer<typeof spaceListQuerySchema>;
 export const spacePageSchema = createPageSchema(spaceSchema);
 
 export const createSpaceBodySchema = z.object({
-  name: createRequiredTextSchema(60, "Enter a name."),
+  name: createRequiredTextSchema(60, "Enter a name.").overwrite(foldFullWidth),
   kind: z.enum(SPACE_KINDS, "Choose room or common area."),
   floor: z.int("Enter a whole number.").min(-20, "Use -20 or higher.").max(200, "Use 200 or lower.").nullish(),
   capacity: z.int("Enter a whole number.").min(1, "Use 1 or more.").max(10_000, "Use 10,000 or fewer."),

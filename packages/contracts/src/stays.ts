@@ -4,10 +4,10 @@ import {
   createPageSchema,
   createRequiredTextSchema,
   createTextSchema,
-  emailSchema,
   idSchema,
   instantInputSchema,
   instantSchema,
+  optionalEmailSchema,
   pageQuerySchema,
 } from "./primitives";
 
@@ -67,12 +67,7 @@ export const createStayBodySchema = z.object({
   roomId: z.guid("Choose a room.").toLowerCase(),
   guestName: createRequiredTextSchema(120, "Enter the guest's name."),
   guestPhone: createRequiredTextSchema(40, "Enter the guest's phone number."),
-  guestEmail: z
-    .string()
-    .trim()
-    .transform((text) => (text === "" ? null : text))
-    .pipe(emailSchema.nullable())
-    .nullish(),
+  guestEmail: optionalEmailSchema,
   checkInAt: instantInputSchema,
   checkOutAt: instantInputSchema,
 });

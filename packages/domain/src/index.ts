@@ -15,4 +15,5 @@ export * from "./stays";
 export * from "./template-tokens";
 export * from "./template-validation";
 export * from "./templates";
+export * from "./text-normalization";
 export * from "./thresholds";

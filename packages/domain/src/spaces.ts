@@ -1,3 +1,5 @@
+import { foldFullWidth, foldPunctuation } from "./text-normalization";
+
 export const SPACE_KINDS = ["room", "common"] as const;
 export type SpaceKind = (typeof SPACE_KINDS)[number];
 
@@ -11,6 +13,11 @@ export function formatSpaceName(space: { name: string; kind: SpaceKind }): strin
 
 export function formatRoomName(roomName: string): string {
   return ROOM_NUMBER_PATTERN.test(roomName) ? `Room ${roomName}` : roomName;
+}
+
+/** Two names with the same key count as one name in a property. */
+export function getSpaceNameKey(name: string): string {
+  return foldPunctuation(foldFullWidth(name)).toLowerCase();
 }
 
 export function formatFloorName(floor: number): string {

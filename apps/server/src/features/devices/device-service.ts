@@ -1,5 +1,4 @@
 import {
-  createSpaceBodySchema,
   deviceSchema,
   type Device,
   type DeviceListQuery,
@@ -15,13 +14,14 @@ import { parseSearchTerms } from "../../http/search-terms";
 import { formatOptionalInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import { getSpaceRow } from "../spaces/space-repository";
+import { spaceCursorSchema } from "../spaces/space-service";
 import { getCurrentStaysByRoom } from "../stays/room-occupancy";
 import { listUnassignedReportRows } from "./device-report-repository";
 import { countDevicesByFilter, getDeviceRow, listDeviceRows, type DeviceRow } from "./device-repository";
 
 const deviceCursorSchema = deviceSchema
   .pick({ spaceKind: true, type: true, id: true })
-  .extend({ spaceName: createSpaceBodySchema.shape.name });
+  .extend({ spaceName: spaceCursorSchema.shape.name });
 
 function toDevice(row: DeviceRow, currentStays: Map<string, StayReference>, timeZone: string): Device {
   return {

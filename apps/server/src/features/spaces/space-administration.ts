@@ -1,5 +1,5 @@
 import type { CreatedSpace, CreateSpaceBody, Space, UpdateSpaceBody } from "@innlatch/contracts";
-import { expandRoomNames } from "@innlatch/domain";
+import { expandRoomNames, getSpaceNameKey } from "@innlatch/domain";
 import type { Database, Transaction } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { publishEntityChange } from "../../events/property-events";
@@ -16,7 +16,7 @@ import {
   countSpaceKeycodes,
   getSpaceRow,
   insertSpaces,
-  listTakenSpaceNames,
+  listSpaceNameRows,
   updateSpaceRow,
   type SpaceRow,
 } from "./space-repository";
@@ -41,7 +41,11 @@ async function assertNamesAvailable(
   names: string[],
   excludedSpaceId: string | null = null,
 ): Promise<void> {
-  const takenNames = await listTakenSpaceNames(transaction, propertyId, names, excludedSpaceId);
+  const nameKeys = new Set(names.map(getSpaceNameKey));
+  const spaces = await listSpaceNameRows(transaction, propertyId);
+  const takenNames = spaces
+    .filter(({ id, name }) => id !== excludedSpaceId && nameKeys.has(getSpaceNameKey(name)))
+    .map(({ name }) => name);
   if (takenNames.length > 0) {
     throw new ConflictError("space_name_taken", `Spaces named ${takenNames.join(", ")} exist`, { names: takenNames });
   }
@@ -97,7 +101,9 @@ export function updateSpace(
     const values = { name, kind, floor, capacity, isDefaultKeycodeSpace: kind === "common" && isDefaultKeycodeSpace };
     const changedFields = EDITABLE_FIELDS.filter((field) => values[field] !== space[field]);
 
-    await assertNamesAvailable(transaction, propertyId, [name], spaceId);
+    if (changedFields.includes("name")) {
+      await assertNamesAvailable(transaction, propertyId, [name], spaceId);
+    }
     if (changedFields.includes("kind")) {
       // Otherwise other guests' keycodes and grants for a common area would apply to a guest room.
       await assertSpaceUnused(transaction, member.property, space);

@@ -80,23 +80,15 @@ export function listKeycodeSpaceRows(
     .execute();
 }
 
-/** The existing names that equal one of `names`, ignoring case. */
-export async function listTakenSpaceNames(
-  database: Database,
-  propertyId: string,
-  names: readonly string[],
-  excludedSpaceId: string | null,
-): Promise<string[]> {
-  const rows = await database
+/** In natural name order. */
+export function listSpaceNameRows(database: Database, propertyId: string): Promise<Pick<SpaceRow, "id" | "name">[]> {
+  return database
     .selectFrom("spaces")
-    .select("name")
+    .select(["id", "name"])
     .where("propertyId", "=", propertyId)
     .where("deletedAt", "is", null)
-    .where("id", "is distinct from", excludedSpaceId)
-    .where(sql<SqlBool>`lower(name) IN (SELECT lower(unnest(${names}::text[]) COLLATE natural_order))`)
     .orderBy("name")
     .execute();
-  return rows.map((row) => row.name);
 }
 
 /** Counts the active keycodes that list the space or that a grant has put on one of its locks. */

@@ -1,11 +1,17 @@
-import { createSpaceBodySchema, type Page, type Space, type SpaceListQuery } from "@innlatch/contracts";
+import type { Page, Space, SpaceListQuery } from "@innlatch/contracts";
+import { SPACE_KINDS } from "@innlatch/domain";
+import { z } from "zod";
 import type { Database } from "../../database/database";
 import { createPage, parseCursor } from "../../http/pagination";
 import type { PropertyRow } from "../properties/property-repository";
 import { getCurrentStaysByRoom } from "../stays/room-occupancy";
 import { getSpaceRow, listSpaceRows } from "./space-repository";
 
-const spaceCursorSchema = createSpaceBodySchema.pick({ kind: true, name: true });
+/** `name` is a stored value, so normalizing it would move the cursor. PostgreSQL rejects text that contains NUL. */
+export const spaceCursorSchema = z.object({
+  kind: z.enum(SPACE_KINDS),
+  name: z.string().refine((name) => !name.includes("\0")),
+});
 
 export async function getSpace(database: Database, property: PropertyRow, spaceId: string): Promise<Space> {
   const row = await getSpaceRow(database, property.id, spaceId);

@@ -35,10 +35,24 @@ describe("POST /spaces", () => {
     expect(await listSpaceNames(hotel)).toEqual(["101"]);
   });
 
-  it("compares names ignoring case", async ({ hotel }) => {
-    await postRoom(hotel, "Étoile");
+  it.for([
+    ["Étoile", "étoile"],
+    ["Étoile", "E\u0301toile"],
+    ["Captain's suite", "Captain’s suite"],
+    ["B-12", "B–12"],
+    ["B-12", "Ｂ－１２"],
+  ])("treats %s and %s as one name", async ([existingName, name], { hotel }) => {
+    await postRoom(hotel, existingName);
 
-    expect(await postRoom(hotel, "étoile")).toMatchObject({ status: 409, data: { details: { names: ["Étoile"] } } });
+    expect(await postRoom(hotel, name)).toMatchObject({ status: 409, data: { details: { names: [existingName] } } });
+  });
+
+  it.for([
+    [{ kind: "common" }, false],
+    [{ kind: "common", isDefaultKeycodeSpace: true }, true],
+    [{ kind: "room", isDefaultKeycodeSpace: true }, false],
+  ])("for %j stores isDefaultKeycodeSpace as %s", async ([body, isDefaultKeycodeSpace], { hotel }) => {
+    expect(await createTestSpace(hotel, { name: "Garden", ...body })).toMatchObject({ isDefaultKeycodeSpace });
   });
 
   it("returns 422 for a descending range", async ({ hotel }) => {
@@ -61,6 +75,15 @@ describe("GET /spaces", () => {
       "101",
       "1st lounge",
     ]);
+  });
+
+  it("continues after a stored name that is not normalized", async ({ backend, hotel }) => {
+    await backend.context.pool.query("UPDATE spaces SET name = '１０１' WHERE id = $1", [hotel.room.id]);
+    await postRoom(hotel, "102");
+
+    const firstPage = await hotel.client.get("/spaces", { params: { limit: 1 } });
+
+    expect(await listSpaceNames(hotel, { cursor: firstPage.data.nextCursor })).toEqual(["102"]);
   });
 
   it("names the guest in house rather than the next arrival", async ({ hotel }) => {

@@ -18,21 +18,39 @@ describe("normalizePhoneNumber", () => {
     "(07700) 900.142",
     "+44 7700–900142",
     "tel:+447700900142",
+    "[+44] 7700 900142",
+    "'+447700900142",
+    "+0044 7700 900142",
+    "+44 7700 900142,",
+    "０７７００ ９００１４２",
   ])("converts %s to E.164", (text) => {
     expect(normalizePhoneNumber(text, "GB")).toBe("+447700900142");
   });
 
-  it("accepts the 00 prefix in a country that dials 011", () => {
-    expect(normalizePhoneNumber("0044 7700 900142", "US")).toBe("+447700900142");
+  it.each([
+    ["0044 7700 900142", "US"],
+    ["＋４４ ７７００ ９００１４２", "US"],
+    ["٠٠٤٤٧٧٠٠٩٠٠١٤٢", "US"],
+    ["011 44 7700 900142", "US"],
+    ["0011 44 7700 900142", "AU"],
+  ])("reads the international prefix of %s at a property in %s", (text, countryCode) => {
+    expect(normalizePhoneNumber(text, countryCode)).toBe("+447700900142");
   });
 
-  it.each(["12", "call me", "+44 77"])("rejects %s", (text) => {
-    expect(() => normalizePhoneNumber(text, "GB")).toThrow("not a possible number");
-  });
-
-  it("asks for the country code when the property has none", () => {
-    expect(() => normalizePhoneNumber("07700 900142", null)).toThrow(
-      expect.objectContaining({ extras: { fields: { guestPhone: expect.stringContaining("country code") } } }),
+  it.each([
+    ["12", "GB", "isn't a complete phone number"],
+    ["+44 77", "GB", "isn't a complete phone number"],
+    ["+44 7700 90014222", "GB", "too many digits"],
+    ["07700 900142 / 07700 900143", "GB", "too many digits"],
+    ["+44 7700 9001", "GB", "a digit too many or too few"],
+    ["Mobile: 07700 900142", "GB", "without letters or symbols"],
+    ["📞 07700 900142", "GB", "without letters or symbols"],
+    ["+44 77OO 900142", "GB", "without letters or symbols"],
+    ["+999 7700 900142", "GB", "country code"],
+    ["07700 900142", null, "country code"],
+  ])("rejects %s for countryCode %s with its cause", (text, countryCode, expectedText) => {
+    expect(() => normalizePhoneNumber(text, countryCode)).toThrow(
+      expect.objectContaining({ extras: { fields: { guestPhone: expect.stringContaining(expectedText) } } }),
     );
   });
 });

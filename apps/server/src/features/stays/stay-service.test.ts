@@ -111,6 +111,23 @@ describe("GET /stays", () => {
     },
   );
 
+  it.for([
+    "O'Neill",
+    "o’neill",
+    "Anne–Zoe\u0308",
+    "\u200eanne\u00a0o'neill\r\n",
+    "２０４",
+    "０７７００ ９００５５５",
+    "tel:+447700900555",
+    "\u202a+44 7700\u2011900555\u202c",
+  ])("finds the stay for the pasted search %j", async (search, { hotel }) => {
+    const room = await createTestSpace(hotel, { name: "204" });
+    await createTestStay(hotel, { roomId: room.id, guestName: "Anne-Zoë O’Neill", guestPhone: "+447700900555" });
+    await createTestStay(hotel);
+
+    expect(await listGuestNames(hotel, { search })).toEqual(["Anne-Zoë O’Neill"]);
+  });
+
   it.for(["%", "_", "\\"])("treats %j in a search as text", async (search, { hotel }) => {
     await createTestStay(hotel);
 
