@@ -105,6 +105,18 @@ describe("decline", () => {
     expect(backend.smsInbox.messages.find(({ to }) => to === stay.guestPhone)?.body).toContain("Fully booked");
   });
 
+  it("sends a pasted reason as one line of its own", async ({ hotel, backend }) => {
+    const stay = await createArrivingStay(hotel, 3, { guestPhone: "+447700900603" });
+    const request = await createTestEarlyRequest(hotel, stay);
+
+    await sendEarlyDecision(hotel, request, { status: "declined", reason: "\u200eWe’re\u00a0full.\r\nSorry! 🙏" });
+
+    await waitForMessageResults(hotel, stay);
+    expect(backend.smsInbox.messages.find(({ to }) => to === stay.guestPhone)?.body).toContain(
+      "\nReason: We’re full. Sorry! 🙏\n",
+    );
+  });
+
   it.for([undefined, "  "])("returns 422 when reason is %j", async (reason, { hotel }) => {
     const request = await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 3));
 

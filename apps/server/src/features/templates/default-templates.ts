@@ -32,22 +32,23 @@ export const DEFAULT_TEMPLATES: Record<TemplateEvent, Record<MessageChannel, Tem
   early_approved: {
     sms: {
       subject: null,
-      body: "Good news, {guest_name}: {room} at {property} is yours from {valid_from}. See you soon!",
+      body: "Good news, {guest_name}: {room} at {property} is yours from {valid_from}. If you have a door code, it stays the same and opens {room}.",
     },
     email: createEmailText(
       "Your early check-in at {property} is confirmed",
-      "Good news: {room} is yours from {valid_from}.",
+      "Good news: {room} is yours from {valid_from}. If you have a door code, it stays the same and opens {room}.",
       "We look forward to welcoming you to {property}. Your guest page has the details:",
     ),
   },
   early_declined: {
     sms: {
       subject: null,
-      body: "Sorry, {guest_name}, {property} can't offer an early check-in ({reason}). Your room is ready from {valid_from}.",
+      body: "Sorry, {guest_name}, {property} can't offer an early check-in. Your room is ready from {valid_from}.\nReason: {reason}",
     },
     email: createEmailText(
       "About your early check-in at {property}",
-      "We are sorry that we can't offer an early check-in this time ({reason}).",
+      "We are sorry that we can't offer an early check-in this time.",
+      "Reason: {reason}",
       "Your room is ready from {valid_from}. Your guest page has the details:",
     ),
   },
