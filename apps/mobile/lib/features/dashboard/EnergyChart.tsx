@@ -4,11 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACING, useTheme, type ColorName } from "@/lib/theme";
 import { formatDate, parseLocalTime } from "@/lib/time";
 import { Column, Row, Text } from "@/lib/ui";
-import { formatKwh } from "./dashboard-text";
+import { formatKwh, formatKwhValue } from "./dashboard-text";
 
 const PLOT_HEIGHT = 96;
-/** Seven columns leave little width for large text. Screen readers get each day's full description. */
-const LABEL_PROPS = { align: "center", maxFontSizeMultiplier: 1.2, numberOfLines: 1 } as const;
+/** Seven columns leave little width for large text or long figures. Screen readers get each day's full description. */
+const LABEL_PROPS = {
+  align: "center",
+  maxFontSizeMultiplier: 1.2,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+} as const;
 
 const SERIES = {
   actual: { label: "Used", fill: "success", border: "success" },
@@ -72,7 +77,7 @@ function DayColumn({ reading, maxKwh }: { reading: EnergyReading; maxKwh: number
         )}
       </View>
       <Text variant="tabStrong" isTabular {...LABEL_PROPS}>
-        {reading.kwhActual?.toFixed(maxKwh < 100 ? 1 : 0) ?? "–"}
+        {reading.kwhActual === null ? "–" : formatKwhValue(reading.kwhActual)}
       </Text>
       <Text variant="tab" color="muted" {...LABEL_PROPS}>
         {parseLocalTime(reading.date).format("ddd")}

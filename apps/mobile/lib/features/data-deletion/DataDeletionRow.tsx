@@ -24,7 +24,7 @@ export function DataDeletionRow(): ReactElement {
           tone="warning"
           title="Deletion requested"
           subtitle="Waiting for an admin"
-          control={
+          trailing={
             <Button
               variant="text"
               label="Withdraw"

@@ -1,13 +1,26 @@
 import type { Device } from "@innlatch/contracts";
 import { isBatteryLow, isSignalWeak } from "@innlatch/domain";
 import type { ReactElement } from "react";
-import type { ColorName } from "@/lib/theme";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SPACING, type ColorName } from "@/lib/theme";
 import { Card, Column, Row, Text } from "@/lib/ui";
 import { DEVICE_TYPE_LABELS, formatSignalStrength } from "./device-appearance";
 
-function Reading({ label, value, color }: { label: string; value: string | null; color?: ColorName }): ReactElement {
+/** The widths of the longest words at normal text size. The readings wrap onto more lines before a word breaks. */
+const MIN_READING_WIDTH = 80;
+const MIN_TYPE_WIDTH = 100;
+
+interface ReadingProps {
+  label: string;
+  value: string | null;
+  color?: ColorName;
+  minWidth?: number;
+}
+
+function Reading({ label, value, color, minWidth = MIN_READING_WIDTH }: ReadingProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column accessible gap="none" isFlexible>
+    <Column accessible gap="none" style={[styles.reading, { flexBasis: minWidth * fontScale }]}>
       <Text variant="bodyStrong" color={value === null ? "muted" : color} align="center">
         {value ?? "Unknown"}
       </Text>
@@ -25,8 +38,8 @@ export function DeviceReadings({ device }: { device: Device }): ReactElement {
   const signalLabel = isWeak ? "Weak signal" : "Signal";
   return (
     <Card>
-      <Row gap="none" align="flex-start">
-        {type !== "lock" && <Reading label="Type" value={DEVICE_TYPE_LABELS[type]} />}
+      <Row gap="none" align="flex-start" isWrapping style={styles.readings}>
+        {type !== "lock" && <Reading label="Type" value={DEVICE_TYPE_LABELS[type]} minWidth={MIN_TYPE_WIDTH} />}
         {(type === "lock" || batteryPct !== null) && (
           <Reading
             label={isLow ? "Low battery" : "Battery"}
@@ -49,3 +62,8 @@ export function DeviceReadings({ device }: { device: Device }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  readings: { rowGap: SPACING.gap },
+  reading: { flexGrow: 1 },
+});

@@ -2,9 +2,9 @@ import type { Device } from "@innlatch/contracts";
 import { formatDeviceName, isBatteryLow, isSignalWeak } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING, type ColorName } from "@/lib/theme";
+import { SPACING, TYPOGRAPHY, type ColorName } from "@/lib/theme";
 import { formatTimeAgo, useHotelNow } from "@/lib/time";
-import { Card, Icon, IconBadge, Row, Text, useIsNarrow, type IconName } from "@/lib/ui";
+import { Card, Column, Icon, IconBadge, Row, SkeletonShape, Text, useIsNarrow, type IconName } from "@/lib/ui";
 import { formatSignalStrength, getDeviceAppearance } from "./device-appearance";
 import { openDevice } from "./device-navigation";
 
@@ -72,10 +72,30 @@ export function DeviceTile({ device, isFullWidth }: { device: Device; isFullWidt
   );
 }
 
+export function DeviceTileSkeleton(): ReactElement {
+  const isStacked = useIsNarrow();
+  return (
+    <Card variant="tile" gap="sm">
+      <View style={isStacked ? styles.stackedSummary : styles.summary}>
+        <SkeletonShape shape="badge" />
+        <Column gap="none" justify="space-around" style={styles.textsSkeleton}>
+          <SkeletonShape />
+          <SkeletonShape width="65%" />
+        </Column>
+      </View>
+      <Column justify="center" style={styles.readingsSkeleton}>
+        <SkeletonShape width="70%" />
+      </Column>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { justifyContent: "space-between", paddingRight: SPACING.xs },
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm + SPACING.xxs },
   stackedSummary: { alignItems: "flex-start", gap: SPACING.sm },
   texts: { flexShrink: 1, maxWidth: "100%" },
   readings: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  textsSkeleton: { width: "55%", height: TYPOGRAPHY.bodyStrong.lineHeight + TYPOGRAPHY.caption.lineHeight },
+  readingsSkeleton: { height: TYPOGRAPHY.caption.lineHeight },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TileRow } from "@/lib/ui";
 import type { DeviceGridRow } from "./device-grid-rows";
-import { DeviceTile } from "./DeviceTile";
+import { DeviceTile, DeviceTileSkeleton } from "./DeviceTile";
 
 export function DeviceTileRow({ row: { first, second, isFirstOfSpace } }: { row: DeviceGridRow }): ReactElement {
   // A space's only tile takes the full width, or a list of locks would have an empty second column.
@@ -17,6 +17,15 @@ export function DeviceTileRow({ row: { first, second, isFirstOfSpace } }: { row:
     <TileRow>
       <DeviceTile device={first} />
       {second ? <DeviceTile device={second} /> : <View />}
+    </TileRow>
+  );
+}
+
+export function DeviceTileRowSkeleton(): ReactElement {
+  return (
+    <TileRow>
+      <DeviceTileSkeleton />
+      <DeviceTileSkeleton />
     </TileRow>
   );
 }

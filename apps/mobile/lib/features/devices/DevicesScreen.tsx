@@ -15,26 +15,22 @@ import {
   QueryList,
   SearchField,
   SectionHeader,
-  SkeletonCard,
   SkeletonShape,
   TabScreen,
-  TileRow,
   useDebouncedValue,
 } from "@/lib/ui";
 import { createDeviceGridRows } from "./device-grid-rows";
 import { openNewDevice } from "./device-navigation";
 import { defineDevicesQuery } from "./device-queries";
 import { DeviceFilterChips } from "./DeviceFilterChips";
-import { DeviceTileRow } from "./DeviceTileRow";
+import { DeviceTileRow, DeviceTileRowSkeleton } from "./DeviceTileRow";
 import { NoDevicesState } from "./NoDevicesState";
 
-const SKELETON = [1, 2, 3].map((key) => (
+const SKELETON = [1, 2].map((key) => (
   <Fragment key={key}>
     <SkeletonShape shape="title" width="40%" />
-    <TileRow>
-      <SkeletonCard variant="tile" />
-      <SkeletonCard variant="tile" />
-    </TileRow>
+    <DeviceTileRowSkeleton />
+    <DeviceTileRowSkeleton />
   </Fragment>
 ));
 

@@ -1,10 +1,12 @@
 import type { CommandBody } from "@innlatch/contracts";
 import { useState, type ReactElement } from "react";
-import { Button, Column, Text, TileRow } from "@/lib/ui";
+import { Column, Text } from "@/lib/ui";
 import { RELOCK_NOTE } from "./command-text";
+import { CommandButtons } from "./CommandButtons";
 import { CommandNotice } from "./CommandNotice";
 import { DeviceStateCard } from "./DeviceStateCard";
 import type { DeviceControlProps } from "./DeviceStatusCaption";
+import { listToggleActions } from "./toggle-actions";
 import { UnlockReasonSheet } from "./UnlockReasonSheet";
 import { useDeviceCommand } from "./use-device-command";
 
@@ -13,10 +15,9 @@ export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactE
   // A stay id rather than a flag, so that a sheet closed by a check-out does not reopen for the next occupant.
   const [reasonStayId, setReasonStayId] = useState<string | null>(null);
   const occupant = device.currentStay?.status === "in_house" ? device.currentStay : null;
-  // The bolt's position is unknown after a jam, so both actions are offered.
-  const isLocked = device.state.isJammed ? undefined : device.state.isLocked;
+  const canUnlock = listToggleActions(device).includes("unlock");
   // The gateway relocks only after a remote unlock, not after a keypad entry or a manual turn.
-  const hasRelockNote = device.spaceKind === "room" && (isLocked !== false || command.body?.action === "unlock");
+  const hasRelockNote = device.spaceKind === "room" && (canUnlock || command.body?.action === "unlock");
 
   function requestCommand(body: CommandBody): void {
     if (body.action === "unlock" && occupant !== null && body.params?.reason === undefined) {
@@ -30,26 +31,7 @@ export function LockControl({ device, updatedAtMs }: DeviceControlProps): ReactE
     <>
       <DeviceStateCard device={device} updatedAtMs={updatedAtMs} command={command}>
         <Column gap="sm">
-          <TileRow gap="sm">
-            {isLocked !== false && (
-              <Button
-                label="Unlock"
-                icon="lock-open-outline"
-                isWrite
-                isLoading={command.isPending}
-                onPress={() => requestCommand({ action: "unlock" })}
-              />
-            )}
-            {isLocked !== true && (
-              <Button
-                label="Lock"
-                icon="lock-closed-outline"
-                isWrite
-                isLoading={command.isPending}
-                onPress={() => requestCommand({ action: "lock" })}
-              />
-            )}
-          </TileRow>
+          <CommandButtons device={device} command={command} onPress={requestCommand} />
           {hasRelockNote && (
             <Text variant="caption" color="muted" align="center">
               {RELOCK_NOTE}

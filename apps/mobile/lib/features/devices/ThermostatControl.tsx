@@ -9,6 +9,8 @@ import { useDeviceCommand } from "./use-device-command";
 
 /** Where the knob starts when the thermostat has not reported a setpoint. */
 const INITIAL_TEMPERATURE_C = 21;
+/** The dial has a fixed size, so larger text would overlap its arc. */
+const LABEL_PROPS = { color: "muted", maxFontSizeMultiplier: 1.4 } as const;
 
 export function ThermostatControl({ device, updatedAtMs }: DeviceControlProps): ReactElement {
   const command = useDeviceCommand(device.id);
@@ -36,20 +38,20 @@ export function ThermostatControl({ device, updatedAtMs }: DeviceControlProps): 
       <Card>
         <Column align="center">
           <ThermostatDial temperatureC={dialC} isDisabled={isDisabled} onChange={changeDraft}>
-            <Text variant="overline" color="muted">
+            <Text variant="overline" {...LABEL_PROPS}>
               {requestedC === undefined ? "Set to" : "Change to"}
             </Text>
             <Text role="status" accessibilityLiveRegion="polite" variant="display" isTabular>
               {displayedC ?? "–"}°
             </Text>
             {ambientTemperatureC !== undefined && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" {...LABEL_PROPS}>
                 Room is {ambientTemperatureC} °C
               </Text>
             )}
           </ThermostatDial>
           <Row gap="gutter">
-            <Text aria-hidden variant="caption" color="muted">
+            <Text aria-hidden variant="caption" {...LABEL_PROPS}>
               {MIN_TEMPERATURE_C}°
             </Text>
             <IconButton
@@ -68,7 +70,7 @@ export function ThermostatControl({ device, updatedAtMs }: DeviceControlProps): 
               isDisabled={isDisabled || dialC >= MAX_TEMPERATURE_C}
               onPress={() => changeDraft(clampTemperature(Math.floor(dialC) + 1))}
             />
-            <Text aria-hidden variant="caption" color="muted">
+            <Text aria-hidden variant="caption" {...LABEL_PROPS}>
               {MAX_TEMPERATURE_C}°
             </Text>
           </Row>

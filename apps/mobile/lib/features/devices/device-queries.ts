@@ -5,14 +5,16 @@ import {
   definePagedQuery,
   defineQuery,
   findCachedListItem,
-  useApiQuery,
   type PagedQueryDefinition,
   type QueryDefinition,
   type QueryDependency,
 } from "@/lib/api";
+import { useDetailQuery } from "./use-detail-query";
 
 /** Large enough that the first page, which is the one kept for offline use, holds a small hotel. */
 const DEVICE_PAGE_SIZE = 120;
+
+const DEVICE_READ_DEPENDENCIES: readonly QueryDependency[] = ["devices", "stays", "keycodes"];
 
 /** What adding, changing or deleting a device or a space can alter. */
 export const DEVICE_WRITE_DEPENDENCIES: readonly QueryDependency[] = [
@@ -27,7 +29,7 @@ export function defineDevicesQuery(params: Partial<DeviceListQuery>): PagedQuery
   return definePagedQuery({
     path: "/devices",
     params: { limit: DEVICE_PAGE_SIZE, ...params },
-    dependsOn: ["devices", "stays", "keycodes"],
+    dependsOn: DEVICE_READ_DEPENDENCIES,
     isPersisted: !params.search,
   });
 }
@@ -38,11 +40,8 @@ export function defineDiscoveredDevicesQuery(): QueryDefinition<DiscoveredDevice
 
 /** Starts from the device's tile in a cached list. */
 export function useDevice(deviceId: string): UseQueryResult<Device> {
-  const cached = findCachedListItem<Device>("/devices", (device) => device.id === deviceId);
-  return useApiQuery({
-    ...defineQuery<Device>({ path: `/devices/${deviceId}`, dependsOn: ["devices", "stays", "keycodes"] }),
-    initialData: cached?.item,
-    initialDataUpdatedAt: cached?.updatedAt,
-    refetchOnMount: "always",
-  });
+  return useDetailQuery(
+    defineQuery<Device>({ path: `/devices/${deviceId}`, dependsOn: DEVICE_READ_DEPENDENCIES }),
+    findCachedListItem<Device>("/devices", (device) => device.id === deviceId),
+  );
 }

@@ -1,4 +1,5 @@
 import type { PairingToken } from "@innlatch/contracts";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
 import { apiClient, useApiMutation, useApiQuery } from "@/lib/api";
 import { openNewDevice } from "@/lib/features/devices/device-navigation";
@@ -49,7 +50,7 @@ function OutageEffects(): ReactElement {
   );
 }
 
-function GatewayActions({ onReplace }: { onReplace: () => void }): ReactElement {
+function GatewayActions({ isReplacing, onReplace }: { isReplacing: boolean; onReplace: () => void }): ReactElement {
   const { data: newDevices } = useApiQuery(defineDiscoveredDevicesQuery());
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
 
@@ -75,8 +76,9 @@ function GatewayActions({ onReplace }: { onReplace: () => void }): ReactElement 
         <MenuRow
           icon="swap-horizontal-outline"
           title="Replace gateway"
-          subtitle="Pair another computer"
+          subtitle={isReplacing ? "Getting a pairing code…" : "Pair another computer"}
           isWrite
+          isDisabled={isReplacing}
           onPress={() => setIsConfirmationOpen(true)}
         />
       </RowGroup>
@@ -88,6 +90,18 @@ function GatewayActions({ onReplace }: { onReplace: () => void }): ReactElement 
         confirm={{ label: "Get a pairing code", onPress: confirmReplacement }}
       />
     </>
+  );
+}
+
+/** A step inside the Gateway route. Back, Android's back button and the iOS swipe all end the step, not the route. */
+function PairingScreen({ pairing, onBack }: { pairing: PairingToken; onBack: () => void }): ReactElement {
+  usePreventRemove(true, onBack);
+  return (
+    <StackScreen title="Pair gateway" onBack={onBack}>
+      <ScrollContent>
+        <PairingInstructions pairing={pairing} />
+      </ScrollContent>
+    </StackScreen>
   );
 }
 
@@ -105,13 +119,7 @@ export function GatewayScreen(): ReactElement {
   const unusedToken = tokenRequest.variables === property.gatewayId ? tokenRequest.data : undefined;
   const hasTokenExpired = unusedToken !== undefined && !isBefore(now, unusedToken.expiresAt);
   if (unusedToken !== undefined && !hasTokenExpired) {
-    return (
-      <StackScreen title="Pair gateway" onBack={tokenRequest.reset}>
-        <ScrollContent>
-          <PairingInstructions pairing={unusedToken} />
-        </ScrollContent>
-      </StackScreen>
-    );
+    return <PairingScreen pairing={unusedToken} onBack={tokenRequest.reset} />;
   }
 
   const isPaired = property.gatewayId !== null;
@@ -127,7 +135,7 @@ export function GatewayScreen(): ReactElement {
         {hasTokenExpired && <InlineNotice tone="warning" message="The pairing code expired before it was used." />}
         <GatewayStatusCard property={property} />
         {!property.isGatewayConnected && property.gatewayLastSeenAt !== null && <OutageEffects />}
-        {isAdmin && isPaired && <GatewayActions onReplace={requestToken} />}
+        {isAdmin && isPaired && <GatewayActions isReplacing={tokenRequest.isPending} onReplace={requestToken} />}
       </ScrollContent>
     </StackScreen>
   );

@@ -2,13 +2,14 @@ import type { PairingToken } from "@innlatch/contracts";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { formatTime } from "@/lib/time";
-import { Button, Card, Column, HeroCard, Row, SectionHeader, showToast, Spinner, Text } from "@/lib/ui";
+import { Button, Card, Column, HeroCard, Row, SectionHeader, showToast, Spinner, Text, useIsNarrow } from "@/lib/ui";
 
 export function PairingInstructions({
   pairing: { token, serverUrl, expiresAt },
 }: {
   pairing: PairingToken;
 }): ReactElement {
+  const isNarrow = useIsNarrow();
   // Each option has its own line, because text wrapping can break between its two hyphens.
   const commandParts = [`pair --server ${serverUrl}`, `--token ${token}`];
 
@@ -23,7 +24,13 @@ export function PairingInstructions({
         <Text variant="overline" color="onHeroMuted">
           Pairing code
         </Text>
-        <Text selectable variant="subtitle" color="brass">
+        <Text
+          selectable
+          variant={isNarrow ? "labelStrong" : "section"}
+          color="brass"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {token}
         </Text>
         <Text variant="caption" color="onHeroMuted">
@@ -48,7 +55,7 @@ export function PairingInstructions({
           onPress={copyCommandArguments}
         />
       </Card>
-      <Row justify="center">
+      <Row justify="center" isWrapping>
         <Spinner />
         <Text variant="caption" color="muted">
           Waiting for the gateway

@@ -2,14 +2,14 @@ import { formatDeviceName, formatRoomName, formatSpaceName } from "@innlatch/dom
 import type { ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { getDeviceIcon } from "@/lib/features/devices/device-appearance";
+import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
 import { getSpaceIcon } from "@/lib/features/spaces/space-icon";
+import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
+import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 import { ROLE_LABELS } from "@/lib/session";
 import { joinPhrases } from "@/lib/text";
 import { formatDateRange } from "@/lib/time";
 import { useOptionSearch } from "@/lib/ui";
-import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
-import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
-import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 import { FilterOptionSheet, type FilterOption, type FilterSheetProps } from "./FilterOptionSheet";
 import { defineActorsQuery } from "./operation-queries";
 

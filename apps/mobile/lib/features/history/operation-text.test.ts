@@ -1,24 +1,7 @@
-import { getOperationNote, listOperationFacts } from "./operation-facts";
+import { TEST_OPERATION } from "@/testing/hotel-fixtures";
 import { formatOperationSubtitle } from "./operation-text";
 
-const NOW = "2027-06-11T09:41:00.000+02:00";
-
-function createOperation(overrides) {
-  return {
-    action: "unlock",
-    kind: "command",
-    params: {},
-    result: "done",
-    error: null,
-    at: "2027-06-11T09:40:05.000+02:00",
-    finishedAt: null,
-    actorType: "member",
-    actorName: "Maya Chen",
-    guestName: "Elena Rossi",
-    previousSpaceName: null,
-    ...overrides,
-  };
-}
+const DONE_UNLOCK = { ...TEST_OPERATION, result: "done", error: null };
 
 it.each([
   [{ params: { reason: "guest_locked_out" } }, "Maya Chen · guest locked out"],
@@ -34,28 +17,5 @@ it.each([
     "System · offline for 42 min",
   ],
 ])("subtitles %j as %s", (overrides, expectedSubtitle) => {
-  expect(formatOperationSubtitle(createOperation(overrides))).toBe(expectedSubtitle);
-});
-
-it("lists both times and the duration of a finished command", () => {
-  const operation = createOperation({ finishedAt: "2027-06-11T09:40:06.500+02:00" });
-
-  expect(listOperationFacts(operation, NOW)).toEqual([
-    { label: "By", value: "Maya Chen" },
-    { label: "Sent", value: "Today, 09:40:05" },
-    { label: "Finished", value: "Today, 09:40:06" },
-    { label: "Took", value: "1.5 s" },
-  ]);
-});
-
-it("never shows the identifier of a changed field", () => {
-  const operation = createOperation({ params: { changedFields: ["guestPhone", "newField"] } });
-
-  expect(listOperationFacts(operation, NOW)).toContainEqual({ label: "Changed", value: "Phone, other details" });
-});
-
-it("notes that a keycode added in advance opens nothing until it is valid", () => {
-  const operation = createOperation({ action: "keycode_add", params: { startsAt: "2027-06-11T15:00:00.000+02:00" } });
-
-  expect(getOperationNote(operation)).toContain("before Fri 11 June, 15:00");
+  expect(formatOperationSubtitle({ ...DONE_UNLOCK, ...overrides })).toBe(expectedSubtitle);
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useIsAdmin } from "@/lib/session";
 import { formatCount } from "@/lib/text";
 import { SPACING } from "@/lib/theme";
-import { Column, ListRow, MenuRow, ProgressBar, RowGroup, SectionHeader, Text, type IconName } from "@/lib/ui";
+import { Column, ListRow, MenuRow, ProgressBar, RowGroup, SectionHeader, type IconName } from "@/lib/ui";
 
 interface SetupChecklistProps {
   roomCount: number;
@@ -72,14 +72,7 @@ export function SetupChecklist(props: SetupChecklistProps): ReactElement | null 
   return (
     <RowGroup label="Finish setting up">
       <Column style={styles.header}>
-        <SectionHeader
-          title="Finish setting up"
-          trailing={
-            <Text variant="captionStrong" color="primary" isTabular>
-              {doneCount} of {steps.length} done
-            </Text>
-          }
-        />
+        <SectionHeader title="Finish setting up" detail={`${doneCount} of ${steps.length} done`} />
         <ProgressBar label="Setup progress" progress={doneCount / steps.length} />
       </Column>
       {steps.map((step) =>

@@ -34,7 +34,7 @@ const spaceFormSchema = createSpaceBodySchema.extend({
 
 function formatRangeHint(roomNames: string[]): string {
   if (roomNames.length < 2) {
-    return "One room, or several at once: 101-120, 201-220";
+    return "One room, or a whole floor at once, like 101-120";
   }
   const shownNames = roomNames.length > 4 ? [...roomNames.slice(0, 2), "…", ...roomNames.slice(-1)] : roomNames;
   return `Adds ${roomNames.length} rooms: ${shownNames.join(", ")}`;
@@ -81,6 +81,7 @@ export function SpaceForm({ space, initialKind = "room" }: { space?: Space; init
       errorMessage={formState.errors.root?.message}
       submit={{
         label: space ? "Save" : `Add ${additionSubject}`,
+        isDisabled: space !== undefined && !formState.isDirty,
         onPress: form.handleSubmit((body) => mutation.mutate(body)),
       }}
     >

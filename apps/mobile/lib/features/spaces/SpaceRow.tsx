@@ -5,7 +5,7 @@ import { useHotelNow } from "@/lib/time";
 import { ListRow, MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
 import { getSpaceIcon } from "./space-icon";
 import { openSpace } from "./space-navigation";
-import { formatDeviceSummary, formatOccupancy, getOccupancyPill } from "./space-text";
+import { DEFAULT_KEYCODE_SPACE_NOTE, formatDeviceSummary, formatOccupancy, getOccupancyPill } from "./space-text";
 
 export function SpaceRow({ space }: { space: Space }): ReactElement {
   const now = useHotelNow();
@@ -27,7 +27,7 @@ export function SpaceRow({ space }: { space: Space }): ReactElement {
     <MenuRow
       {...rowProps}
       icon={getSpaceIcon(space)}
-      trailing={space.isDefaultKeycodeSpace && <StatusPill label="Preselected" tone="primary" />}
+      details={space.isDefaultKeycodeSpace ? [DEFAULT_KEYCODE_SPACE_NOTE] : []}
     />
   );
 }

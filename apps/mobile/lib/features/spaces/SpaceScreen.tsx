@@ -6,7 +6,7 @@ import { usePagedQuery } from "@/lib/api";
 import { createDeviceGridRows } from "@/lib/features/devices/device-grid-rows";
 import { openNewDevice } from "@/lib/features/devices/device-navigation";
 import { defineDevicesQuery } from "@/lib/features/devices/device-queries";
-import { DeviceTileRow } from "@/lib/features/devices/DeviceTileRow";
+import { DeviceTileRow, DeviceTileRowSkeleton } from "@/lib/features/devices/DeviceTileRow";
 import { NoDevicesState } from "@/lib/features/devices/NoDevicesState";
 import { openHistory } from "@/lib/features/history/history-navigation";
 import { openStay } from "@/lib/features/stays/stay-navigation";
@@ -31,7 +31,7 @@ import {
 } from "@/lib/ui";
 import { DeleteSpaceSheet } from "./DeleteSpaceSheet";
 import { useSpace } from "./space-queries";
-import { formatOccupancy, getOccupancyPill, SPACE_NOUNS } from "./space-text";
+import { DEFAULT_KEYCODE_SPACE_NOTE, formatOccupancy, getOccupancyPill, SPACE_NOUNS } from "./space-text";
 
 const SKELETON = (
   <>
@@ -57,7 +57,7 @@ function SpaceHero({ space }: { space: Space }): ReactElement {
         </Text>
         {space.isDefaultKeycodeSpace && (
           <Text variant="caption" color="onHeroMuted">
-            Preselected on every new keycode
+            {DEFAULT_KEYCODE_SPACE_NOTE}
           </Text>
         )}
       </Column>
@@ -83,7 +83,7 @@ function SpaceDevices({ spaceId }: { spaceId: string }): ReactElement {
         title="Devices"
         action={canAddMore ? { label: "Add device", isWrite: true, onPress: () => openNewDevice(spaceId) } : undefined}
       />
-      <QueryContent query={query} isCompact>
+      <QueryContent query={query} skeleton={<DeviceTileRowSkeleton />} isCompact>
         {({ items }) =>
           items.length === 0 ? (
             <NoDevicesState spaceId={spaceId} />

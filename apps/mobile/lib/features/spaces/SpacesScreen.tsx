@@ -13,6 +13,7 @@ import { SPACE_NOUNS } from "./space-text";
 import { SpaceRow } from "./SpaceRow";
 
 const KIND_LABELS: Record<SpaceKind, string> = { room: "Rooms", common: "Common areas" };
+const KIND_OPTIONS = SPACE_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
 const MIN_SEARCHABLE_SPACE_COUNT = 12;
 
 function getFloorTitle({ floor }: Space): string {
@@ -21,6 +22,27 @@ function getFloorTitle({ floor }: Space): string {
 
 function compareFloors(first: Space, second: Space): number {
   return (first.floor ?? Number.MAX_SAFE_INTEGER) - (second.floor ?? Number.MAX_SAFE_INTEGER);
+}
+
+interface SpaceGroups {
+  items: Space[];
+  getGroupTitle?: (space: Space) => string;
+}
+
+function groupSpacesOfKind(spaces: readonly Space[], kind: SpaceKind): SpaceGroups {
+  const items = spaces.filter((space) => space.kind === kind);
+  const hasFloors = kind === "room" && items.some((space) => space.floor !== null);
+  return hasFloors ? { items: items.sort(compareFloors), getGroupTitle: getFloorTitle } : { items };
+}
+
+/** A search covers both kinds, whichever one is selected. */
+function groupSearchMatches(spaces: readonly Space[], search: string): SpaceGroups {
+  return {
+    items: spaces.filter((space) =>
+      matchesSearch(`${formatSpaceName(space)} ${space.currentStay?.guestName ?? ""}`, search),
+    ),
+    getGroupTitle: (space) => KIND_LABELS[space.kind],
+  };
 }
 
 /** Leads from Rooms setup to the next step while the property has no device. */
@@ -39,13 +61,8 @@ export function SpacesScreen(): ReactElement {
   const [search, setSearch] = useState("");
 
   const allSpaces = query.data ?? [];
-  const spaces = allSpaces.filter(
-    (space) =>
-      space.kind === kind && matchesSearch(`${formatSpaceName(space)} ${space.currentStay?.guestName ?? ""}`, search),
-  );
-  const isGroupedByFloor = kind === "room" && spaces.some((space) => space.floor !== null);
+  const isSearching = search !== "";
   const isInSetup = isAdmin && allSpaces.length > 0 && allSpaces.every((space) => space.deviceCount === 0);
-  const kindOptions = SPACE_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
 
   return (
     <StackScreen
@@ -57,7 +74,7 @@ export function SpacesScreen(): ReactElement {
       }
       toolbar={
         <>
-          {allSpaces.length >= MIN_SEARCHABLE_SPACE_COUNT && (
+          {(isSearching || allSpaces.length >= MIN_SEARCHABLE_SPACE_COUNT) && (
             <SearchField
               label="Search rooms and areas"
               placeholder="Room, area or guest"
@@ -65,19 +82,18 @@ export function SpacesScreen(): ReactElement {
               onChange={setSearch}
             />
           )}
-          <SegmentedControl label="Kind" options={kindOptions} value={kind} onChange={setKind} />
+          {!isSearching && <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />}
         </>
       }
       footer={isInSetup && <NextSetupStepButton />}
     >
       <GroupedList
-        key={kind}
+        key={isSearching ? "search" : kind}
         query={query}
-        items={isGroupedByFloor ? [...spaces].sort(compareFloors) : spaces}
+        {...(isSearching ? groupSearchMatches(allSpaces, search) : groupSpacesOfKind(allSpaces, kind))}
         getKey={(space) => space.id}
-        getGroupTitle={isGroupedByFloor ? getFloorTitle : undefined}
         renderItem={(space) => <SpaceRow space={space} />}
-        empty={search === "" ? <NoSpacesState kind={kind} /> : <NoMatchesState onClear={() => setSearch("")} />}
+        empty={isSearching ? <NoMatchesState onClear={() => setSearch("")} /> : <NoSpacesState kind={kind} />}
       />
     </StackScreen>
   );

@@ -1,6 +1,7 @@
 import type { Space } from "@innlatch/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { defineAllItemsQuery, defineQuery, queryClient, useApiQuery, type QueryDefinition } from "@/lib/api";
+import { defineAllItemsQuery, defineQuery, queryClient, type QueryDefinition } from "@/lib/api";
+import { useDetailQuery } from "@/lib/features/devices/use-detail-query";
 
 /** Rooms, then common areas, each in natural name order. */
 export function defineSpacesQuery(): QueryDefinition<Space[]> {
@@ -9,8 +10,10 @@ export function defineSpacesQuery(): QueryDefinition<Space[]> {
 
 /** Starts from the space's row in the cached list. */
 export function useSpace(spaceId: string): UseQueryResult<Space> {
-  return useApiQuery({
-    ...defineQuery<Space>({ path: `/spaces/${spaceId}`, dependsOn: ["spaces", "stays"] }),
-    placeholderData: queryClient.getQueryData<Space[]>(defineSpacesQuery().queryKey)?.find(({ id }) => id === spaceId),
-  });
+  const listState = queryClient.getQueryState<Space[]>(defineSpacesQuery().queryKey);
+  const item = listState?.data?.find(({ id }) => id === spaceId);
+  return useDetailQuery(
+    defineQuery<Space>({ path: `/spaces/${spaceId}`, dependsOn: ["spaces", "stays"] }),
+    listState && item && { item, updatedAt: listState.dataUpdatedAt },
+  );
 }

@@ -37,3 +37,5 @@ export function getOccupancyPill({ currentStay }: Space, now: string): Pill {
   const isArrivalDue = currentStay !== null && countCalendarDays(now, currentStay.checkInAt) <= 0;
   return isArrivalDue ? { label: "Arriving", tone: "warning" } : { label: "Free", tone: "success" };
 }
+
+export const DEFAULT_KEYCODE_SPACE_NOTE = "New keycodes open it by default";

@@ -37,7 +37,10 @@ export function TemplateEditor({ template }: { template: Template }): ReactEleme
   }
 
   function showDefaultText(): void {
+    const { enabled } = form.getValues();
     form.reset({ ...savedValues, ...template.defaultText }, { keepDirtyValues: false, keepErrors: false });
+    // The reset saves only the text, so a change to the switch stays unsaved.
+    form.setValue("enabled", enabled, { shouldDirty: true });
   }
 
   function renderTextField(name: "subject" | "body", label: string): ReactElement {
