@@ -60,7 +60,7 @@ function listCombinationProblems(variables: NodeJS.ProcessEnv): string[] {
       : missingNames.map((name) => `${name} must be set when ${presentName} is set`);
   });
   if (
-    variables.PUBLIC_URL?.startsWith("https:") &&
+    URL.parse(variables.PUBLIC_URL ?? "")?.protocol === "https:" &&
     !("TLS_CERT_FILE" in variables) &&
     !("TRUSTED_PROXIES" in variables)
   ) {

@@ -1,6 +1,5 @@
 import { parseArgs } from "node:util";
 import { emailSchema, INVITATION_LIFETIME_DAYS, updateProfileBodySchema } from "@innlatch/contracts";
-import type { Pool } from "pg";
 import { pino } from "pino";
 import { z } from "zod";
 import { ConfigurationError, parseCreateAdminConfiguration } from "./configuration";
@@ -8,34 +7,23 @@ import { createDatabase, createPool } from "./database/database";
 import { migrateDatabase } from "./database/migrate";
 import { createAdminAccount } from "./features/auth/admin-account";
 import { getPasswordPageUrl } from "./features/auth/password-service";
+import { getErrorText, verifyDatabaseConnection } from "./startup-checks";
 
 const USAGE = 'Usage: npm run create-admin -- --email ADDRESS [--name "FULL NAME"]';
 
 const optionsSchema = updateProfileBodySchema.partial().extend({ email: emailSchema });
 
-function getErrorText(error: unknown): string {
-  if (error instanceof z.ZodError) {
-    return error.issues.map((issue) => `--${String(issue.path[0])}: ${issue.message}`).join("\n");
-  }
-  if (error instanceof AggregateError) {
-    return error.errors.map(getErrorText).join(", ");
-  }
-  return error instanceof Error ? error.message : String(error);
+function getOptionErrorText(error: unknown): string {
+  return error instanceof z.ZodError
+    ? error.issues.map((issue) => `--${String(issue.path[0])}: ${issue.message}`).join("\n")
+    : getErrorText(error);
 }
 
 function parseOptions(): z.infer<typeof optionsSchema> {
   try {
     return optionsSchema.parse(parseArgs({ options: { email: { type: "string" }, name: { type: "string" } } }).values);
   } catch (error) {
-    throw new ConfigurationError(`${getErrorText(error)}\n${USAGE}`);
-  }
-}
-
-async function verifyConnection(pool: Pool): Promise<void> {
-  try {
-    await pool.query("SELECT 1");
-  } catch (error) {
-    throw new ConfigurationError(`Cannot connect to the database in DATABASE_URL: ${getErrorText(error)}`);
+    throw new ConfigurationError(`${getOptionErrorText(error)}\n${USAGE}`);
   }
 }
 
@@ -45,7 +33,7 @@ async function runCommand(): Promise<void> {
   const logger = pino({ level: "warn" }, process.stderr);
   const pool = createPool(DATABASE_URL, logger);
   try {
-    await verifyConnection(pool);
+    await verifyDatabaseConnection(pool);
     await migrateDatabase(pool, logger);
     const token = await createAdminAccount(createDatabase(pool), options);
     console.log(`With the server running, open this link to set the password for ${options.email}.`);

@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import { pino } from "pino";
 import { ConfigurationError, parseConfiguration, type Configuration } from "./configuration";
 import { createServer } from "./create-server";
@@ -7,6 +6,7 @@ import { migrateDatabase } from "./database/migrate";
 import { createKannelSmsSender } from "./integrations/kannel-sms-sender";
 import { createSmtpMailer } from "./integrations/smtp-mailer";
 import type { RateLimits, ServerDependencies, ServerSettings } from "./server-context";
+import { loadTlsCredentials, verifyDatabaseConnection } from "./startup-checks";
 
 const RATE_LIMITS: RateLimits = {
   perIpAddress: 6000,
@@ -17,7 +17,6 @@ const RATE_LIMITS: RateLimits = {
 };
 
 function createSettings(configuration: Configuration): ServerSettings {
-  const { TLS_CERT_FILE, TLS_KEY_FILE } = configuration;
   return {
     publicUrl: configuration.PUBLIC_URL,
     secrets: {
@@ -28,7 +27,7 @@ function createSettings(configuration: Configuration): ServerSettings {
     },
     rateLimits: RATE_LIMITS,
     trustedProxies: configuration.TRUSTED_PROXIES,
-    tls: TLS_CERT_FILE && TLS_KEY_FILE ? { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) } : null,
+    tls: loadTlsCredentials(configuration),
   };
 }
 
@@ -46,6 +45,7 @@ async function runServer(): Promise<void> {
   const settings = createSettings(configuration);
   const logger = pino({ level: configuration.LOG_LEVEL });
   const pool = createPool(configuration.DATABASE_URL, logger);
+  await verifyDatabaseConnection(pool);
   await migrateDatabase(pool, logger);
   const server = await createServer({ pool, logger, settings, ...createSenders(configuration) });
   await server.app.listen({ host: configuration.HOST, port: configuration.PORT });
