@@ -1,15 +1,14 @@
 import { idSchema, type IssuedKeycode, type MessageError } from "@innlatch/contracts";
-import { formatMessageMaskedCode, type MessageChannel } from "@innlatch/domain";
+import type { MessageChannel } from "@innlatch/domain";
 import { z } from "zod";
 import { publishEntityChange } from "../../events/property-events";
 import { attemptDelivery, DeliveryError } from "../../integrations/delivery-error";
 import type { Job } from "../../jobs/job";
 import type { ServerContext } from "../../server-context";
 import { getGuestUrl } from "../guest-link/guest-link";
-import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import { getPropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
-import { renderStayMessage, renderMessageHtml, type MessageValues } from "./message-rendering";
+import { getMaskedCode, renderMessageHtml, renderStayMessage, type MessageValues } from "./message-rendering";
 import {
   findQueuedMessageRow,
   listKeycodeMessageRows,
@@ -101,11 +100,8 @@ export const MESSAGE_DELIVERY_JOB: Job<{ messageId: string }> = {
     if (message === undefined) {
       return;
     }
-    const [keycode] = await listActiveKeycodeRows(context.database, {
-      id: message.stayId,
-      propertyId: message.propertyId,
-    });
-    const error = await transmitMessage(context, message, { code: formatMessageMaskedCode(keycode?.last2) });
+    const code = await getMaskedCode(context.database, { id: message.stayId, propertyId: message.propertyId });
+    const error = await transmitMessage(context, message, { code });
     if (error === "unavailable" && !isLastAttempt) {
       throw new DeliveryError(error, `The ${message.channel} channel is unavailable for message ${messageId}`);
     }

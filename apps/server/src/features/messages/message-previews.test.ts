@@ -3,6 +3,7 @@ import {
   createTestStay,
   disableTemplates,
   getInstantInHours,
+  updateTestTemplate,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
@@ -22,6 +23,16 @@ describe("GET /stays/:id/message-previews", () => {
     const { code } = await createTestKeycode(hotel, stay, { channels: ["sms"], ...window });
     await waitForMessageResults(hotel, stay);
     expect(data.items[0].body.replace("••••••", code)).toBe(backend.smsInbox.messages.at(-1)?.body);
+  });
+
+  it("shows the last two digits for {code} in another event", async ({ hotel }) => {
+    await updateTestTemplate(hotel, "early_invitation", "sms", { body: "Code {code}" });
+    const stay = await createTestStay(hotel);
+    const { last2 } = await createTestKeycode(hotel, stay);
+
+    const { data } = await hotel.client.get(`/stays/${stay.id}/message-previews?event=early_invitation`);
+
+    expect(data.items[0].body).toBe(`Code ****${last2}\n${stay.guestUrl}`);
   });
 
   it("reports why each channel is unavailable", async ({ hotel }) => {

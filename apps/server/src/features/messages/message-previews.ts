@@ -1,5 +1,5 @@
 import type { MessagePreviewQuery, Page, StayMessagePreview } from "@innlatch/contracts";
-import { formatMessageMaskedCode, KEYCODE_LENGTH } from "@innlatch/domain";
+import { KEYCODE_LENGTH } from "@innlatch/domain";
 import type { ServerContext } from "../../server-context";
 import { getGuestUrl } from "../guest-link/guest-link";
 import { parseValidityWindow } from "../keycodes/keycode-validation";
@@ -7,7 +7,7 @@ import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow, type StayRow } from "../stays/stay-repository";
 import { listEventTemplateRows, type TemplateRow } from "../templates/template-repository";
 import { getRecipient } from "./message-delivery";
-import { renderStayMessage, type MessageValues } from "./message-rendering";
+import { getMaskedCode, renderStayMessage, type MessageValues } from "./message-rendering";
 
 function getAvailability(
   { smsSender, mailer }: ServerContext,
@@ -37,7 +37,7 @@ export async function listMessagePreviews(
     property,
     stay,
     guestUrl: getGuestUrl(stay, context.settings) ?? "",
-    code: event === "keycode_issued" ? "•".repeat(KEYCODE_LENGTH) : formatMessageMaskedCode(),
+    code: event === "keycode_issued" ? "•".repeat(KEYCODE_LENGTH) : await getMaskedCode(context.database, stay),
     reason: "",
     validFrom: stay.checkInAt,
     validTo: stay.checkOutAt,

@@ -1,12 +1,15 @@
 import {
   expandPlaceholders,
+  formatMessageMaskedCode,
   formatRoomName,
   renderMessageBody,
   type PlaceholderValues,
   type TemplateEvent,
 } from "@innlatch/domain";
+import type { Database } from "../../database/database";
 import { renderEmailHtml } from "../../emails/email-layout";
 import { formatDisplayTime } from "../../time/hotel-time";
+import { listActiveKeycodeRows } from "../keycodes/keycode-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import type { StayRow } from "../stays/stay-repository";
 import type { TemplateRow } from "../templates/template-repository";
@@ -24,6 +27,12 @@ export interface MessageValues {
 export interface RenderedMessage {
   subject: string;
   body: string;
+}
+
+/** The value of `{code}` outside `keycode_issued`. */
+export async function getMaskedCode(database: Database, stay: Pick<StayRow, "id" | "propertyId">): Promise<string> {
+  const [keycode] = await listActiveKeycodeRows(database, stay);
+  return formatMessageMaskedCode(keycode?.last2);
 }
 
 export function renderStayMessage(
