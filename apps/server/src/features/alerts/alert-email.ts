@@ -38,7 +38,7 @@ export const ALERT_EMAIL_JOB: Job<z.infer<typeof payloadSchema>> = {
   name: "send_alert_email",
   payloadSchema,
   maxAttempts: 8,
-  async run(context, { propertyId, memberId, alertIds }) {
+  async run(context, { propertyId, memberId, alertIds }, { isLastAttempt }) {
     const { database } = context;
     const property = await getPropertyRow(database, propertyId);
     const alerts = await listAlertsById(database, property, alertIds);
@@ -50,7 +50,7 @@ export const ALERT_EMAIL_JOB: Job<z.infer<typeof payloadSchema>> = {
     const content = createEmailContent(property, alerts);
     const subject = `${content.heading} · ${property.name}`;
     const result = await deliverEmail(context, { ...content, to: recipient.email, subject });
-    if (result === "unavailable") {
+    if (result === "unavailable" && !isLastAttempt) {
       throw new DeliveryError(result, `The mail server is unavailable for the alert e-mail to member ${memberId}`);
     }
   },

@@ -46,6 +46,7 @@ export function createDevice(database: Database, member: Member, body: CreateDev
       propertyId,
       name: resolveDeviceName(body.type, body.name),
     });
+    // After the insert, so that an id that is already assigned gets 409 device_id_in_use whatever its type.
     await validateDeviceType(transaction, propertyId, body);
     await recordOperation(transaction, member, { action: "device_create", deviceId: id, spaceId: space.id });
     await reassignLockSyncs(transaction, propertyId, body.gatewayDeviceId, id);

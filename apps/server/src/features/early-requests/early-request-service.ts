@@ -9,13 +9,13 @@ import type { Database } from "../../database/database";
 import { runPropertyTransaction } from "../../database/property-transaction";
 import { NotFoundError } from "../../http/errors";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
-import { parseInstant } from "../../time/hotel-time";
 import type { Member } from "../auth/actor";
 import type { PropertyRow } from "../properties/property-repository";
 import { getStayRow } from "../stays/stay-repository";
 import { loadEarlyRequestDetails } from "./early-request-details";
 import { countPendingEarlyRequests, getEarlyRequestRow, listEarlyRequestRows } from "./early-request-repository";
 import { submitEarlyRequest } from "./early-request-submission";
+import { parseRequestedTime } from "./request-times";
 
 export async function getEarlyRequest(
   database: Database,
@@ -60,11 +60,7 @@ export async function recordEarlyRequest(
   body: CreateEarlyRequestBody,
 ): Promise<EarlyRequest> {
   const { property } = member;
-  const requestedTime = parseInstant(body.requestedTime, {
-    timeZone: property.timeZone,
-    field: "requestedTime",
-    edge: "start",
-  });
+  const requestedTime = parseRequestedTime(body.requestedTime, property.timeZone);
   const requestId = await runPropertyTransaction(database, property.id, async (transaction) => {
     const stay = await getStayRow(transaction, property.id, body.stayId);
     return submitEarlyRequest(transaction, member, property, stay, requestedTime);

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@innlatch/domain";
 import { uniqBy } from "es-toolkit";
 import { ValidationError } from "../../http/errors";
 import { addMilliseconds } from "../../time/date-arithmetic";
-import { formatHotelTime, isSameHotelDay, toHotelTime } from "../../time/hotel-time";
+import { formatHotelTime, isSameHotelDay, parseInstant, toHotelTime } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import type { StayRow } from "../stays/stay-repository";
 
@@ -10,6 +10,10 @@ const REQUESTABLE_TIME_STEP_MS = 30 * MINUTE_MS;
 
 type CheckInRules = Pick<PropertyRow, "timeZone" | "standardCheckIn">;
 type Arrival = Pick<StayRow, "checkInAt">;
+
+export function parseRequestedTime(text: string, timeZone: string): Date {
+  return parseInstant(text, { timeZone, field: "requestedTime", edge: "start" });
+}
 
 export function isOnArrivalDay({ timeZone }: Pick<PropertyRow, "timeZone">, stay: Arrival, time: Date): boolean {
   return isSameHotelDay(time, stay.checkInAt, timeZone);

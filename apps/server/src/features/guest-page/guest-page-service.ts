@@ -1,13 +1,13 @@
 import { hasStayEnded, MINUTE_MS } from "@innlatch/domain";
 import type { Database } from "../../database/database";
 import type { ServerContext } from "../../server-context";
-import { parseInstant } from "../../time/hotel-time";
 import { renderHero, type WebPage } from "../../web-pages/layout";
 import { renderNotice } from "../../web-pages/templates";
 import { createGuestActor } from "../auth/actor";
 import { findCommandRow, type CommandRow } from "../commands/command-repository";
 import { requestGuestDeletion } from "../data-deletion/guest-deletion";
 import { submitEarlyRequest } from "../early-requests/early-request-submission";
+import { parseRequestedTime } from "../early-requests/request-times";
 import { recordOperation } from "../operations/record-operation";
 import { createArrivalContent } from "./arrival-page";
 import { createEndedContent } from "./ended-page";
@@ -75,11 +75,7 @@ export async function getGuestPage(context: ServerContext, token: string, option
 export async function submitGuestEarlyRequest(database: Database, token: string, timeText: string): Promise<void> {
   await runGuestTransaction(database, token, (transaction, { property, stay }) => {
     const actor = createGuestActor(stay);
-    const requestedTime = parseInstant(timeText, {
-      timeZone: property.timeZone,
-      field: "requestedTime",
-      edge: "start",
-    });
+    const requestedTime = parseRequestedTime(timeText, property.timeZone);
     if (stay.status === "booked") {
       return submitEarlyRequest(transaction, actor, property, stay, requestedTime);
     }
