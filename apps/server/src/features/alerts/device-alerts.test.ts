@@ -2,8 +2,10 @@ import {
   backdateOutages,
   createSpaceWithLock,
   createTestDevice,
+  createTestKeycode,
   createTestMember,
   createTestProperty,
+  createTestStay,
   fetchAlerts,
   openTestStream,
   setDeviceOnline,
@@ -122,6 +124,14 @@ describe("alert e-mail", () => {
     await expect
       .poll(() => [hotel.admin, otherAdmin, staff].map((member) => listEmailSubjects(hotel, member)))
       .toEqual([subjects, subjects, []]);
+  });
+
+  it("covers a valid keycode that is not on its lock", async ({ hotel }) => {
+    hotel.gateway.driver.updateDevice(hotel.lock.gatewayDeviceId, { slotCount: 1, slots: { 1: "907153" } });
+
+    await createTestKeycode(hotel, await createTestStay(hotel));
+
+    await expect.poll(() => listEmailSubjects(hotel)).toEqual(["Keycode not on Room 101 door · Harbour House"]);
   });
 
   it("covers a gateway outage but not a thermostat's battery", async ({ hotel }) => {

@@ -3,6 +3,7 @@ import { addTestMembership, createApiClient, createTestMember, createTestPropert
 import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
 import { SignJWT } from "jose";
 import { describe, expect } from "vitest";
+import { SESSION_CLEANUP_JOB } from "./session-cleanup-job";
 
 function postLogin(backend, email, password = DEMO_PASSWORD) {
   return createApiClient(backend.url).post("/auth/login", { email, password });
@@ -14,6 +15,11 @@ function postRefresh(backend, refreshToken) {
 
 function deactivateMemberRow(backend, member) {
   return backend.context.database.updateTable("members").set({ active: false }).where("id", "=", member.id).execute();
+}
+
+function backdateSessions({ backend, admin }, dayCount) {
+  const statement = "UPDATE sessions SET expires_at = expires_at - $1 * interval '1 day' WHERE user_id = $2";
+  return backend.context.pool.query(statement, [dayCount, admin.session.user.id]);
 }
 
 describe("POST /auth/login", () => {
@@ -39,6 +45,13 @@ describe("POST /auth/login", () => {
 
     expect(wrongPassword).toMatchObject({ status: 401, data: { code: "invalid_credentials" } });
     expect(unknownAddress.data).toEqual(wrongPassword.data);
+  });
+
+  it("returns 401 deactivated when the user is deactivated at every property", async ({ backend, hotel }) => {
+    const member = await createTestMember(hotel);
+    await deactivateMemberRow(backend, member);
+
+    expect(await postLogin(backend, member.email)).toMatchObject({ status: 401, data: { code: "deactivated" } });
   });
 
   it("throttles one account without blocking another on the same IP address", async () => {
@@ -71,6 +84,23 @@ describe("POST /auth/refresh", () => {
     expect(response.status).toBe(200);
   });
 
+  it.for([
+    [29, 200],
+    [31, 401],
+  ])("answers a token that was idle for %i days with %i", async ([dayCount, expectedStatus], { backend, hotel }) => {
+    await backdateSessions(hotel, dayCount);
+
+    expect((await postRefresh(backend, hotel.admin.session.refreshToken)).status).toBe(expectedStatus);
+  });
+
+  it("restarts the idle timeout", async ({ backend, hotel }) => {
+    await backdateSessions(hotel, 29);
+    const { data } = await postRefresh(backend, hotel.admin.session.refreshToken);
+    await backdateSessions(hotel, 29);
+
+    expect((await postRefresh(backend, data.refreshToken)).status).toBe(200);
+  });
+
   it("rejects a token once its successor has been used", async ({ backend, hotel }) => {
     const successor = await postRefresh(backend, hotel.admin.session.refreshToken);
     await postRefresh(backend, successor.data.refreshToken);
@@ -89,6 +119,23 @@ describe("POST /auth/logout", () => {
 
     expect((await postRefresh(backend, refreshToken)).status).toBe(401);
     expect((await hotel.client.get("/stays")).status).toBe(401);
+  });
+});
+
+describe("SESSION_CLEANUP_JOB", () => {
+  it.for([
+    [29, 1],
+    [31, 0],
+  ])("after %i idle days leaves %i sessions", async ([dayCount, expectedCount], { backend, hotel }) => {
+    const admin = await createTestMember(hotel, { role: "admin" });
+    await backdateSessions({ backend, admin }, dayCount);
+
+    await SESSION_CLEANUP_JOB.run(backend.context);
+
+    const { rowCount } = await backend.context.pool.query("SELECT FROM sessions WHERE user_id = $1", [
+      admin.session.user.id,
+    ]);
+    expect(rowCount).toBe(expectedCount);
   });
 });
 

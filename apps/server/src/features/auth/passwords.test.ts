@@ -137,6 +137,12 @@ describe("POST /me/password", () => {
     expect((await hotel.client.get("/stays")).status).toBe(200);
   });
 
+  it("accepts the new password with its accents decomposed", async ({ backend, hotel }) => {
+    await hotel.client.post("/me/password", { ...PASSWORD_CHANGE, newPassword: "café terrace" });
+
+    expect(await getSignInStatus(backend, hotel.admin.email, "cafe\u0301 terrace")).toBe(200);
+  });
+
   it("ends the other sessions and closes their streams", async ({ backend, hotel }) => {
     const otherSession = await signInTestMember(backend, hotel.admin.email, hotel.property.id);
     const stream = await openTestStream(otherSession);

@@ -70,6 +70,23 @@ describe("GET /dashboard", () => {
     });
   });
 
+  it("counts a keycode from before the hotel's midnight as active but not as issued today", async ({ backend }) => {
+    const hotel = await createHotelAtHour(backend, 1);
+    const { id } = await createTestKeycode(hotel, await createTestStay(hotel));
+
+    await backend.context.pool.query("UPDATE keycodes SET issued_at = now() - interval '3 hours' WHERE id = $1", [id]);
+
+    expect(await fetchDashboard(hotel)).toMatchObject({ activeKeycodeCount: 1, issuedTodayKeycodeCount: 0 });
+  });
+
+  it("does not count a thermostat as a low-battery lock", async ({ hotel }) => {
+    const thermostat = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
+
+    await setDeviceReading(hotel, thermostat, "batteryPct", 10);
+
+    expect(await fetchDashboard(hotel)).toMatchObject({ deviceCount: 2, lowBatteryLockCount: 0 });
+  });
+
   it("flags an overdue departure", async ({ hotel }) => {
     const { id } = await createOverdueStay(hotel);
 

@@ -1,13 +1,16 @@
 import {
+  createInHouseStay,
   createInstalledKeycode,
   createTestDevice,
   createTestKeycode,
   createTestSpace,
   createTestStay,
   enterKeypadCode,
+  fetchGrant,
   fetchKeycode,
   fetchOperations,
   setDeviceOnline,
+  setGrant,
   waitForLockSyncStatus,
   waitUntil,
 } from "@innlatch/dev/testing";
@@ -62,6 +65,35 @@ describe("POST /devices", () => {
 });
 
 describe("PATCH /devices/:id", () => {
+  it.for([
+    ["Balcony door", "Balcony door"],
+    [" ", "Door"],
+  ])("stores the name %j as %s", async ([name, expectedName], { hotel }) => {
+    const lock = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "lock", name: "Side door" });
+
+    expect((await hotel.client.patch(`/devices/${lock.id}`, { name })).data.name).toBe(expectedName);
+  });
+
+  it("records both spaces of a move", async ({ hotel }) => {
+    const otherRoom = await createTestSpace(hotel, { name: "102" });
+
+    await hotel.client.patch(`/devices/${hotel.lock.id}`, { spaceId: otherRoom.id });
+
+    expect(await fetchOperations(hotel, { action: "device_update" })).toMatchObject([
+      { spaceId: otherRoom.id, params: { previousSpaceId: hotel.room.id } },
+    ]);
+  });
+
+  it("drops the grants of a device that moves", async ({ hotel }) => {
+    const gym = await createTestSpace(hotel, { name: "Gym", kind: "common" });
+    const stay = await createInHouseStay(hotel);
+    await setGrant(hotel, stay, hotel.lock, true);
+
+    await hotel.client.patch(`/devices/${hotel.lock.id}`, { spaceId: gym.id });
+
+    expect(await fetchGrant(hotel, stay, hotel.lock)).toMatchObject({ allowed: false, grantAllowed: null });
+  });
+
   it("replaces the codes on a lock that moves to another room", async ({ hotel }) => {
     const otherRoom = await createTestSpace(hotel, { name: "102" });
     const oldRoomKeycode = await createInstalledKeycode(hotel, await createTestStay(hotel));

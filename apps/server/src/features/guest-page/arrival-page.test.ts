@@ -62,6 +62,17 @@ describe("the early check-in form", () => {
     expect((await fetchStay(hotel, stay)).pendingEarlyRequestTime).toBeNull();
   });
 
+  it("refuses a time that has passed since the page was opened", async ({ backend }) => {
+    const hotel = await createTestHotel(backend, { timeZone: getTimeZoneAtHour(10) });
+    const stay = await createArrivingStay(hotel, 0);
+
+    const response = await submitGuestForm(stay, "early-request", {
+      requestedTime: getLocalTimeInDays(hotel, 0, "09:00"),
+    });
+
+    expect(response).toMatchObject({ status: 422, data: expect.stringContaining("That time has passed") });
+  });
+
   it("records a failed operation when the stay was cancelled meanwhile", async ({ hotel }) => {
     const stay = await createArrivingStay(hotel, 2);
     await hotel.client.post(`/stays/${stay.id}/cancel`);

@@ -14,7 +14,8 @@ import {
   waitForAccountLink,
 } from "@innlatch/dev/testing";
 import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
-import { describe, expect, vi } from "vitest";
+import { DAY_MS } from "@innlatch/domain";
+import { describe, expect, onTestFinished, vi } from "vitest";
 import { DeliveryError } from "../../integrations/delivery-error";
 
 async function createPropertyWithMailer(mailer) {
@@ -110,6 +111,18 @@ describe("the invitation page", () => {
     const responses = await Promise.all([submitAccountForm(url), submitAccountForm(url)]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 404]);
+  });
+
+  it.for([
+    [6.9, 200],
+    [7.1, 404],
+  ])("answers a link that is %d days old with %i", async ([dayCount, expectedStatus], { hotel }) => {
+    const { url } = await createTestInvitation(hotel);
+
+    vi.setSystemTime(Date.now() + dayCount * DAY_MS);
+    onTestFinished(() => vi.useRealTimers());
+
+    expect((await fetchAccountPage(url)).status).toBe(expectedStatus);
   });
 
   it("returns 404 while the member is deactivated", async ({ hotel }) => {

@@ -5,6 +5,7 @@ import {
   createTestStay,
   disableTemplates,
   fetchMessageLogs,
+  patchStay,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
 import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
@@ -78,5 +79,17 @@ describe("keycode messages", () => {
     await createTestKeycode(hotel, stay, { channels: ["sms"] });
 
     expect(await fetchMessageLogs(hotel, stay)).toEqual([]);
+  });
+});
+
+describe("queued messages", () => {
+  it("does not retry a phone number that was corrected in the meantime", async ({ backend, hotel }) => {
+    const stay = await createTestStay(hotel, { ...JUNE_DATES, guestPhone: "+447700900998" });
+    backend.smsInbox.failuresByRecipient.set(stay.guestPhone, "unavailable");
+    await hotel.client.post(`/stays/${stay.id}/early-invitation`);
+
+    await patchStay(hotel, stay, { guestPhone: "+447700900555" });
+
+    expect(await waitForMessageResults(hotel, stay)).toMatchObject([{ status: "failed", error: "interrupted" }]);
   });
 });

@@ -113,6 +113,17 @@ it.for(["UPDATE operations SET action = 'lock'", "DELETE FROM operations"])(
   },
 );
 
+it("counts consecutive removed operations and names the last", async ({ history }) => {
+  await removeWithEntry(history, history.ids[0]);
+  await removeWithEntry(history, history.ids[1]);
+
+  expect(await verifyTestHistory(history)).toMatchObject({
+    violation: "removed",
+    firstInvalidOperationId: history.ids[1],
+    invalidCount: 2,
+  });
+});
+
 it("keeps counting after the first violation, across batches", async ({ history }) => {
   const laterIds = await insertSignedOperations(history, 2 * CHAIN_BATCH_SIZE);
   await removeWithEntry(history, history.ids[0]);
@@ -138,6 +149,6 @@ it("leaves another property's chain valid", async ({ backend, history }) => {
   expect(await verifyTestHistory(otherProperty)).toMatchObject({ isValid: true });
 });
 
-it("refuses to delete a chain entry", async ({ backend }) => {
-  await expect(backend.context.pool.query("DELETE FROM chain_entries")).rejects.toThrow("append-only");
+it("refuses to delete a chain entry", async ({ history }) => {
+  await expect(history.backend.context.pool.query("DELETE FROM chain_entries")).rejects.toThrow("append-only");
 });

@@ -9,6 +9,7 @@ import {
   fetchOperations,
   fetchStay,
   getInstantInHours,
+  getResponseData,
   setDeviceOnline,
   waitForLockSyncStatus,
   waitForOperations,
@@ -16,15 +17,56 @@ import {
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
 
-describe("check-in", () => {
-  it("returns 409 invalid_status for a stay that is already in house", async ({ hotel }) => {
-    const stay = await createInHouseStay(hotel);
+const TRANSITIONS_BY_STATUS = {
+  booked: [],
+  in_house: ["check-in"],
+  checked_out: ["check-in", "check-out"],
+  cancelled: ["cancel"],
+};
 
-    const response = await hotel.client.post(`/stays/${stay.id}/check-in`);
+async function createStayWithStatus(hotel, status) {
+  const stay = await createTestStay(hotel);
+  for (const transition of TRANSITIONS_BY_STATUS[status]) {
+    await getResponseData(hotel.client.post(`/stays/${stay.id}/${transition}`));
+  }
+  return stay;
+}
+
+describe("status transitions", () => {
+  it.for([
+    ["check-in", "booked", "check_in"],
+    ["cancel", "booked", "stay_cancel"],
+    ["check-out", "in_house", "check_out"],
+    ["cancel", "in_house", "stay_cancel"],
+  ])("records %s of a stay that is %s as %s", async ([transition, status, action], { hotel }) => {
+    const stay = await createStayWithStatus(hotel, status);
+
+    await hotel.client.post(`/stays/${stay.id}/${transition}`);
+
+    expect(await fetchOperations(hotel, { action })).toMatchObject([
+      { actorId: hotel.admin.id, stayId: stay.id, spaceId: stay.roomId },
+    ]);
+  });
+
+  it.for([
+    ["check-out", "booked"],
+    ["check-in", "in_house"],
+    ["check-in", "checked_out"],
+    ["check-out", "checked_out"],
+    ["cancel", "checked_out"],
+    ["check-in", "cancelled"],
+    ["check-out", "cancelled"],
+    ["cancel", "cancelled"],
+  ])("returns 409 invalid_status for %s of a stay that is %s", async ([transition, status], { hotel }) => {
+    const stay = await createStayWithStatus(hotel, status);
+
+    const response = await hotel.client.post(`/stays/${stay.id}/${transition}`);
 
     expect(response).toMatchObject({ status: 409, data: { code: "invalid_status" } });
   });
+});
 
+describe("check-in", () => {
   it("returns 409 room_occupied with the occupant", async ({ hotel }) => {
     const occupant = await createOverdueStay(hotel);
     const stay = await createTestStay(hotel);
@@ -77,6 +119,20 @@ describe("keypad check-in", () => {
     expect(await fetchStay(hotel, stay)).toMatchObject({ status: "booked" });
   });
 
+  it("does not check in while another stay is in the room", async ({ hotel }) => {
+    const stay = await createTestStay(hotel);
+    const keycode = await createInstalledKeycode(hotel, stay);
+    // The offline lock keeps the code that the other stay's check-in suspends.
+    await setDeviceOnline(hotel, hotel.lock, false);
+    await createOverdueStay(hotel);
+
+    enterKeypadCode(hotel, keycode.code);
+    await setDeviceOnline(hotel, hotel.lock, true);
+    await waitForOperations(hotel, { action: "keypad_entry" });
+
+    expect(await fetchStay(hotel, stay)).toMatchObject({ status: "booked" });
+  });
+
   it("does not check in with a revoked code that is still on the lock", async ({ hotel }) => {
     const stay = await createTestStay(hotel);
     const keycode = await createInstalledKeycode(hotel, stay);
@@ -93,12 +149,12 @@ describe("keypad check-in", () => {
 });
 
 describe("check-out", () => {
-  it("returns 409 invalid_status for a booked stay", async ({ hotel }) => {
-    const stay = await createTestStay(hotel);
+  it("keeps checkOutAt when the guest leaves late", async ({ hotel }) => {
+    const stay = await createOverdueStay(hotel);
 
-    const response = await hotel.client.post(`/stays/${stay.id}/check-out`);
+    const { data } = await hotel.client.post(`/stays/${stay.id}/check-out`);
 
-    expect(response).toMatchObject({ status: 409, data: { code: "invalid_status" } });
+    expect(data).toMatchObject({ status: "checked_out", checkOutAt: stay.checkOutAt });
   });
 
   it("frees the room when the guest leaves early", async ({ hotel }) => {
