@@ -123,14 +123,22 @@ describe.each([...LOCK_FIXTURES, ["Shelly", startShellyFixture]])("%s driver", (
     await expect(executeCommand("missing", TURN_ON)).rejects.toMatchObject({ code: "unknown_device" });
   });
 
-  it("rejects commands with device_offline until the device has power again", async () => {
-    const { executeCommand, waitForReport, powerOffSwitch, powerOnSwitch, switchId } = await startFixture();
+  it("rejects a command for a device without power with device_offline", async () => {
+    const { executeCommand, waitForReport, powerOffSwitch, switchId } = await startFixture();
 
     await powerOffSwitch();
     await waitForReport(switchId, { online: false });
+
     await expect(executeCommand(switchId, TURN_ON)).rejects.toMatchObject({ code: "device_offline" });
+  });
+
+  it("reports a device as online once it has power again", async () => {
+    const { waitForReport, powerOffSwitch, powerOnSwitch, switchId } = await startFixture();
+    await powerOffSwitch();
+    await waitForReport(switchId, { online: false });
 
     await powerOnSwitch();
+
     await waitForReport(switchId, { online: true, state: { isOn: false } });
   });
 

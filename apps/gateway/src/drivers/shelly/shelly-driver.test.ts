@@ -188,17 +188,28 @@ describe("broker outage", () => {
     expect(device.relays[0].output).toBe(false);
   });
 
-  it("logs a refused password without the credentials and connects once the broker accepts it", async () => {
-    const { device, harness } = await startOnlineDevice();
+  async function restartBrokerWithOtherPassword(harness) {
     await broker.stop();
     await startBrokerAgain("another password");
     await expect.poll(() => harness.logLines.join()).toContain("Not authorized");
+  }
+
+  it("logs a refused password without the credentials", async () => {
+    const { harness } = await startOnlineDevice();
+
+    await restartBrokerWithOtherPassword(harness);
+
+    expect(harness.logLines.join()).not.toMatch(/s3cret|mqtt:\/\//);
+  });
+
+  it("connects once the broker accepts a password that it had refused", async () => {
+    const { device, harness } = await startOnlineDevice();
+    await restartBrokerWithOtherPassword(harness);
 
     await broker.stop();
     await startBrokerAgain();
     await device.powerOn();
 
     await harness.waitForReport(SWITCH_ID, { online: true });
-    expect(harness.logLines.join()).not.toMatch(/s3cret|mqtt:\/\//);
   });
 });

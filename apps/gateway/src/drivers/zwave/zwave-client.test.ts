@@ -10,22 +10,25 @@ import { createZwaveDriver } from "./zwave-driver";
 const SWITCH_ID = "zwave-00000001-2-switch";
 const CODE = "048213";
 const SWITCH_VALUE_ID = { commandClass: 37, endpoint: 0, property: "currentValue" };
-const NETWORK_STATE = {
-  controller: { homeId: 1 },
-  nodes: [{ nodeId: 2, status: 4, ready: true, values: [{ ...SWITCH_VALUE_ID, value: false, metadata: {} }] }],
-};
+const SWITCH_NODE = createNodeState(2, { ...SWITCH_VALUE_ID, value: false });
 
-async function startScriptedServer({ maxSchemaVersion = 52, autoPong = true, commandResponse, timings } = {}) {
+function createNodeState(nodeId, value) {
+  return { nodeId, status: 4, ready: true, values: [{ ...value, metadata: {} }] };
+}
+
+/** `getNodeResponse` answers the requests that use the radio. Without it they stay unanswered. */
+async function startScriptedServer(options = {}) {
+  const { maxSchemaVersion = 52, autoPong = true, nodes = [SWITCH_NODE], getNodeResponse, timings } = options;
   const server = new WebSocketServer({ host: "127.0.0.1", port: 0, autoPong });
   const sockets = [];
   server.on("connection", (socket) => {
     sockets.push(socket);
     socket.send(JSON.stringify({ type: "version", maxSchemaVersion }));
     socket.on("message", (data) => {
-      const { messageId, command } = JSON.parse(data);
+      const { messageId, command, nodeId } = JSON.parse(data);
       const response = command.startsWith("node.")
-        ? commandResponse
-        : { success: true, result: { state: NETWORK_STATE } };
+        ? getNodeResponse?.(nodeId)
+        : { success: true, result: { state: { controller: { homeId: 1 }, nodes }, supported: false } };
       if (response) {
         socket.send(JSON.stringify({ type: "result", messageId, ...response }));
       }
@@ -72,9 +75,20 @@ it("reconnects for a new state dump when Z-Wave JS restarts its driver", async (
 it("reports an excluded node as offline", async () => {
   const harness = await startConnectedDriver();
 
-  harness.sendEvent({ source: "controller", event: "node removed", node: NETWORK_STATE.nodes[0], reason: 0 });
+  harness.sendEvent({ source: "controller", event: "node removed", node: SWITCH_NODE, reason: 0 });
 
   await harness.waitForReport(SWITCH_ID, { online: false });
+});
+
+it("polls a lock although every poll of an earlier node fails", async () => {
+  const lockMode = { commandClass: 98, property: "currentMode", value: 255 };
+
+  const harness = await startScriptedServer({
+    nodes: [createNodeState(2, lockMode), createNodeState(3, lockMode)],
+    getNodeResponse: (nodeId) => (nodeId === 2 ? { success: false } : { success: true, result: { value: 0 } }),
+  });
+
+  await harness.waitForReport("zwave-00000001-3-lock", { state: { isLocked: false } });
 });
 
 it("skips malformed messages without logging their content", async () => {
@@ -98,7 +112,7 @@ it.each([
   ["a failed supervised command", { success: true, result: { result: { status: 2, message: CODE } } }],
   ["an unexpected result", { success: true, result: CODE }],
 ])("rejects with refused and no server text after %s", async (_description, commandResponse) => {
-  const harness = await startConnectedDriver({ commandResponse });
+  const harness = await startConnectedDriver({ getNodeResponse: () => commandResponse });
 
   const error = await harness.executeCommand(SWITCH_ID, { action: "turn_on" }).catch((caughtError) => caughtError);
 

@@ -4,8 +4,8 @@ import { WebSocket } from "ws";
 import { z } from "zod";
 import { parseJson } from "../../parse-json";
 import { DriverError } from "../device-driver";
-import { parseResult } from "../parse-result";
 import { OutageLogger } from "../outage-logger";
+import { parseResult } from "../parse-result";
 import { PendingRequests } from "../pending-requests";
 import {
   incomingMessageSchema,

@@ -1,5 +1,5 @@
 import { startZwaveNetwork } from "@innlatch/dev/simulators/zwave-network";
-import { DoorLockCCOperationGet, DoorLockCCOperationReport, DoorLockCCOperationSet } from "@zwave-js/cc";
+import { DoorLockCCOperationGet, DoorLockCCOperationReport, DoorLockCCOperationSet, DoorLockMode } from "@zwave-js/cc";
 import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { LOCK_ID, startZwaveHarness } from "../testing/zwave-harness";
 
@@ -50,12 +50,17 @@ function occupyRadio() {
 }
 
 describe("device types", () => {
-  it.each([DIMMER_ID, AC_ID])("turns %s on and off", async (gatewayDeviceId) => {
-    await harness.executeCommand(gatewayDeviceId, TURN_ON);
-    expect(harness.getLastReport(gatewayDeviceId).state).toEqual({ isOn: true });
+  it.each([
+    [DIMMER_ID, true],
+    [DIMMER_ID, false],
+    [AC_ID, true],
+    [AC_ID, false],
+  ])("switches %s to isOn %s", async (gatewayDeviceId, isOn) => {
+    await harness.executeCommand(gatewayDeviceId, isOn ? TURN_OFF : TURN_ON);
 
-    await harness.executeCommand(gatewayDeviceId, TURN_OFF);
-    expect(harness.getLastReport(gatewayDeviceId).state).toEqual({ isOn: false });
+    await harness.executeCommand(gatewayDeviceId, isOn ? TURN_ON : TURN_OFF);
+
+    expect(harness.getLastReport(gatewayDeviceId).state).toEqual({ isOn });
   });
 
   it("switches only the addressed endpoint of a dual relay", async () => {
@@ -195,6 +200,17 @@ describe("radio queue", () => {
 });
 
 describe("dead nodes", () => {
+  it("reports the state of a revived lock whose unlocking was never reported", async () => {
+    await lock.driverNode.commandClasses["Door Lock"].set(DoorLockMode.Unsecured);
+    lock.powerOff();
+    await lock.driverNode.ping();
+    await harness.waitForReport(LOCK_ID, { online: false, state: { isLocked: true } });
+
+    lock.reset();
+
+    await harness.waitForReport(LOCK_ID, { online: true, state: { isLocked: false } });
+  });
+
   it("revives a node that has power again while another stays dead", async () => {
     await occupyRadio();
     lock.powerOff();

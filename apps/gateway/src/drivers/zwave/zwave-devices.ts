@@ -54,8 +54,7 @@ function listDeviceKinds(endpoint: NodeEndpoint): DeviceKind[] {
 }
 
 export function listNodeDevices(node: ZwaveNode): ZwaveDevice[] {
-  const endpoints = new Set(node.listValues().map(({ valueId }) => valueId.endpoint));
-  return [...endpoints].flatMap((endpoint) => {
+  return node.listEndpoints().flatMap((endpoint) => {
     const endpointSuffix = endpoint === 0 ? "" : `.${endpoint}`;
     return listDeviceKinds({ node, endpoint }).map((kind, index) => ({
       gatewayDeviceId: `${node.deviceIdPrefix}${endpointSuffix}-${kind}`,

@@ -132,16 +132,29 @@ describe("door events", () => {
     await expect.poll(() => doorEvents).toMatchObject([{ action: "manual_lock" }]);
   });
 
-  it("clears a jam, also in Z-Wave JS's cache, when the lock locks without reporting the jam's end", async () => {
-    const harness = await startZwaveHarness(network);
-    await harness.executeCommand(LOCK_ID, { action: "unlock" });
-    await lock.sendAccessControlEvent(ACCESS_CONTROL_EVENTS.jam);
-    await harness.waitForReport(LOCK_ID, { state: { isJammed: true } });
+  describe("when a jammed lock locks without reporting the jam's end", () => {
+    async function jamAndLock() {
+      const harness = await startZwaveHarness(network);
+      await harness.executeCommand(LOCK_ID, { action: "unlock" });
+      await lock.sendAccessControlEvent(ACCESS_CONTROL_EVENTS.jam);
+      await harness.waitForReport(LOCK_ID, { state: { isJammed: true } });
+      await harness.executeCommand(LOCK_ID, { action: "lock" });
+      return harness;
+    }
 
-    await harness.executeCommand(LOCK_ID, { action: "lock" });
+    it("clears the jam", async () => {
+      const harness = await jamAndLock();
 
-    expect(harness.getLastReport(LOCK_ID).state).toEqual({ isLocked: true, isJammed: false });
-    await (await startZwaveHarness(network)).waitForReport(LOCK_ID, { state: { isJammed: false } });
+      expect(harness.getLastReport(LOCK_ID).state).toEqual({ isLocked: true, isJammed: false });
+    });
+
+    it("does not restore the jam from Z-Wave JS's cache on the next connection", async () => {
+      await jamAndLock();
+
+      const harness = await startZwaveHarness(network);
+
+      expect(harness.getLastReport(LOCK_ID).state.isJammed).toBe(false);
+    });
   });
 
   it("keeps a code that is in the state dump and in events out of logs, reports and door events", async () => {
@@ -158,17 +171,24 @@ describe("door events", () => {
 });
 
 describe("server outage", () => {
-  it("reports devices as offline and rejects commands while the server is down", async () => {
+  async function startHarnessAndStopServer() {
     const harness = await startZwaveHarness(network);
-
     await network.stopServer();
     onTestFinished(() => network.startServer());
+    await harness.waitForReport(LOCK_ID, { online: false });
+    return harness;
+  }
 
-    await harness.waitForReport(LOCK_ID, { online: false, slotCount: 30 });
-    expect(harness.getLastReport(PLUG_ID).online).toBe(false);
-    await expect(harness.executeCommand(LOCK_ID, { action: "unlock" })).rejects.toMatchObject({
-      code: "device_offline",
-    });
+  it("reports devices as offline with their last known values", async () => {
+    const { getLastReport } = await startHarnessAndStopServer();
+
+    expect([LOCK_ID, PLUG_ID].map(getLastReport)).toMatchObject([{ online: false, slotCount: 30 }, { online: false }]);
+  });
+
+  it("rejects a command with device_offline", async () => {
+    const { executeCommand } = await startHarnessAndStopServer();
+
+    await expect(executeCommand(LOCK_ID, { action: "unlock" })).rejects.toMatchObject({ code: "device_offline" });
   });
 
   it("reconnects and reports what changed during the outage", async () => {

@@ -6,7 +6,7 @@ import { pollValue } from "./zwave-polling";
 
 const pingResultSchema = z.object({ responded: z.boolean() });
 
-/** Revives dead nodes, which Z-Wave JS does not retry by itself, and polls values that may be assumptions. */
+/** Revives dead nodes, which Z-Wave JS does not retry by itself, and polls unverified values. */
 export class ZwaveHealthCheck {
   private timer: NodeJS.Timeout | undefined;
   private isRunning = false;
@@ -29,7 +29,9 @@ export class ZwaveHealthCheck {
     this.isRunning = true;
     try {
       await this.pingDeadNodes();
-      await this.pollUnverifiedValues();
+      for (const node of this.listAddressableNodes()) {
+        await this.pollUnverifiedValues(node);
+      }
     } catch (error) {
       this.context.logger.warn({ err: error }, "The Z-Wave health check failed; it resumes at the next interval");
     } finally {
@@ -59,13 +61,16 @@ export class ZwaveHealthCheck {
     }
   }
 
-  private async pollUnverifiedValues(): Promise<void> {
-    for (const node of this.listAddressableNodes()) {
+  /** Never rejects, so that a node whose polls always fail does not end each round before the later nodes. */
+  private async pollUnverifiedValues(node: ZwaveNode): Promise<void> {
+    try {
       for (const cachedValue of node.listValues()) {
         if (cachedValue.isUnverified && node.isOnline) {
           await pollValue(this.context, node, cachedValue, RADIO_PRIORITY.healthCheck);
         }
       }
+    } catch (error) {
+      this.context.logger.warn({ err: error, nodeId: node.nodeId }, "Failed to poll a Z-Wave node's state");
     }
   }
 

@@ -75,18 +75,30 @@ describe.each(LOCK_NAMES)("%s", (name) => {
   it.each([
     [CODE, "13"],
     ["999999", ""],
-  ])("reads the suffix of %s as '%s', and that of an empty slot as null", async (code, expectedSuffix) => {
+  ])("reads the suffix of %s as '%s'", async (code, expectedSuffix) => {
     const { lock, readCodeSuffix } = await prepareTestLock(name);
     await lock.programCode(1, code);
 
-    expect([await readCodeSuffix(1), await readCodeSuffix(2)]).toEqual([expectedSuffix, null]);
+    expect(await readCodeSuffix(1)).toBe(expectedSuffix);
   });
 
-  it("reads a master code's slot as occupied and an empty slot as free", async () => {
+  it("reads the suffix of an empty slot as null", async () => {
+    const { readCodeSuffix } = await prepareTestLock(name);
+
+    expect(await readCodeSuffix(2)).toBeNull();
+  });
+
+  it("reads a master code's slot as occupied", async () => {
     const { lock, isSlotOccupied } = await prepareTestLock(name);
     await lock.programCode(1, MASTER_CODE);
 
-    expect([await isSlotOccupied(1), await isSlotOccupied(2)]).toEqual([true, false]);
+    expect(await isSlotOccupied(1)).toBe(true);
+  });
+
+  it("reads an empty slot as free", async () => {
+    const { isSlotOccupied } = await prepareTestLock(name);
+
+    expect(await isSlotOccupied(2)).toBe(false);
   });
 });
 

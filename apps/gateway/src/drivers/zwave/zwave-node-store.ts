@@ -80,8 +80,10 @@ export class ZwaveNodeStore {
 
     switch (event.event) {
       case "dead":
+        node.markDead();
+        break;
       case "alive":
-        node.isDead = event.event === "dead";
+        node.isDead = false;
         break;
       case "interview started":
         node.isReady = false;

@@ -1,4 +1,16 @@
 import { NODE_STATUS_DEAD, type NodeState, type ScalarValue, type ValueId, type ValueMetadata } from "./zwave-messages";
+import { VALUES } from "./zwave-values";
+
+/** The values that a power cut, a new battery or a person can change while the node is unreachable. */
+const VOLATILE_VALUES = [
+  VALUES.currentLockMode,
+  VALUES.currentSwitchState,
+  VALUES.currentDimmerLevel,
+  VALUES.thermostatMode,
+  VALUES.heatingSetpoint,
+  VALUES.coolingSetpoint,
+  VALUES.batteryLevel,
+];
 
 export interface SlotCapabilities {
   slotCount: number;
@@ -13,7 +25,7 @@ export interface CachedValue {
   metadata: ValueMetadata;
   /** True while a command runs. Z-Wave JS then emits the target as the current value, whether or not it is reached. */
   isIgnoringEvents: boolean;
-  /** True when the value may be such an assumption and should be polled. */
+  /** True when the value may be such an assumption, or outdated, and should be polled. */
   isUnverified: boolean;
 }
 
@@ -27,7 +39,7 @@ export class ZwaveNode {
   /** Includes the home id, so that a replacement controller's node 2 is not taken for the old controller's node 2. */
   readonly deviceIdPrefix: string;
   readonly canSleep: boolean;
-  isDead: boolean;
+  isDead = false;
   isReady: boolean;
   slotCapabilities: SlotCapabilities | null = null;
   /** The thermostat mode that each endpoint had before the driver turned it off. */
@@ -38,15 +50,33 @@ export class ZwaveNode {
     this.nodeId = state.nodeId;
     this.deviceIdPrefix = `zwave-${homeId.toString(16).padStart(8, "0")}-${state.nodeId}`;
     this.canSleep = state.canSleep;
-    this.isDead = state.status === NODE_STATUS_DEAD;
     this.isReady = state.ready;
     for (const { value, metadata, ...valueId } of state.values) {
       Object.assign(this.getOrCreateValue(valueId), { value, metadata });
+    }
+    if (state.status === NODE_STATUS_DEAD) {
+      this.markDead();
     }
   }
 
   get isOnline(): boolean {
     return this.isReady && !this.isDead;
+  }
+
+  /** A node does not repeat the reports that were lost meanwhile, so its state is polled once it is alive again. */
+  markDead(): void {
+    this.isDead = true;
+    for (const endpoint of this.listEndpoints()) {
+      for (const cachedValue of VOLATILE_VALUES.flatMap(
+        (selector) => this.findValue({ ...selector, endpoint }) ?? [],
+      )) {
+        cachedValue.isUnverified = true;
+      }
+    }
+  }
+
+  listEndpoints(): number[] {
+    return [...new Set(this.listValues().map(({ valueId }) => valueId.endpoint))];
   }
 
   findValue(valueId: ValueId): CachedValue | undefined {
