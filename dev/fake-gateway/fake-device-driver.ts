@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import type { DeviceCommand } from "@innlatch/contracts/gateway";
-import { isActionSupported } from "@innlatch/domain";
+import { isActionSupported, MINUTE_MS } from "@innlatch/domain";
 import {
   DriverError,
   type DeviceDriver,
@@ -14,7 +14,7 @@ import { FakeHardware } from "./fake-hardware";
 export const FAKE_DRIVER_MODES = ["respond", "timeout", "reject"] as const;
 export type FakeDriverMode = (typeof FAKE_DRIVER_MODES)[number];
 
-const METER_INTERVAL_MS = 60_000;
+const METER_INTERVAL_MS = MINUTE_MS;
 
 /** A DeviceDriver on simulated hardware. It can be started again after `stop`. */
 export class FakeDeviceDriver extends FakeHardware implements DeviceDriver {

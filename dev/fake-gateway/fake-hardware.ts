@@ -11,10 +11,13 @@ import {
 } from "./fake-device";
 import { appendToHardwareFile, loadHardwareFile } from "./hardware-file";
 
+export const AUTO_LOCK_DELAY_MS = 8000;
+
 /** Simulated devices and the physical actions on them. They keep working while no gateway is listening. */
 export class FakeHardware {
   protected listener: DriverListener | null = null;
   private readonly devices: Map<string, FakeDevice>;
+  private readonly autoLockTimers = new Map<string, NodeJS.Timeout>();
   private bufferedEvents: DoorEvent[] = [];
 
   /** With `hardwareFile`, the devices and their slots survive a restart of the process. */
@@ -47,6 +50,9 @@ export class FakeHardware {
   }
 
   updateDevice(gatewayDeviceId: string, patch: FakeDevicePatch): void {
+    if (patch.state !== undefined) {
+      clearTimeout(this.autoLockTimers.get(gatewayDeviceId));
+    }
     this.saveDevice(applyDevicePatch(this.getDevice(gatewayDeviceId), patch));
   }
 
@@ -66,6 +72,15 @@ export class FakeHardware {
     this.updateDevice(gatewayDeviceId, { state: { isLocked: false, isJammed: false } });
     this.emitDoorEvent(gatewayDeviceId, "keypad_entry", Number(slot[0]));
     return true;
+  }
+
+  /** Locks the door after AUTO_LOCK_DELAY_MS, as a keypad lock does, unless its state changes before then. */
+  scheduleAutoLock(gatewayDeviceId: string): void {
+    const timer = setTimeout(
+      () => this.updateDevice(gatewayDeviceId, { state: { isLocked: true } }),
+      AUTO_LOCK_DELAY_MS,
+    );
+    this.autoLockTimers.set(gatewayDeviceId, timer.unref());
   }
 
   /** Also clears a jam. */

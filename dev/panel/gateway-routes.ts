@@ -67,7 +67,11 @@ export function createGatewayRouter(gateways: GatewayDirectory): Router {
     const { driver, device } = await getSimulatedDevice(gateways, request.params);
     const { code } = parseRequestBody(request, keypadBodySchema);
     assertLock(device, "code");
-    response.json({ isAccepted: driver.enterKeypadCode(device.gatewayDeviceId, code) });
+    const isAccepted = driver.enterKeypadCode(device.gatewayDeviceId, code);
+    if (isAccepted) {
+      driver.scheduleAutoLock(device.gatewayDeviceId);
+    }
+    response.json({ isAccepted });
   });
 
   return router;

@@ -1,7 +1,9 @@
-import { once } from "node:events";
+import { useFakeClock } from "@innlatch/gateway/testing/test-environment";
 import axios from "axios";
 import { expect, it, onTestFinished, vi } from "vitest";
+import { waitForListeningPort } from "../backend/listening-port";
 import { FakeDeviceDriver } from "../fake-gateway/fake-device-driver";
+import { AUTO_LOCK_DELAY_MS } from "../fake-gateway/fake-hardware";
 import { createPanelApp } from "./panel-app";
 
 const GATEWAY_PATH = "/gateways/property-1";
@@ -31,9 +33,8 @@ async function startTestPanel({ smsMessages = [], emailMessages = [] } = {}) {
     smsInbox: { messages: smsMessages },
     emailInbox: { messages: emailMessages },
   }).listen(0, "127.0.0.1");
-  await once(server, "listening");
   onTestFinished(() => server.close());
-  const baseURL = `http://127.0.0.1:${server.address().port}`;
+  const baseURL = `http://127.0.0.1:${await waitForListeningPort(server)}`;
   return { client: axios.create({ baseURL, proxy: false, validateStatus: null }), driver, gateway };
 }
 
@@ -87,6 +88,27 @@ it.each([
   const { client } = await startTestPanel();
 
   expect((await client.post(`${LOCK_PATH}/keypad`, { code })).data).toEqual({ isAccepted });
+});
+
+it("locks a door again after a keypad entry", async () => {
+  const { client, driver } = await startTestPanel();
+  useFakeClock();
+  await client.post(`${LOCK_PATH}/keypad`, { code: "048291" });
+
+  vi.advanceTimersByTime(AUTO_LOCK_DELAY_MS);
+
+  expect(driver.getDevice("lock-1").state.isLocked).toBe(true);
+});
+
+it("does not lock a door that jammed after a keypad entry", async () => {
+  const { client, driver } = await startTestPanel();
+  useFakeClock();
+  await client.post(`${LOCK_PATH}/keypad`, { code: "048291" });
+  driver.jamLock("lock-1");
+
+  vi.advanceTimersByTime(AUTO_LOCK_DELAY_MS);
+
+  expect(driver.getDevice("lock-1").state.isLocked).toBe(false);
 });
 
 it.each([
