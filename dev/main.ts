@@ -6,7 +6,7 @@ import { PinoPretty } from "pino-pretty";
 import { z } from "zod";
 import { startDevBackend } from "./backend/dev-backend";
 import { getDevDataDirectory } from "./backend/dev-data-directory";
-import { waitForListeningPort } from "./backend/listening-port";
+import { portSchema, waitForListeningPort } from "./backend/listening-port";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./database/local-database";
 import { assertDemoDatabase } from "./demo/demo-database";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/demo-logins";
@@ -14,8 +14,8 @@ import { seedDemoHotel } from "./demo/seed-demo-hotel";
 import { startExpo } from "./expo-process";
 import { createPanelApp } from "./panel/panel-app";
 import { exitWithStartupError, StartupError } from "./startup-error";
+import { waitForStopSignal } from "./stop-signal";
 
-const portSchema = z.coerce.number().int().min(1).max(65_535);
 const environmentSchema = z.object({
   PORT: portSchema.default(4000),
   DEV_PANEL_PORT: portSchema.default(4100),
@@ -53,7 +53,7 @@ async function runDevEnvironment(): Promise<void> {
   });
   const apiUrl = backend.context.settings.publicUrl;
   // Listening before the seed keeps an early Ctrl-C from leaving half a demo hotel.
-  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  const stopSignal = waitForStopSignal();
   await seedDemoHotel(backend);
   await backend.gateways.list();
   const panelServer = createPanelApp(backend).listen(DEV_PANEL_PORT, "127.0.0.1");

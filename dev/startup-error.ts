@@ -15,7 +15,7 @@ function describeStartupError(error: unknown): string | undefined {
   }
   const { data: addressInUse } = addressInUseSchema.safeParse(error);
   if (addressInUse !== undefined) {
-    return `Port ${addressInUse.port} is in use. Stop the other program, or set PORT and DEV_PANEL_PORT.`;
+    return `Port ${addressInUse.port} is in use. Stop the other program, or choose another port as docs/development.md describes.`;
   }
   return argumentErrorSchema.safeParse(error).data?.message;
 }

@@ -1,5 +1,8 @@
 import { once } from "node:events";
 import type { Server } from "node:net";
+import { z } from "zod";
+
+export const portSchema = z.coerce.number("Expected a port number").int().min(1).max(65_535);
 
 export function getListeningPort(server: Server): number {
   const address = server.address();

@@ -81,7 +81,10 @@ export async function startZwaveNetwork(nodeNames: ZwaveNodeName[], port?: numbe
     enableDNSServiceDiscovery: false,
     logger: pino({ enabled: false }),
   });
-  await server.start();
+  // The server emits a failure to listen as an event, which would otherwise be an uncaught exception.
+  await new Promise<void>((resolve, reject) => {
+    server.on("error", reject).start().then(resolve, reject);
+  });
 
   return {
     url: `ws://${HOST}:${serverPort}`,

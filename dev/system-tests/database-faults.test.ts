@@ -32,14 +32,22 @@ function addRoom({ client }) {
 }
 
 describe("while the database is unreachable", () => {
-  it("returns 503, and recovers with the database", async () => {
+  it("returns 503", async () => {
     const { hotel, proxy } = await startProxiedHotel();
 
     proxy.setAvailable(false);
+
     const responses = [await addRoom(hotel), await hotel.client.get("/stays"), await hotel.client.get("/health")];
+    expect(responses).toMatchObject([UNAVAILABLE_RESPONSE, UNAVAILABLE_RESPONSE, UNAVAILABLE_RESPONSE]);
+  });
+
+  it("accepts a refused write again once the database returns", async () => {
+    const { hotel, proxy } = await startProxiedHotel();
+    proxy.setAvailable(false);
+    await addRoom(hotel);
+
     proxy.setAvailable(true);
 
-    expect(responses).toMatchObject([UNAVAILABLE_RESPONSE, UNAVAILABLE_RESPONSE, UNAVAILABLE_RESPONSE]);
     await expect.poll(() => addRoom(hotel)).toMatchObject({ status: 201 });
   });
 

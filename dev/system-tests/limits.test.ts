@@ -55,7 +55,7 @@ describe("the length of a stay", () => {
     );
   });
 
-  it("can be a year, and cannot be extended beyond it", async ({ hotel }) => {
+  it("cannot be extended beyond a year", async ({ hotel }) => {
     const stay = await createTestStay(hotel, DATES);
 
     expect(await patchStay(hotel, stay, { checkOutAt: "2031-01-11T11:00" })).toMatchObject(TOO_LONG_RESPONSE);

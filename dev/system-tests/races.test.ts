@@ -201,14 +201,19 @@ describe("with the phone and the gateway on different processes", () => {
     expect(hotel.gateway.driver.getDevice(hotel.lock.gatewayDeviceId).state.isLocked).toBe(false);
   });
 
-  it("installs and removes a keycode", async ({ hotel, remote }) => {
+  it("installs a keycode", async ({ hotel, remote }) => {
     const keycode = await createInstalledKeycode(remote, await createTestStay(hotel));
-    const installedCodes = listLockCodes(hotel);
+
+    expect(listLockCodes(hotel)).toEqual([keycode.code]);
+  });
+
+  it("removes a keycode", async ({ hotel, remote }) => {
+    const keycode = await createInstalledKeycode(hotel, await createTestStay(hotel));
 
     await remote.client.delete(`/keycodes/${keycode.id}`);
 
     await waitForLockSyncStatus(remote, keycode, "removed");
-    expect([installedCodes, listLockCodes(hotel)]).toEqual([[keycode.code], []]);
+    expect(listLockCodes(hotel)).toEqual([]);
     expect(await fetchKeycode(remote, keycode)).toMatchObject({ status: "revoked" });
   });
 

@@ -37,7 +37,7 @@ function createSecretPattern(secrets) {
   return patterns.join("|");
 }
 
-async function useKeycodes(hotel) {
+async function exerciseKeycodes(hotel) {
   const stay = await createInHouseStay(hotel, { guestEmail: "elena@guest.example" });
   const keycode = await createInstalledKeycode(hotel, stay, { channels: ["sms", "email"] });
   enterKeypadCode(hotel, keycode.code);
@@ -53,7 +53,7 @@ async function useKeycodes(hotel) {
   return [keycode.code, refusedKeycode.code, unacknowledgedKeycode.code, getUrlToken(stay.guestUrl)];
 }
 
-async function useCredentials(hotel) {
+async function exerciseCredentials(hotel) {
   const { backend, client, admin } = hotel;
   const wrongPassword = "a mistyped password";
   await client.post("/auth/login", { email: admin.email, password: wrongPassword });
@@ -77,7 +77,7 @@ async function useCredentials(hotel) {
 }
 
 /** Each sender throws an error that quotes its message. */
-async function useFailingSenders(hotel) {
+async function exerciseFailingSenders(hotel) {
   const { backend, client, admin } = hotel;
   vi.spyOn(backend.context.smsSender, "send").mockImplementation((_to, body) => Promise.reject(new Error(body)));
   const sendEmail = vi
@@ -97,15 +97,15 @@ async function useFailingSenders(hotel) {
 }
 
 it.for([
-  ["keycodes and guest links", useKeycodes],
-  ["passwords and tokens", useCredentials],
-  ["the content of failed messages", useFailingSenders],
-])("keeps %s out of the logs, tables, jobs, stream and export", async ([, useSecrets]) => {
+  ["keycodes and guest links", exerciseKeycodes],
+  ["passwords and tokens", exerciseCredentials],
+  ["the content of failed messages", exerciseFailingSenders],
+])("keeps %s out of the logs, tables, jobs, stream and export", async ([, exerciseSecrets]) => {
   const { logger, logLines } = createLogRecorder("trace");
   const hotel = await startIsolatedHotel({ logger });
   const stream = await openTestStream(hotel);
 
-  const pattern = createSecretPattern(await useSecrets(hotel));
+  const pattern = createSecretPattern(await exerciseSecrets(hotel));
 
   const { data: csv } = await hotel.client.get("/operations.csv");
   const outputs = [...logLines, ...stream.events.map((event) => JSON.stringify(event)), csv];

@@ -11,14 +11,21 @@ import { startIsolatedHotel } from "./support/isolated-hotel";
 // Without a deadline on shutdown, an idle connection or a stalled export delays it for a minute or more.
 vi.setConfig({ testTimeout: 55_000 });
 
-it("tells streams to reconnect and closes gateway sockets", async () => {
+it("tells streams to reconnect", async () => {
   const hotel = await startIsolatedHotel();
-  const gateway = await GatewaySocket.connect(hotel);
   const stream = await openTestStream(hotel);
 
   await hotel.backend.stop();
 
   await expect.poll(() => stream.events.at(-1).type).toBe("reconnect");
+});
+
+it("closes gateway sockets with a close frame", async () => {
+  const hotel = await startIsolatedHotel();
+  const gateway = await GatewaySocket.connect(hotel);
+
+  await hotel.backend.stop();
+
   await expect.poll(() => gateway.closeCode).toBe(1005);
 });
 

@@ -1,10 +1,8 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { createShellyDriver } from "@innlatch/gateway/drivers/shelly/shelly-driver";
+import { LOCK_ID } from "@innlatch/gateway/drivers/testing/zwave-harness";
 import { createZwaveDriver } from "@innlatch/gateway/drivers/zwave/zwave-driver";
 import { pairGateway, startGateway } from "@innlatch/gateway/gateway";
-import { pino } from "pino";
+import { createTemporaryDirectory } from "@innlatch/gateway/testing/test-environment";
 import { beforeAll, beforeEach, expect, it, onTestFinished } from "vitest";
 import { startMqttBroker } from "../simulators/mqtt-broker";
 import { SimulatedShellyDevice } from "../simulators/shelly-device";
@@ -24,8 +22,9 @@ import {
   waitForLockSyncStatus,
   waitForOperationResult,
 } from "../testing";
+import { createPairingToken } from "./support/gateway-controls";
+import { createLogRecorder } from "./support/log-recorder";
 
-const LOCK_ID = "zwave-7e571000-2-lock";
 /** Innlatch never issues repeated digits, so this cannot equal a guest's code. */
 const MASTER_CODE = "999999";
 
@@ -57,14 +56,12 @@ beforeEach(async () => {
   hotel = { ...property, room, lock };
 });
 
-async function startGatewayWithRealDrivers({ client }) {
-  const dataDirectory = await mkdtemp(join(tmpdir(), "innlatch-gateway-"));
-  onTestFinished(() => rm(dataDirectory, { recursive: true }));
-  const { token } = await getResponseData(client.post("/gateway/pairing-tokens"));
-  await pairGateway({ serverUrl: backend.url, token, dataDirectory });
+async function startGatewayWithRealDrivers(property) {
+  const dataDirectory = await createTemporaryDirectory();
+  await pairGateway({ serverUrl: backend.url, token: await createPairingToken(property), dataDirectory });
 
-  gatewayLogLines = [];
-  const logger = pino({ level: "trace", base: null }, { write: (line) => gatewayLogLines.push(line) });
+  const { logger, logLines } = createLogRecorder("trace");
+  gatewayLogLines = logLines;
   const drivers = [
     createZwaveDriver({ url: network.url, logger, timings: { reconnectDelayMs: 20 } }),
     createShellyDriver({ url: broker.url, logger }),

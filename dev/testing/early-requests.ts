@@ -1,7 +1,7 @@
 import type { DecideEarlyRequestBody, EarlyRequest } from "@innlatch/contracts";
 import type { AxiosResponse } from "axios";
 import { getResponseData } from "./api-client";
-import type { ClientOwner } from "./queries";
+import type { ClientOwner, Entity } from "./queries";
 
 /** Records a request for `timeOfDay` on the stay's arrival day. */
 export function createTestEarlyRequest(
@@ -13,14 +13,14 @@ export function createTestEarlyRequest(
   return getResponseData(client.post<EarlyRequest>("/early-requests", { stayId: stay.id, requestedTime }));
 }
 
-export function fetchEarlyRequest({ client }: ClientOwner, request: { id: string }): Promise<EarlyRequest> {
+export function fetchEarlyRequest({ client }: ClientOwner, request: Entity): Promise<EarlyRequest> {
   return getResponseData(client.get<EarlyRequest>(`/early-requests/${request.id}`));
 }
 
 /** The default decision approves the requested time. */
 export function sendEarlyDecision(
   { client }: ClientOwner,
-  request: { id: string },
+  request: Entity,
   body: Partial<DecideEarlyRequestBody> = {},
 ): Promise<AxiosResponse<EarlyRequest>> {
   return client.patch<EarlyRequest>(`/early-requests/${request.id}`, { status: "approved", ...body });

@@ -3,7 +3,7 @@ import type { AxiosInstance } from "axios";
 import type { DevBackend } from "../backend/dev-backend";
 import type { FakeGateway } from "../fake-gateway/fake-gateway";
 import { createApiClient, getResponseData } from "./api-client";
-import { createTestDevice, createTestSpace } from "./factories";
+import { createSpaceWithLock } from "./factories";
 import { createTestUser, signInTestMember, signInTestUser, type TestMember } from "./test-accounts";
 
 export interface TestProperty {
@@ -50,7 +50,6 @@ export async function createTestHotel(
 ): Promise<TestHotel> {
   const testProperty = await createTestProperty(backend, overrides);
   const { gateway } = await backend.gateways.syncProperty(testProperty.property.id);
-  const room = await createTestSpace(testProperty, { name: "101" });
-  const lock = await createTestDevice(testProperty, { spaceId: room.id, type: "lock" });
+  const { space: room, lock } = await createSpaceWithLock(testProperty, { name: "101" });
   return { ...testProperty, gateway, room, lock };
 }

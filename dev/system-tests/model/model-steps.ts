@@ -12,7 +12,7 @@ import { choicesArbitrary, selectItem, type Choices } from "./step-choices";
 type StepAction = (run: ModelRun, choices: Choices) => Promise<boolean> | boolean;
 type StayAction = (run: ModelRun, choices: Choices, stay: ModelStay) => Promise<boolean>;
 
-function formatTime(time: number): string {
+function toIsoString(time: number): string {
   return new Date(time).toISOString();
 }
 
@@ -46,7 +46,7 @@ const createStay: StepAction = (run, { lockIndex, startIndex, endIndex }) => {
   const start = selectItem(run.startTimes, startIndex);
   const end = selectItem(run.endTimes.filter((time) => time > start).slice(0, 4), endIndex);
   const guest = { guestName: "Elena Rossi", guestPhone: "+447700900142" };
-  const body = { ...guest, roomId, checkInAt: formatTime(start), checkOutAt: formatTime(end) };
+  const body = { ...guest, roomId, checkInAt: toIsoString(start), checkOutAt: toIsoString(end) };
   return applyRequest(run.hotel.client.post<{ id: string }>("/stays", body), ({ id }) =>
     run.stays.push({ id, roomId, start, end, isInHouse: false, keycodes: [], grants: new Map() }),
   );
@@ -66,8 +66,8 @@ const issueKeycode = defineStayAction(isOpen, (run, choices, stay) => {
     stayId: stay.id,
     spaceIds,
     channels: [],
-    ...(choices.setsStart && { validFrom: formatTime(start) }),
-    validTo: formatTime(end),
+    ...(choices.setsStart && { validFrom: toIsoString(start) }),
+    validTo: toIsoString(end),
   });
   const spaces = {
     listsRoom: spaceIds.includes(stay.roomId),
@@ -113,8 +113,8 @@ const changeStayDates = defineStayAction(isOpen, (run, choices, stay) => {
     choices.endIndex,
   );
   const request = run.hotel.client.patch(`/stays/${stay.id}`, {
-    ...(choices.setsStart && { checkInAt: formatTime(start) }),
-    checkOutAt: formatTime(end),
+    ...(choices.setsStart && { checkInAt: toIsoString(start) }),
+    checkOutAt: toIsoString(end),
   });
   return applyRequest(request, () => changeDates(stay, { start, end }, Date.now()));
 });
@@ -133,7 +133,7 @@ const approveEarlyRequest = defineStayAction(isBooked, async (run, { startIndex,
   }
   const start = selectItem(earlierTimes, startIndex);
   const roomId = isEnabled ? stay.roomId : selectItem(run.roomLocks, lockIndex).spaceId;
-  const body = { stayId: stay.id, requestedTime: formatTime(start) };
+  const body = { stayId: stay.id, requestedTime: toIsoString(start) };
   const { id } = await getResponseData(client.post<{ id: string }>("/early-requests", body));
   return applyRequest(
     client.patch(`/early-requests/${id}`, { status: "approved", roomId, approvedTime: body.requestedTime }),

@@ -1,7 +1,5 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import type { PairingToken } from "@innlatch/contracts";
+import { createTemporaryDirectory } from "@innlatch/gateway/testing/test-environment";
 import { onTestFinished } from "vitest";
 import { startFakeGateway, type FakeGatewayOptions } from "../../fake-gateway/fake-gateway";
 import { getResponseData, type ClientOwner, type TestHotel } from "../../testing";
@@ -9,13 +7,6 @@ import { getResponseData, type ClientOwner, type TestHotel } from "../../testing
 export async function createPairingToken({ client }: ClientOwner): Promise<string> {
   const { token } = await getResponseData(client.post<PairingToken>("/gateway/pairing-tokens"));
   return token;
-}
-
-/** An empty directory that lasts for one test. */
-export async function createDataDirectory(): Promise<string> {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), "innlatch-test-"));
-  onTestFinished(() => rm(dataDirectory, { recursive: true }));
-  return dataDirectory;
 }
 
 /**
@@ -29,7 +20,7 @@ export async function replaceGateway(
   await hotel.gateway.stop();
   const gateway = await startFakeGateway({
     serverUrl: hotel.backend.url,
-    dataDirectory: overrides.dataDirectory ?? (await createDataDirectory()),
+    dataDirectory: overrides.dataDirectory ?? (await createTemporaryDirectory()),
     createPairingToken: () => createPairingToken(hotel),
     logger: hotel.backend.context.logger,
     driver: hotel.gateway.driver,

@@ -1,9 +1,10 @@
 import path from "node:path";
+import { createTemporaryDirectory } from "@innlatch/gateway/testing/test-environment";
 import { onTestFinished } from "vitest";
 import { FakeDeviceDriver } from "../../fake-gateway/fake-device-driver";
 import type { TestHotel } from "../../testing";
 import { startChildProgram, type ChildProgram } from "../../testing/child-program";
-import { createDataDirectory, createPairingToken, replaceGateway } from "./gateway-controls";
+import { createPairingToken, replaceGateway } from "./gateway-controls";
 import type { GatewayProcessOptions } from "./gateway-entry";
 
 export interface GatewayProcess extends Pick<ChildProgram, "kill"> {
@@ -19,8 +20,8 @@ export async function startGatewayProcess(
   faults: Pick<GatewayProcessOptions, "clockOffsetMs" | "writeBreakpoint">,
 ): Promise<GatewayProcess> {
   await hotel.gateway.stop();
-  const dataDirectory = await createDataDirectory();
-  const hardwareFile = path.join(dataDirectory, "hardware.json");
+  const dataDirectory = await createTemporaryDirectory();
+  const hardwareFile = path.join(dataDirectory, "hardware.jsonl");
   const program = startChildProgram(new URL("gateway-entry.ts", import.meta.url), {
     ...faults,
     dataDirectory,
