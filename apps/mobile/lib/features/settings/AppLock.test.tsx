@@ -8,6 +8,7 @@ import { AppLock } from "./AppLock";
 import { LOCK_GRACE_PERIOD_MS } from "./use-app-lock";
 
 const LOCK_TITLE = "Innlatch is locked";
+const COVER_LABEL = "Content hidden";
 
 /** The returned `authenticate` mock fails unless a test says otherwise. */
 async function renderLockedApp() {
@@ -68,10 +69,36 @@ it("defers navigation and sheets until it is unlocked", async () => {
   await waitFor(() => expect(openScreen).toHaveBeenCalledTimes(1));
 });
 
+it.each(["inactive", "background"])("covers the content when the app state becomes %s", async (appState) => {
+  await renderUnlockedApp();
+
+  await changeAppState(appState);
+
+  expect(screen.getByLabelText(COVER_LABEL)).toBeOnTheScreen();
+});
+
+it("removes the cover without authentication after any time in the inactive state", async () => {
+  const authenticate = await renderUnlockedApp();
+  await changeAppState("inactive");
+
+  await changeAppState("active", LOCK_GRACE_PERIOD_MS);
+
+  expect(screen.queryByLabelText(COVER_LABEL)).toBeNull();
+  expect(authenticate).not.toHaveBeenCalled();
+});
+
+it("does not cover the inactive app while the lock is disabled", async () => {
+  await renderUnlockedApp();
+  await act(async () => setAppLockEnabled(false));
+
+  await changeAppState("inactive");
+
+  expect(screen.queryByLabelText(COVER_LABEL)).toBeNull();
+});
+
 it("unlocks without authentication within the grace period", async () => {
   const authenticate = await renderUnlockedApp();
   await changeAppState("background");
-  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
 
   await changeAppState("active");
 

@@ -8,12 +8,11 @@ export function AppLockRow(): ReactElement {
   const { biometrics } = usePlatformServices();
   const isEnabled = useSessionStore((state) => state.isAppLockEnabled);
   const { data: methodName = "your screen lock" } = useQuery({
-    queryKey: ["unlock-method"],
+    queryKey: ["unlockMethod"],
     queryFn: biometrics.getMethodName,
     networkMode: "always",
     // The user may have set up a screen lock while the app was in the background.
     staleTime: 0,
-    meta: { dependsOn: [], isPersisted: false },
   });
   // Switching the lock off needs authentication too, or anyone holding the unlocked phone could remove it.
   const mutation = useMutation({

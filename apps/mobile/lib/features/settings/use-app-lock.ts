@@ -8,12 +8,15 @@ export const LOCK_GRACE_PERIOD_MS = 60_000;
 
 interface AppLockState {
   isLocked: boolean;
+  /** Also true while the app is inactive, which is when iOS shows it in the app switcher. */
+  isContentHidden: boolean;
   requestUnlock: () => void;
 }
 
 /** Locks at launch and in the background. Enabling it while the app is open does not lock. */
 export function useAppLock(isEnabled: boolean, biometrics: Biometrics): AppLockState {
   const [isLocked, setIsLocked] = useState(isEnabled);
+  const [isActive, setIsActive] = useState(true);
   /** When the unlocked app went to the background. Wall-clock time, since the monotonic clock stops in sleep. */
   const backgroundTimeMs = useRef<number | null>(null);
   const { mutate: authenticate } = useMutation({
@@ -34,6 +37,7 @@ export function useAppLock(isEnabled: boolean, biometrics: Biometrics): AppLockS
   });
 
   const handleAppStateChange = useEffectEvent((appState: AppStateStatus) => {
+    setIsActive(appState === "active");
     if (appState === "background" && isEnabled && !isLocked) {
       backgroundTimeMs.current = Date.now();
       Keyboard.dismiss();
@@ -55,5 +59,5 @@ export function useAppLock(isEnabled: boolean, biometrics: Biometrics): AppLockS
     return () => subscription.remove();
   }, []);
 
-  return { isLocked, requestUnlock: () => authenticate() };
+  return { isLocked, isContentHidden: isLocked || (isEnabled && !isActive), requestUnlock: () => authenticate() };
 }
