@@ -2,19 +2,17 @@ import type { Alert } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DURATION_MS, RADIUS, SHADOW, SIZE, SPACING, useTheme } from "@/lib/theme";
 import { Column, IconButton, ListRow, useAnnouncement } from "@/lib/ui";
 import { ALERT_APPEARANCES } from "./alert-appearance";
 import { openAlertSubject } from "./alert-navigation";
 import { useAlertText } from "./use-alert-text";
 
-/** A new alert, floating over the top of the current screen. */
+/** A new alert, floating under the header of the current screen. */
 export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const { headline, detail } = useAlertText(alert);
-  const themedStyle = { top: insets.top + SPACING.sm, backgroundColor: colors.surface, borderColor: colors.outline };
+  const themedStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   useAnnouncement(`${headline}. ${detail}`);
 
@@ -49,6 +47,7 @@ export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => v
 const styles = StyleSheet.create({
   banner: {
     position: "absolute",
+    top: 0,
     left: SPACING.gap,
     right: SPACING.gap,
     borderRadius: RADIUS.card,

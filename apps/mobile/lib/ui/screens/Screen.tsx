@@ -7,6 +7,7 @@ import { Toast } from "../feedback/Toast";
 import { Column } from "../layout/Flex";
 import { OutageBanner } from "./OutageBanner";
 import { ScreenFocusContext } from "./screen-focus-context";
+import { ScreenOverlay } from "./ScreenOverlay";
 
 export interface ScreenProps {
   /** One ScrollContent, QueryList or GroupedList, and any sheets. */
@@ -45,6 +46,7 @@ export function Screen({ children, header, toolbar, footer, hasTabBar }: BaseScr
         {toolbar ? <Column style={styles.toolbar}>{toolbar}</Column> : null}
         <View style={styles.fill}>
           {children}
+          {isFocused && <ScreenOverlay />}
           {isFocused && <Toast />}
         </View>
         {footer ? <Column style={[styles.footer, footerColors]}>{footer}</Column> : null}

@@ -1,16 +1,15 @@
 import type { Alert } from "@innlatch/contracts";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { usePlatformServices } from "@/lib/platform/platform-services";
 import { useMembership } from "@/lib/session";
-import { playHaptic, runAfterSheetsClose, showToast } from "@/lib/ui";
-import { useIsCoveredBySheet } from "@/lib/ui/sheets/sheet-queue";
+import { playHaptic, runAfterSheetsClose, ScreenOverlayContext, showToast, useIsCoveredBySheet } from "@/lib/ui";
 import { openAlertSubject } from "./alert-navigation";
 import { AlertBanner } from "./AlertBanner";
 
 const BANNER_DURATION_MS = 6000;
 
 /** Connects the PushService to the signed-in app: a banner for each new alert, and navigation from a notification. */
-export function AlertListener(): ReactElement | null {
+export function AlertProvider({ children }: { children: ReactNode }): ReactElement {
   const { pushService } = usePlatformServices();
   const { propertyId } = useMembership();
   const [latestAlert, setLatestAlert] = useState<Alert | null>(null);
@@ -38,5 +37,6 @@ export function AlertListener(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [visibleAlert]);
 
-  return visibleAlert && <AlertBanner alert={visibleAlert} onClose={() => setLatestAlert(null)} />;
+  const banner = visibleAlert && <AlertBanner alert={visibleAlert} onClose={() => setLatestAlert(null)} />;
+  return <ScreenOverlayContext value={banner}>{children}</ScreenOverlayContext>;
 }
