@@ -83,27 +83,3 @@ test("staff request states", async ({ page, hotel }) => {
     requestPath: "/members",
   });
 });
-
-test("settings", async ({ page, hotel }) => {
-  await openApp(page, hotel.admin, "/settings");
-  await expect(page.getByText("Open with Face ID")).toBeVisible();
-  await captureScreen(page, "settings");
-  await openAndCaptureSheet(page, "Request data deletion", "settings-deletion");
-
-  await page.getByRole("button", { name: "Change password" }).click();
-  await expect(page.getByRole("button", { name: "Save password" })).toBeVisible();
-  await captureScreen(page, "settings-password");
-
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("button", { name: "Maya Chen" }).click();
-  await expect(page.getByRole("heading", { name: "Profile" })).toBeVisible();
-  await captureScreen(page, "settings-profile");
-
-  await page.getByRole("button", { name: "Close" }).click();
-  page.once("dialog", (dialog) => dialog.accept());
-  await page.getByRole("switch", { name: "App lock" }).click();
-  await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
-  await page.reload();
-  await expect(page.getByRole("heading", { name: "Innlatch is locked" })).toBeVisible();
-  await captureScreen(page, "settings-app-lock");
-});

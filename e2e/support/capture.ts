@@ -8,6 +8,9 @@ import { openApp } from "./open-app";
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
 const COLOR_SCHEMES = ["dark", "light"] as const;
 const VIEWPORTS = [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT];
+const THEME_CHANGE_TIMEOUT_MS = 3000;
+
+type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
 const AXE_OPTIONS: axe.RunOptions = {
   runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"],
@@ -34,10 +37,30 @@ async function saveStableScreenshot(page: Page, fileName: string): Promise<void>
   }
 }
 
+/** The scheme of the background color that the app sets on the body. A server-rendered page sets none. */
+async function getAppColorScheme(page: Page): Promise<ColorScheme | null> {
+  const redChannel = /\d+/.exec(await page.evaluate<string>("document.body.style.backgroundColor"));
+  if (redChannel === null) {
+    return null;
+  }
+  return Number(redChannel[0]) < 128 ? "dark" : "light";
+}
+
+/** Retries, because Chromium drops a media query's change event when a render reads the query first. */
+async function setColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  const otherScheme = colorScheme === "dark" ? "light" : "dark";
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await page.evaluate("new Promise(requestAnimationFrame)");
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => getAppColorScheme(page), { timeout: THEME_CHANGE_TIMEOUT_MS }).not.toBe(otherScheme);
+  }).toPass();
+}
+
 /** Saves the page as screenshots/<scheme>-<width>/<name>.png and checks it with axe in both color schemes. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await saveStableScreenshot(page, `${colorScheme}-${viewport.width}/${name}.png`);
