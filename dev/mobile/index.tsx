@@ -14,6 +14,7 @@ import { browserFileSharing } from "./browser-file-sharing";
 import { BrowserStyledTextInput } from "./BrowserStyledTextInput";
 import { copyLink } from "./copy-link";
 import { fakeNotificationPermission, fakePushService } from "./fake-push-service";
+import { suppressNativeDriverWarning } from "./native-driver-warning";
 import { unencryptedTokenStorage } from "./unencrypted-token-storage";
 
 const services: PlatformServices = {
@@ -31,4 +32,7 @@ function DevelopmentApp(): ReactElement {
   return <AppRoot services={services} />;
 }
 
+if (Platform.OS === "web") {
+  suppressNativeDriverWarning();
+}
 registerRootComponent(DevelopmentApp);
