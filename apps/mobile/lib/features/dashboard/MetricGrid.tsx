@@ -1,11 +1,12 @@
 import type { DashboardSummary } from "@innlatch/contracts";
 import type { ReactElement } from "react";
-import { TileRow } from "@/lib/ui";
+import { TileRow, useIsNarrow } from "@/lib/ui";
 import { EnergyTile } from "./EnergyTile";
 import { MetricTile } from "./MetricTile";
 
 export function MetricGrid({ summary }: { summary: DashboardSummary }): ReactElement {
-  const { lowBatteryLockCount, weakSignalDeviceCount } = summary;
+  const { lowBatteryLockCount, weakSignalDeviceCount, issuedTodayKeycodeCount } = summary;
+  const isNarrow = useIsNarrow();
   return (
     <>
       <TileRow>
@@ -22,7 +23,7 @@ export function MetricGrid({ summary }: { summary: DashboardSummary }): ReactEle
           filter="has_keycodes"
           value={summary.activeKeycodeCount}
           unit="active"
-          label={`Keycodes · ${summary.issuedTodayKeycodeCount}\u00a0today`}
+          label={`Keycodes${isNarrow ? "\n" : " · "}${issuedTodayKeycodeCount} today`}
         />
       </TileRow>
       <TileRow>

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Calendar, enGB, registerTranslation } from "react-native-paper-dates";
 import { SPACING } from "@/lib/theme";
 import { toLocalDate } from "@/lib/time";
@@ -58,8 +58,11 @@ export function DayCalendar({ value, onChange, ...limits }: CalendarProps<string
 }
 
 export function RangeCalendar({ value, onChange, ...limits }: CalendarProps<Partial<DateRange>>): ReactElement {
+  const { width, height } = useWindowDimensions();
   return (
     <Calendar
+      // The calendar keeps the first size that it measures, so a resized window needs a new instance.
+      key={`${width}x${height}`}
       {...CALENDAR_OPTIONS}
       mode="range"
       validRange={toValidRange(limits)}
