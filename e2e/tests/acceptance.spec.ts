@@ -172,7 +172,7 @@ test("9: raises a push alert for a lock at 15% and counts it on the low-battery 
 
   await setDeviceReading(hotel, hotel.lock, "batteryPct", 15);
 
-  await expect(getAlertBanner(page)).toContainText(/Low battery: Room 101 door.*Battery 15%/);
+  await expect(getAlertBanner(page)).toContainText(/Low battery: Room\s101 door.*Battery 15%/);
   await expect(page.getByRole("button", { name: "1 Low-battery lock" })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 export * from "./format-count";
 export * from "./format-list";
 export * from "./join-phrases";
-export * from "./line-breaks";
+export * from "./no-break-spaces";
 export * from "./search-text";

@@ -1,20 +1,14 @@
 import { render, screen } from "@testing-library/react-native";
 import { Text } from "./Text";
 
-it("applies the line break rules to its text", () => {
-  render(<Text>Early check-in</Text>);
+it("renders a room name with a no-break space", () => {
+  render(<Text>Room 101</Text>);
 
-  expect(screen.root.children).toEqual(["Early check\u2011in"]);
-});
-
-it("keeps the original text as its accessible name", () => {
-  render(<Text>Early check-in</Text>);
-
-  expect(screen.root).toHaveAccessibleName("Early check-in");
+  expect(screen.root.children).toEqual(["Room\u00a0101"]);
 });
 
 it("leaves selectable text unchanged", () => {
-  render(<Text selectable>Early check-in</Text>);
+  render(<Text selectable>Room 101</Text>);
 
-  expect(screen.root.children).toEqual(["Early check-in"]);
+  expect(screen.root.children).toEqual(["Room 101"]);
 });
