@@ -19,6 +19,16 @@ test("the banner opens the alert's device", async ({ page, hotel }) => {
   await expect(page.getByRole("heading", { name: "Room 101 door" })).toBeVisible();
 });
 
+test("the banner does not overlap the screen's title", async ({ page, hotel }) => {
+  await openAppAndAwaitStream(page, hotel.admin);
+
+  hotel.gateway.driver.jamLock(hotel.lock.gatewayDeviceId);
+
+  const bannerBox = await getAlertBanner(page).boundingBox();
+  const titleBox = await page.getByRole("heading", { name: "Good morning" }).boundingBox();
+  expect(bannerBox.y).toBeGreaterThanOrEqual(titleBox.y + titleBox.height);
+});
+
 test("lists an alert on the Dashboard when notification permission is denied", async ({ page, hotel }) => {
   await page.addInitScript(() => localStorage.setItem("innlatch.notificationPermission", "blocked"));
   await openAppAndAwaitStream(page, hotel.admin);

@@ -60,7 +60,7 @@ test("opens the stay of an overdue departure", async ({ page, hotel }) => {
   const stay = await createOverdueStay(hotel);
   await openApp(page, hotel.admin);
 
-  await page.getByRole("button", { name: "Overdue departure · Room 101" }).click();
+  await page.getByRole("button", { name: "Overdue departure: Room 101" }).click();
 
   await expect(page.getByRole("heading", { name: stay.guestName })).toBeVisible();
 });

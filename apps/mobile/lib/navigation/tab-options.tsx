@@ -20,7 +20,12 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     headerShown: false,
     tabBarLabelPosition: "below-icon",
     tabBarStyle: { height: SIZE.tabBar + insets.bottom, paddingHorizontal: SPACING.sm, elevation: 0 },
-    tabBarBadgeStyle: { color: colors.onPrimary, fontFamily: FONT_FAMILY.bold, fontSize: TYPOGRAPHY.tab.fontSize },
+    tabBarBadgeStyle: {
+      end: -SPACING.sm,
+      color: colors.onPrimary,
+      fontFamily: FONT_FAMILY.bold,
+      fontSize: TYPOGRAPHY.tab.fontSize,
+    },
   };
 }
 

@@ -1,9 +1,10 @@
 import type { Alert } from "@innlatch/contracts";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
 import { usePlatformServices } from "@/lib/platform/platform-services";
 import { useMembership } from "@/lib/session";
 import { playHaptic, runAfterSheetsClose, ScreenOverlayContext, showToast, useIsCoveredBySheet } from "@/lib/ui";
-import { openAlertSubject } from "./alert-navigation";
+import { getAlertHref, openAlertSubject } from "./alert-navigation";
 import { AlertBanner } from "./AlertBanner";
 
 const BANNER_DURATION_MS = 6000;
@@ -12,12 +13,21 @@ const BANNER_DURATION_MS = 6000;
 export function AlertProvider({ children }: { children: ReactNode }): ReactElement {
   const { pushService } = usePlatformServices();
   const { propertyId } = useMembership();
+  const pathname = usePathname();
   const [latestAlert, setLatestAlert] = useState<Alert | null>(null);
   const visibleAlert = useIsCoveredBySheet() ? null : latestAlert;
 
+  const showAlert = useEffectEvent((alert: Alert) => {
+    // The list of requests shows a new one itself, and the user may have just recorded it there.
+    const isAlreadyListed = alert.type === "early_request" && getAlertHref(alert) === pathname;
+    if (!isAlreadyListed) {
+      setLatestAlert(alert);
+    }
+  });
+
   useEffect(() => {
     pushService.register().catch(() => showToast("Alerts will only arrive while the app is open.", "neutral"));
-    return pushService.onAlert(setLatestAlert);
+    return pushService.onAlert((alert) => showAlert(alert));
   }, [pushService]);
 
   useEffect(() => {

@@ -41,7 +41,7 @@ function renderFlaggedStays(summary: DashboardSummary, now: string): ReactElemen
         key={stay.id}
         icon={icon}
         tone="warning"
-        title={`${label} · ${formatRoomName(stay.roomName)}`}
+        title={`${label}: ${formatRoomName(stay.roomName)}`}
         subtitle={`${stay.guestName} · due ${formatShortDateTime(stay[dueField], now)}`}
         onPress={() => openStay(stay.id)}
       />

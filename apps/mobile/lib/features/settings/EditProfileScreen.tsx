@@ -38,7 +38,7 @@ export function EditProfileScreen(): ReactElement {
         hint="Your colleagues see this name in the history."
       />
       <RowGroup>
-        <ListRow icon="mail-outline" tone="neutral" title="You sign in with" subtitle={user.email} />
+        <ListRow title="You sign in with" subtitle={user.email} />
       </RowGroup>
     </FormScreen>
   );

@@ -30,9 +30,12 @@ interface InlineNoticeProps {
   action?: ButtonAction;
   /** Makes the whole notice a button with a chevron. Not combined with `action`. */
   onPress?: () => void;
+  /** Defaults to "alert" for the danger tone. */
+  role?: "alert" | "status";
 }
 
-export function InlineNotice({ message, tone = "neutral", icon, action, onPress }: InlineNoticeProps): ReactElement {
+export function InlineNotice(props: InlineNoticeProps): ReactElement {
+  const { message, tone = "neutral", icon, action, onPress, role = tone === "danger" ? "alert" : "status" } = props;
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const noticeStyle = [styles.notice, { backgroundColor: colors[`${tone}Container`] }];
@@ -49,7 +52,7 @@ export function InlineNotice({ message, tone = "neutral", icon, action, onPress 
   );
 
   return (
-    <View role={tone === "danger" ? "alert" : "status"} style={!onPress && noticeStyle}>
+    <View role={role} style={!onPress && noticeStyle}>
       {onPress ? (
         <Touchable aria-label={message} onPress={onPress} style={[noticeStyle, styles.pressable]}>
           {content}

@@ -32,8 +32,8 @@ export function QueryContent<Data>({ query, children, skeleton, isCompact }: Que
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Not saved on this phone"
-        message="It will load by itself when you're connected again."
+        title="Needs a connection"
+        message="This loads by itself when you're back online."
         isCompact={isCompact}
       />
     );

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   texts: { flex: 1 },
-  stackedTrailing: { alignItems: "flex-start", marginTop: SPACING.xs },
+  stackedTrailing: { alignItems: "flex-start", marginTop: SPACING.sm, marginBottom: SPACING.xxs },
   disabled: { opacity: OPACITY.disabled },
   detail: { rowGap: 0, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.gap },
 });

@@ -39,7 +39,12 @@ export function OutageBanner(): ReactElement | null {
   }
   return (
     <View style={styles.banner}>
-      <InlineNotice icon="git-network-outline" message="Gateway offline · codes sync when it's back" />
+      <InlineNotice
+        role="status"
+        tone="danger"
+        icon="git-network-outline"
+        message="Gateway offline · new codes won't work yet"
+      />
     </View>
   );
 }
