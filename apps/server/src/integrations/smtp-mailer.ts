@@ -5,13 +5,15 @@ import { DeliveryError } from "./delivery-error";
 import type { Mailer } from "./mailer";
 
 const SMTP_TIMEOUT_MS = 10_000;
+/** The server refused this message. Other codes, such as EAUTH and ETLS, are faults of the connection. */
+const MESSAGE_ERROR_CODES = ["EENVELOPE", "EMESSAGE"];
 
 const smtpErrorSchema = z.object({ code: z.string().optional(), responseCode: z.number().optional() }).catch({});
 
 /** Drops the server's reply text, which can quote the recipient or the message. */
 function toDeliveryError(error: unknown): DeliveryError {
   const { code = "unknown", responseCode = 0 } = smtpErrorSchema.parse(error);
-  const isPermanent = responseCode >= 500 && code !== "EAUTH";
+  const isPermanent = responseCode >= 500 && MESSAGE_ERROR_CODES.includes(code);
   return new DeliveryError(
     isPermanent ? "rejected" : "unavailable",
     `SMTP delivery failed with code ${code} and responseCode ${responseCode}`,
