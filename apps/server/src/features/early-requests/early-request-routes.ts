@@ -8,6 +8,7 @@ import {
   earlyRequestSchema,
   idParamsSchema,
 } from "@innlatch/contracts";
+import { z } from "zod";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
@@ -60,8 +61,12 @@ export function registerEarlyRequestRoutes(app: HttpApp, { database }: ServerCon
     }),
   );
 
-  app.post("/stays/:id/early-invitation", { config, schema: { params: idParamsSchema } }, async (request, reply) => {
-    await sendEarlyInvitation(database, getMember(request).property, request.params.id);
-    return reply.code(204).send();
-  });
+  app.post(
+    "/stays/:id/early-invitation",
+    { config, schema: { params: idParamsSchema, response: { 204: z.undefined() } } },
+    async (request, reply) => {
+      await sendEarlyInvitation(database, getMember(request).property, request.params.id);
+      return reply.code(204).send();
+    },
+  );
 }
