@@ -16,6 +16,7 @@ export const TEST_PROPERTY: Property = {
   dailyBaselineKwh: null,
   gatewayId: "gateway-1",
   isGatewayConnected: true,
+  lastErasedAt: null,
   gatewayLastSeenAt: "2027-06-11T09:00:00.000+02:00",
   createdAt: "2027-06-01T09:00:00.000+02:00",
 };

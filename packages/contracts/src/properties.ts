@@ -18,6 +18,8 @@ export const propertySchema = z.object({
   gatewayId: idSchema.nullable(),
   isGatewayConnected: z.boolean(),
   gatewayLastSeenAt: instantSchema.nullable(),
+  /** The latest erasure of a guest or member. When it changes, a client's cached responses may hold an erased name. */
+  lastErasedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Property = z.infer<typeof propertySchema>;

@@ -51,3 +51,15 @@ export function eraseMemberRow(transaction: Transaction, memberId: string): Prom
 export function listUserMemberIds(database: Database, userId: string): Promise<{ id: string }[]> {
   return database.selectFrom("members").select("id").where("userId", "=", userId).execute();
 }
+
+export async function getLastErasureTime(database: Database, propertyId: string): Promise<Date | null> {
+  const { erasedAt } = await database
+    .selectNoFrom(
+      sql<Date | null>`greatest(
+        (SELECT max(erased_at) FROM stays WHERE property_id = ${propertyId} AND erased_at IS NOT NULL),
+        (SELECT max(erased_at) FROM members WHERE property_id = ${propertyId})
+      )`.as("erasedAt"),
+    )
+    .executeTakeFirstOrThrow();
+  return erasedAt;
+}

@@ -83,6 +83,20 @@ describe("POST /stays/:id/erase", () => {
     expect(await fetchOperations(hotel, { action: "check_in" })).toMatchObject([{ guestName: "Deleted guest" }]);
   });
 
+  it("sets the property's lastErasedAt to the latest erasure", async ({ hotel }) => {
+    await eraseGuest(hotel, await createCancelledStay(hotel));
+
+    const { data: stay } = await eraseGuest(hotel, await createCancelledStay(hotel));
+
+    expect((await hotel.client.get(`/properties/${hotel.property.id}`)).data.lastErasedAt).toBe(stay.erasedAt);
+  });
+
+  it("leaves another property's lastErasedAt null", async ({ backend, hotel }) => {
+    await eraseGuest(hotel, await createCancelledStay(hotel));
+
+    expect((await createTestProperty(backend)).property.lastErasedAt).toBeNull();
+  });
+
   it("invalidates the guest link", async ({ hotel }) => {
     const stay = await createCancelledStay(hotel);
 

@@ -81,6 +81,16 @@ describe("POST /members/:id/erase", () => {
     expect(await fetchOperations(hotel, { action: "keycode_issue" })).toMatchObject([{ actorName: "Deleted user" }]);
   });
 
+  it("sets the property's lastErasedAt", async ({ hotel }) => {
+    const member = await createTestMember(hotel);
+    await requestDeletion(member);
+
+    await eraseMember(hotel, member);
+
+    const { data: property } = await hotel.client.get(`/properties/${hotel.property.id}`);
+    expect([hotel.property.lastErasedAt, property.lastErasedAt]).toEqual([null, expect.any(String)]);
+  });
+
   it("keeps the account and its membership of another property", async ({ hotel }) => {
     const { member, otherMember } = await createMemberOfTwoProperties(hotel, "Daniel Reyes");
     await requestDeletion(member);

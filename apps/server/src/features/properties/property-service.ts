@@ -12,6 +12,7 @@ import { ForbiddenError, ValidationError } from "../../http/errors";
 import { formatInstant, formatOptionalInstant, toHotelTime } from "../../time/hotel-time";
 import { createMemberActor, type Member } from "../auth/actor";
 import { getAccount } from "../auth/authentication";
+import { getLastErasureTime } from "../data-deletion/erasure-repository";
 import { findGatewayByProperty } from "../gateways/gateway-repository";
 import { isGatewayConnected } from "../gateways/gateway-status";
 import { insertMember } from "../members/member-repository";
@@ -34,6 +35,7 @@ export async function getProperty(database: Database, property: PropertyRow): Pr
     gatewayId: gateway?.id ?? null,
     isGatewayConnected: isGatewayConnected(gateway),
     gatewayLastSeenAt: formatOptionalInstant(gateway?.lastSeenAt ?? null, property.timeZone),
+    lastErasedAt: formatOptionalInstant(await getLastErasureTime(database, property.id), property.timeZone),
     createdAt: formatInstant(property.createdAt, property.timeZone),
   };
 }
