@@ -10,6 +10,7 @@ import { portSchema, waitForListeningPort } from "./backend/listening-port";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./database/local-database";
 import { assertDemoDatabase } from "./demo/demo-database";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/demo-logins";
+import { SPARE_LOCKS } from "./demo/demo-spaces";
 import { seedDemoHotel } from "./demo/seed-demo-hotel";
 import { startExpo } from "./expo-process";
 import { createPanelApp } from "./panel/panel-app";
@@ -49,6 +50,7 @@ async function runDevEnvironment(): Promise<void> {
     port: PORT,
     publicHost: flags.lan ? getLanAddress() : "127.0.0.1",
     dataDirectory: getDevDataDirectory(databaseUrl),
+    spareDevices: SPARE_LOCKS,
     logger: pino({ level: LOG_LEVEL }, PinoPretty({ ignore: "pid,hostname" })),
   });
   const apiUrl = backend.context.settings.publicUrl;

@@ -10,6 +10,7 @@ import { createSmtpMailer } from "@innlatch/server/integrations/smtp-mailer";
 import type { RateLimits, ServerDependencies } from "@innlatch/server/server-context";
 import type { Logger } from "pino";
 import { z } from "zod";
+import type { NewFakeDevice } from "../fake-gateway/fake-device";
 import { FakeSmsSender } from "../fakes/fake-sms-sender";
 import { startSmtpInbox, type SmtpInbox } from "../fakes/smtp-inbox";
 import { createDevSettings } from "./dev-settings";
@@ -29,6 +30,8 @@ export interface DevBackendOptions {
   logger: Logger;
   /** Set to false to leave new properties without a gateway. */
   shouldPairGateways?: boolean;
+  /** The hardware that every gateway has before any device is added. */
+  spareDevices?: NewFakeDevice[];
   /** Requests wait for it, except the gateways', so that no client sees a partly seeded database. */
   seedCompletion?: Promise<unknown>;
   rateLimits?: Partial<RateLimits>;
@@ -59,7 +62,16 @@ function simulateCreatedHardware(app: HttpApp, gateways: FakeGatewayManager): vo
 
 /** The real server with a fake SMS sender, a local SMTP inbox and fake gateways. */
 export async function startDevBackend(options: DevBackendOptions): Promise<DevBackend> {
-  const { databaseUrl, host, port, publicHost, dataDirectory, logger, shouldPairGateways = true } = options;
+  const {
+    databaseUrl,
+    host,
+    port,
+    publicHost,
+    dataDirectory,
+    logger,
+    shouldPairGateways = true,
+    spareDevices = [],
+  } = options;
   await mkdir(dataDirectory, { recursive: true });
   const pool = createPool(databaseUrl, logger);
   await migrateDatabase(pool, logger);
@@ -77,7 +89,7 @@ export async function startDevBackend(options: DevBackendOptions): Promise<DevBa
   });
 
   const getServerUrl = (urlHost = "127.0.0.1"): string => `http://${urlHost}:${getListeningPort(server.app.server)}`;
-  const gateways = new FakeGatewayManager(server.context, { getServerUrl, dataDirectory });
+  const gateways = new FakeGatewayManager(server.context, { getServerUrl, dataDirectory, spareDevices });
   allowCrossOriginRequests(server.app);
   server.app.addHook("onRequest", async (request) => {
     if (request.url !== GATEWAY_PAIRING_PATH && request.url !== GATEWAY_SOCKET_PATH) {

@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 import { replaceGateway } from "../system-tests/support/gateway-controls";
-import { createInstalledKeycode, createTestStay, enterKeypadCode } from "../testing";
-import { it } from "../testing/api-test";
+import { createInstalledKeycode, createTestProperty, createTestStay, enterKeypadCode } from "../testing";
+import { it, startScopedBackend } from "../testing/api-test";
 
 it("pairs again at its next start after another gateway has replaced it", async ({ backend, hotel }) => {
   await replaceGateway(hotel);
@@ -11,4 +11,12 @@ it("pairs again at its next start after another gateway has replaced it", async 
 
   const { code } = await createInstalledKeycode(hotel, await createTestStay(hotel));
   expect(enterKeypadCode({ ...hotel, gateway }, code)).toBe(true);
+});
+
+it("reports the spare devices to a new property", async () => {
+  const spareDevices = [{ gatewayDeviceId: "lock-spare-1", type: "lock" }];
+
+  const { client } = await createTestProperty(await startScopedBackend({ spareDevices }));
+
+  await expect.poll(async () => (await client.get("/devices/discovered")).data.items).toMatchObject(spareDevices);
 });

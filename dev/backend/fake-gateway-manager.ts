@@ -6,9 +6,16 @@ import { createPairingToken } from "@innlatch/server/features/gateways/gateway-p
 import { findGatewayByProperty } from "@innlatch/server/features/gateways/gateway-repository";
 import { getPropertyRow } from "@innlatch/server/features/properties/property-repository";
 import type { ServerContext } from "@innlatch/server/server-context";
+import type { NewFakeDevice } from "../fake-gateway/fake-device";
 import { FakeDeviceDriver } from "../fake-gateway/fake-device-driver";
 import { startFakeGateway, type FakeGateway } from "../fake-gateway/fake-gateway";
 import type { GatewayDirectory, PropertyGateway } from "../panel/panel-dependencies";
+
+interface FakeGatewayManagerOptions {
+  getServerUrl: () => string;
+  dataDirectory: string;
+  spareDevices: NewFakeDevice[];
+}
 
 /** Runs one fake gateway for each property and simulates the property's devices on it. */
 export class FakeGatewayManager implements GatewayDirectory {
@@ -16,7 +23,7 @@ export class FakeGatewayManager implements GatewayDirectory {
 
   constructor(
     private readonly context: ServerContext,
-    private readonly options: { getServerUrl: () => string; dataDirectory: string },
+    private readonly options: FakeGatewayManagerOptions,
   ) {}
 
   /** Starts and pairs the property's gateway if necessary, and adds the devices that it lacks. */
@@ -70,6 +77,7 @@ export class FakeGatewayManager implements GatewayDirectory {
       createPairingToken: () => this.createAdminPairingToken(propertyId),
       logger: this.context.logger.child({ name: "gateway" }),
     });
+    this.options.spareDevices.forEach((device) => gateway.driver.addDevice(device));
     await gateway.waitUntilConnected();
     return gateway;
   }

@@ -51,7 +51,13 @@ export const HARDWARE_OVERRIDES: Record<string, FakeDevicePatch> = {
   "socket-bike-store": { online: false },
 };
 
-/** Reported by the gateway, so that Add device has something to discover. */
+/** Reported by every property's gateway, so that the set-up of a new property has locks to pick. */
+export const SPARE_LOCKS: NewFakeDevice[] = [1, 2, 3].map((lockNumber) => ({
+  gatewayDeviceId: `lock-spare-${lockNumber}`,
+  type: "lock",
+}));
+
+/** Reported by the demo hotel's gateway, so that Add device has something to discover. */
 export const UNASSIGNED_HARDWARE: NewFakeDevice[] = [
   { gatewayDeviceId: "lock-spare", type: "lock", batteryPct: 100 },
   { gatewayDeviceId: "socket-spare", type: "socket" },

@@ -7,7 +7,7 @@ import { dropDatabase } from "../database/local-database";
 import { createTemporaryDatabase } from "../database/temporary-database";
 
 export type TestBackendOptions = Partial<
-  Pick<DevBackendOptions, "logger" | "shouldPairGateways" | "rateLimits" | "senders">
+  Pick<DevBackendOptions, "logger" | "shouldPairGateways" | "spareDevices" | "rateLimits" | "senders">
 >;
 
 /** A backend with its own port on an existing database. LOG_LEVEL shows more of its log. */
