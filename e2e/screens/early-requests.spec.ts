@@ -158,4 +158,20 @@ test("the section of Stay detail", async ({ page, hotel }) => {
   await expect(page.getByText("Needs an answer")).toBeVisible();
   await getAlertBanner(page).getByRole("button", { name: "Dismiss" }).click();
   await captureScreen(page, "early-stay-pending");
+
+  await page.getByRole("button", { name: "Other options" }).click();
+  await page.getByRole("button", { name: "Change the request" }).click();
+  await captureSheet(page, "Change the request", "early-change-time");
+});
+
+test("decided requests on Stay detail", async ({ page, hotel }) => {
+  const request = await createRequestWithKeycode(hotel, "Ines Carvalho", "10:30");
+  await sendEarlyDecision(hotel, request, { status: "declined", reason: "Room being cleaned" });
+  await openApp(page, hotel.admin, `/stays/${request.stayId}`);
+  await expect(page.getByText("Room being cleaned").first()).toBeVisible();
+  await captureScreen(page, "early-stay-declined");
+
+  await sendEarlyDecision(hotel, await createTestEarlyRequest(hotel, request.stay, "12:00"));
+  await expect(page.getByText("opens the door from 12:00")).toBeVisible();
+  await captureScreen(page, "early-stay-approved");
 });

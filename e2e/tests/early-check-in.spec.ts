@@ -7,6 +7,7 @@ import {
   disableTemplates,
   fetchMessageLogs,
   fetchStay,
+  sendEarlyDecision,
 } from "@innlatch/dev/testing";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -52,12 +53,20 @@ test("leads to Issue keycode after approving a stay that has none", async ({ pag
   await expect(page.getByRole("heading", { name: "Issue keycode" })).toBeVisible();
 });
 
-test("warns before an approval whose template is disabled, and sends nothing", async ({ page, hotel }) => {
+test("warns before an approval whose template is disabled", async ({ page, hotel }) => {
+  await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 1));
+  await disableTemplates(hotel, "early_approved");
+
+  await openApp(page, hotel.admin, "/early-requests");
+
+  await expect(page.getByText("The approval message is switched off")).toBeVisible();
+});
+
+test("reports that an approval whose template is disabled sent nothing", async ({ page, hotel }) => {
   const stay = await createArrivingStay(hotel, 1);
   await createTestEarlyRequest(hotel, stay, "10:00");
   await disableTemplates(hotel, "early_approved");
   await openApp(page, hotel.admin, "/early-requests");
-  await expect(page.getByText("The approval message is switched off")).toBeVisible();
 
   await page.getByRole("button", { name: "Approve 10:00" }).click();
 
@@ -81,4 +90,16 @@ test("records a request for a time that is not suggested", async ({ page, hotel 
     "tomorrow · 7 h 15 min early",
   );
   await expect(page.getByRole("tab", { name: "Pending 1" })).toBeVisible();
+});
+
+test("closes a request's sheet when a colleague decides the request", async ({ page, hotel }) => {
+  const request = await createTestEarlyRequest(hotel, await createArrivingStay(hotel, 1));
+  await openApp(page, hotel.admin, "/early-requests");
+  await page.getByRole("button", { name: "Other options" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await sendEarlyDecision(hotel, request);
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByText("This request has just been approved.")).toBeVisible();
 });

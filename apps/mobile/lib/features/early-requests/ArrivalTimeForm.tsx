@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
+import { getErrorMessage } from "@/lib/api";
 import { Button, ErrorNotice, SheetBody, Text, TimeSheet, useIsNarrow, ValueGrid } from "@/lib/ui";
 
 const COLUMN_COUNT = 4;
@@ -13,14 +14,14 @@ interface ArrivalTimeFormProps {
   /** Followed by the chosen time in the submit button's label. */
   submitVerb: string;
   isSubmitting: boolean;
-  errorMessage: string | null;
+  error: Error | null;
   onSubmit: (timeOfDay: string) => void;
   notice?: ReactNode;
 }
 
 /** The body of a sheet that picks and submits a time on the arrival day. */
 export function ArrivalTimeForm(props: ArrivalTimeFormProps): ReactElement {
-  const { description, options, initialTime, submitVerb, isSubmitting, errorMessage, onSubmit, notice } = props;
+  const { description, options, initialTime, submitVerb, isSubmitting, error, onSubmit, notice } = props;
   const isNarrow = useIsNarrow();
   const [time, setTime] = useState(initialTime);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -28,7 +29,7 @@ export function ArrivalTimeForm(props: ArrivalTimeFormProps): ReactElement {
 
   const footer = (
     <>
-      <ErrorNotice message={errorMessage} />
+      <ErrorNotice message={error && getErrorMessage(error)} />
       <Button
         label={time === undefined ? "Choose a time" : `${submitVerb} ${time}`}
         isWrite

@@ -30,7 +30,6 @@ export function ArrivingStaySheet({ isOpen, onClose, onSelect }: ArrivingStayShe
   return (
     <OptionSheet
       isOpen={isOpen}
-
       title="Who is asking?"
       {...searchProps}
       options={stays.map((stay) => toStayOption(stay, now))}

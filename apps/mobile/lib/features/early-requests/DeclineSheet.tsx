@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { formatChannelNames } from "@/lib/features/messages/message-text";
 import { formatTime } from "@/lib/time";
-import { Chip, ChipRow, ConfirmSheet, ErrorNotice, FormTextField } from "@/lib/ui";
+import { Chip, ChipRow, ConfirmSheet, FormTextField } from "@/lib/ui";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
 import type { RequestProps } from "./use-request-actions";
 
@@ -28,6 +28,7 @@ export function DeclineSheet({ request, actions }: RequestProps): ReactElement {
       title={`Decline ${formatTime(requestedTime)}?`}
       message={`${stay.guestName} keeps their ${formatTime(stay.checkInAt)} check-in and gets your reason ${delivery}.`}
       isDestructive
+      error={actions.decisionError}
       confirm={{
         label: "Decline request",
         isLoading: actions.decidingRequestId === request.id,
@@ -46,8 +47,13 @@ export function DeclineSheet({ request, actions }: RequestProps): ReactElement {
           />
         ))}
       </ChipRow>
-      <FormTextField control={form.control} name="reason" label="Reason" placeholder="Choose one or write your own" />
-      <ErrorNotice message={actions.errorMessage} />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="Choose one or write your own"
+        enterKeyHint="done"
+      />
     </ConfirmSheet>
   );
 }

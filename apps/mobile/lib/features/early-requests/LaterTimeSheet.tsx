@@ -31,7 +31,7 @@ export function LaterTimeSheet({ request, actions }: RequestProps): ReactElement
         initialTime={options[0]}
         submitVerb="Approve"
         isSubmitting={actions.decidingRequestId === request.id}
-        errorMessage={actions.errorMessage}
+        error={actions.decisionError}
         onSubmit={approveTime}
         notice={<DisabledMessageNotice decision="approval" channels={request.approvalChannels} />}
       />

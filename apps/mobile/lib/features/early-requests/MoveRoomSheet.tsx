@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useApiQuery } from "@/lib/api";
 import { formatCount } from "@/lib/text";
 import { formatTime, useHotelNow } from "@/lib/time";
-import { ConfirmSheet, ErrorNotice, OptionSheet, type Option } from "@/lib/ui";
+import { ConfirmSheet, OptionSheet, type Option } from "@/lib/ui";
 import { DisabledMessageNotice } from "./DisabledMessageNotice";
 import { defineAlternativeRoomsQuery } from "./early-request-queries";
 import { listRoomChecks } from "./request-checks";
@@ -37,6 +37,7 @@ function MoveConfirmationSheet({ request, actions, room }: RequestProps & { room
       title={`Move to ${roomName}?`}
       message={roomKeycode === null ? consequence : `${consequence} Their code keeps its digits.`}
       cancelLabel="Choose another room"
+      error={actions.decisionError}
       confirm={{
         label: "Move and approve",
         isLoading: actions.decidingRequestId === request.id,
@@ -45,7 +46,6 @@ function MoveConfirmationSheet({ request, actions, room }: RequestProps & { room
     >
       <RequestCheckList checks={listRoomChecks(room, now)} />
       <DisabledMessageNotice decision="approval" channels={approvalChannels} />
-      <ErrorNotice message={actions.errorMessage} />
     </ConfirmSheet>
   );
 }

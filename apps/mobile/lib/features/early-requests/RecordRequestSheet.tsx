@@ -1,7 +1,7 @@
 import type { CreateEarlyRequestBody, EarlyRequest, StayReference } from "@innlatch/contracts";
 import { formatRoomName } from "@innlatch/domain";
 import type { ReactElement } from "react";
-import { apiClient, getErrorMessage, useApiMutation } from "@/lib/api";
+import { apiClient, useApiMutation } from "@/lib/api";
 import { useProperty } from "@/lib/session";
 import { combineDateAndTime, formatDateTime, formatTime, useHotelNow } from "@/lib/time";
 import { SheetFrame } from "@/lib/ui";
@@ -27,9 +27,9 @@ function RecordRequestForm({ stay, onRecorded }: { stay: RequestingStay; onRecor
       description={`${guestName} has ${formatRoomName(roomName)} from ${formatDateTime(checkInAt)}. When would they like to arrive?`}
       options={listRequestTimeOptions(checkInAt, standardCheckIn, now)}
       initialTime={pendingEarlyRequestTime === null ? undefined : formatTime(pendingEarlyRequestTime)}
-      submitVerb="Record request for"
+      submitVerb={pendingEarlyRequestTime === null ? "Record request for" : "Change request to"}
       isSubmitting={mutation.isPending}
-      errorMessage={mutation.error && getErrorMessage(mutation.error)}
+      error={mutation.error}
       onSubmit={(timeOfDay) => mutation.mutate({ stayId, requestedTime: combineDateAndTime(checkInAt, timeOfDay) })}
     />
   );

@@ -1,11 +1,11 @@
 import type { EarlyRequest, EarlyRequestStatus } from "@innlatch/contracts";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { openStay } from "@/lib/features/stays/stay-navigation";
 import { MIN_TOUCH_SIZE, type Tone } from "@/lib/theme";
 import { useHotelNow } from "@/lib/time";
-import { Column, IconBadge, RoomBadge, Row, StatusPill, Text, Touchable, useIsNarrow } from "@/lib/ui";
-import { formatAttribution, getRequestPill } from "./request-text";
+import { Column, IconBadge, RoomBadge, Row, Text, Touchable } from "@/lib/ui";
+import { formatAttribution } from "./request-text";
 
 const STATUS_HEADINGS: Record<EarlyRequestStatus, { title: string; tone: Tone }> = {
   pending: { title: "Needs an answer", tone: "warning" },
@@ -17,27 +17,23 @@ interface RequestCardHeaderProps {
   request: EarlyRequest;
   /** On Stay detail, the header shows the request's status instead of the guest and the room. */
   isOnStayDetail: boolean;
+  trailing: ReactNode;
 }
 
-export function RequestCardHeader({ request, isOnStayDetail }: RequestCardHeaderProps): ReactElement {
+export function RequestCardHeader({ request, isOnStayDetail, trailing }: RequestCardHeaderProps): ReactElement {
   const now = useHotelNow();
-  const isNarrow = useIsNarrow();
   const { title, tone } = STATUS_HEADINGS[request.status];
-  const pill = <StatusPill {...getRequestPill(request)} />;
 
   const content = (
     <Row gap="gap" style={styles.header}>
       {isOnStayDetail ? <IconBadge icon="alarm-outline" tone={tone} /> : <RoomBadge name={request.stay.roomName} />}
-      <Column gap="xs" isFlexible>
-        <Column gap="none">
-          <Text variant="bodyStrong">{isOnStayDetail ? title : request.stay.guestName}</Text>
-          <Text variant="caption" color="muted">
-            {formatAttribution(request, now)}
-          </Text>
-        </Column>
-        {isNarrow && <Row>{pill}</Row>}
+      <Column gap="none" isFlexible>
+        <Text variant="bodyStrong">{isOnStayDetail ? title : request.stay.guestName}</Text>
+        <Text variant="caption" color="muted">
+          {formatAttribution(request, now)}
+        </Text>
       </Column>
-      {!isNarrow && pill}
+      {trailing}
     </Row>
   );
   if (isOnStayDetail) {

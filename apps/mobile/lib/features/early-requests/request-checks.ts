@@ -11,7 +11,7 @@ export interface RequestCheck {
 
 function getVacancyCheck({ readiness, precedingStay }: RoomAvailability, now: string): RequestCheck {
   if (readiness === "vacated") {
-    return { tone: "success", text: "Previous guest left · may need cleaning" };
+    return { tone: "warning", text: "Previous guest left · may need cleaning" };
   }
   if (precedingStay === null) {
     return { tone: "success", text: "No other booking that day" };

@@ -16,7 +16,7 @@ import { getDefaultApprovalTime } from "./request-times";
 const READINESS_PILLS: Record<RoomReadiness, Pill> = {
   occupied: { label: "Occupied", tone: "danger" },
   reserved: { label: "Reserved", tone: "warning" },
-  vacated: { label: "Vacated", tone: "success" },
+  vacated: { label: "Vacated", tone: "primary" },
   ready: { label: "Ready", tone: "success" },
 };
 

@@ -16,7 +16,7 @@ export interface RequestActions {
   /** The id of the request whose decision is being sent. */
   decidingRequestId: string | null;
   /** The failure of a decision that was sent from the open sheet. */
-  errorMessage: string | null;
+  decisionError: Error | null;
   openSheet: (name: RequestSheetName, request: EarlyRequest) => void;
   closeSheet: () => void;
   sendDecision: (request: EarlyRequest, body: DecideEarlyRequestBody) => void;
@@ -32,13 +32,13 @@ export interface RequestProps {
 export function useRequestActions(): RequestActions {
   const [selectedRequest, setSelectedRequest] = useState<EarlyRequest | null>(null);
   const [openSheetName, setOpenSheetName] = useState<RequestSheetName | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [decisionError, setDecisionError] = useState<Error | null>(null);
 
   function openSheet(name: RequestSheetName, request: EarlyRequest): void {
     queryClient.setQueryData(defineEarlyRequestQuery(request.id).queryKey, request);
     setSelectedRequest(request);
     setOpenSheetName(name);
-    setErrorMessage(null);
+    setDecisionError(null);
   }
 
   function closeSheet(): void {
@@ -65,13 +65,13 @@ export function useRequestActions(): RequestActions {
         closeSheet();
         showToast(getErrorMessage(error), "danger");
       } else {
-        setErrorMessage(getErrorMessage(error));
+        setDecisionError(error);
       }
     },
   });
 
   function sendDecision(request: EarlyRequest, body: DecideEarlyRequestBody): void {
-    setErrorMessage(null);
+    setDecisionError(null);
     mutation.mutate({ request, body });
   }
 
@@ -85,7 +85,7 @@ export function useRequestActions(): RequestActions {
     selectedRequest,
     openSheetName,
     decidingRequestId: mutation.isPending ? mutation.variables.request.id : null,
-    errorMessage,
+    decisionError,
     openSheet,
     closeSheet,
     sendDecision,
