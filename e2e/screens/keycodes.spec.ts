@@ -69,6 +69,14 @@ test("issue with grants, an offline lock and a rejected address", async ({ page,
   await captureScreen(page, "keycodes-issued-problems");
 });
 
+test("issue while the room's lock is offline", async ({ page, hotel }) => {
+  await setDeviceOnline(hotel, hotel.lock, false);
+  await openIssueScreen(page, hotel, await createOccupyingStay(hotel, 2, ARRIVING_GUEST));
+  await submitIssueForm(page);
+  await expect(page.getByText("until its lock is back online")).toBeVisible();
+  await captureScreen(page, "keycodes-issued-door-offline");
+});
+
 test("issue with warnings", async ({ page, hotel }) => {
   await createCommonAreas(hotel);
   await createOccupyingStay(hotel, 0);

@@ -1,5 +1,14 @@
-import { createTestKeycode, setDeviceOnline } from "@innlatch/dev/testing";
-import { getButton } from "../support/actions/controls";
+import {
+  createArrivingStay,
+  createInHouseStay,
+  createInstalledKeycode,
+  createOverdueStay,
+  createTestKeycode,
+  fetchKeycode,
+  getInstantInHours,
+  setDeviceOnline,
+} from "@innlatch/dev/testing";
+import { closeSheet, getButton } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -16,6 +25,11 @@ test("in-house stay and its check-out", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await expect(page.getByText("Thermostat").first()).toBeVisible();
   await captureScreen(page, "stay-in-house");
+
+  await getButton(page, "More actions").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, "stay-in-house-menu");
+  await closeSheet(page);
 
   await setDeviceOnline(hotel, hotel.lock, false);
   await getButton(page, "Check out").click();
@@ -93,4 +107,55 @@ test("change stay", async ({ page, hotel }) => {
   await page.getByRole("radio", { name: "Room 104" }).click();
   await expect(page.getByText("open the new room")).toBeVisible();
   await captureScreen(page, "stay-change-move");
+
+  await getButton(page, "Save changes").click();
+  await expect(getButton(page, "Save and move")).toBeVisible();
+  await captureScreen(page, "stay-change-move-confirmation");
+});
+
+test("change that revokes a keycode, and change of an ended stay", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await createTestKeycode(hotel, stay, { validFrom: getInstantInHours(30) });
+  await openApp(page, hotel.admin, `/stays/${stay.id}/change`);
+  await getButton(page, "Remove 1 night").click();
+  await getButton(page, "Save changes").click();
+  await expect(getButton(page, "Save and revoke")).toBeVisible();
+  await captureScreen(page, "stay-change-revocation");
+
+  await hotel.client.post(`/stays/${stay.id}/cancel`);
+  await expect(page.getByText("This stay has ended")).toBeVisible();
+  await captureScreen(page, "stay-change-ended");
+});
+
+test("overdue stay and the arrival that waits for its room", async ({ page, hotel }) => {
+  await createOverdueStay(hotel);
+  const stay = await createArrivingStay(hotel, 0);
+  await createTestKeycode(hotel, stay);
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+  await expect(page.getByText("on hold, room is still occupied")).toBeVisible();
+  await captureScreen(page, "stay-room-occupied");
+
+  await page.getByRole("button", { name: "Priya Nair is still in" }).click();
+  await expect(page.getByText("Check the guest out or extend the stay")).toBeVisible();
+  await captureScreen(page, "stay-overdue");
+});
+
+test("stay with an expired keycode", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  const keycode = await createInstalledKeycode(hotel, stay, { validTo: getInstantInHours(5 / 3600) });
+  await expect.poll(() => fetchKeycode(hotel, keycode)).toMatchObject({ status: "expired" });
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+  await expect(page.getByRole("group", { name: "Ended keycodes" })).toBeVisible();
+  await captureScreen(page, "stay-expired-keycode");
+});
+
+test("stay that is first opened offline", async ({ page, hotel }) => {
+  await createArrivingStay(hotel, 1);
+  await openApp(page, hotel.admin, "/stays");
+  const stayRow = page.getByRole("button", { name: /Ines Carvalho/ });
+  await expect(stayRow).toBeVisible();
+  await page.context().setOffline(true);
+  await stayRow.click();
+  await expect(getButton(page, "Check in")).toBeDisabled();
+  await captureScreen(page, "stay-offline-uncached");
 });

@@ -44,6 +44,10 @@ test("stay lists", async ({ page, hotel }) => {
   await page.getByRole("searchbox").fill("rossi");
   await expect(getButton(page, "Show In house")).toBeVisible();
   await captureScreen(page, "stays-other-tab");
+
+  await page.getByRole("searchbox").fill("zeller");
+  await expect(getButton(page, "Clear filters")).toBeVisible();
+  await captureScreen(page, "stays-no-matches");
 });
 
 test("stay list states", async ({ page, hotel }) => {
@@ -64,6 +68,12 @@ test("no stays and no rooms", async ({ page, backend }) => {
 
 test("new stay", async ({ page, hotel }) => {
   await createSceneRooms(hotel);
+  await createSceneStay(hotel, {
+    guestName: "Hugo Martin",
+    roomName: "102",
+    days: [-2, 0],
+    transitions: ["check-in", "check-out"],
+  });
   await openApp(page, hotel.admin, "/stays/new");
   await getButton(page, "Create stay").click();
   await expect(page.getByText("Choose a room.")).toBeVisible();
@@ -82,6 +92,15 @@ test("new stay", async ({ page, hotel }) => {
   await captureScreen(page, "stays-new-rooms");
 
   await page.getByRole("dialog").getByRole("radio", { name: "Room 102" }).click();
+  await page.getByText("may need cleaning").scrollIntoViewIfNeeded();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await captureScreen(page, "stays-new-vacated");
+
+  await page.getByRole("button", { name: "Check-out: " }).click();
+  await page.getByRole("tab", { name: "11:00" }).click();
+  await captureScreen(page, "stays-new-time");
+  await getButton(page, "Done").click();
+
   await getButton(page, "Create stay").click();
   await expect(getButton(page, "Continue to keycode")).toBeVisible();
   await captureScreen(page, "stays-created");

@@ -1,4 +1,11 @@
-import { createArrivingStay, createSpaceWithLock, createTestStay, enterKeypadCode } from "@innlatch/dev/testing";
+import {
+  createArrivingStay,
+  createSpaceWithLock,
+  createTestStay,
+  enterKeypadCode,
+  getLocalTimeInDays,
+} from "@innlatch/dev/testing";
+import { confirmAction } from "../support/actions/controls";
 import { openIssueScreen, pickStartHour, readIssuedCode, submitIssueForm } from "../support/actions/keycodes";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -68,4 +75,14 @@ test("offers Resend when the response with the code was lost", async ({ page, ba
     { last2: code.slice(-2), revocationRequestedAt: null },
     { revocationRequestedAt: expect.any(String) },
   ]);
+});
+
+test("keeps the stay's exact start when the picker is confirmed without a change", async ({ page, hotel }) => {
+  const stay = await createTestStay(hotel, { checkInAt: `${getLocalTimeInDays(hotel, 0, "08:41")}:27` });
+  await openIssueScreen(page, hotel, stay);
+
+  await confirmAction(page, /^From:/, "Done");
+  await submitIssueForm(page);
+
+  expect((await hotel.client.get("/keycodes")).data.items).toMatchObject([{ validFrom: stay.checkInAt }]);
 });

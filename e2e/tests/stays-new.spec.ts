@@ -42,6 +42,29 @@ test("shows an impossible phone number under its field and keeps the input", asy
   await expect(page.getByRole("textbox", { name: "Phone" })).toHaveValue("0770");
 });
 
+test("explains a check-out before check-in without a save", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/stays/new");
+  await getButton(page, "Arriving now").click();
+  await getButton(page, "Remove 1 night").click();
+
+  await page.getByRole("button", { name: "Check-out: " }).click();
+  await page.getByRole("tab", { name: "11:00" }).click();
+  await page.getByRole("radio", { name: "Hour 07" }).click();
+  await getButton(page, "Done").click();
+
+  await expect(page.getByRole("alert")).toContainText("Check-out must be after check-in.");
+});
+
+test("warns that a room vacated today may need cleaning", async ({ page, hotel }) => {
+  const departedStay = await createInHouseStay(hotel);
+  await hotel.client.post(`/stays/${departedStay.id}/check-out`);
+  await openApp(page, hotel.admin, "/stays/new");
+
+  await page.getByRole("radio", { name: "Room 101" }).click();
+
+  await expect(page.getByText(/was vacated at \d\d:\d\d and may need cleaning/)).toBeVisible();
+});
+
 test("opens a searchable sheet of 500 rooms when only the room is missing", async ({ page, hotel }) => {
   await createSceneRooms(hotel, { floorCount: 10, roomsPerFloor: 50 });
   await openApp(page, hotel.admin, "/stays/new");

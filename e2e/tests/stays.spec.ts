@@ -28,3 +28,36 @@ test("opens a stay from the prefetched list while offline, with its writes disab
   await expect(page.getByRole("heading", { name: "Elena Rossi" })).toBeVisible();
   await expect(getButton(page, "Check out")).toBeDisabled();
 });
+
+test("clears the search when a Dashboard count opens the list", async ({ page, hotel }) => {
+  await createArrivingStay(hotel, 0);
+  await openApp(page, hotel.admin, "/stays");
+  await page.getByRole("searchbox").fill("zeller");
+  await expect(getButton(page, "Clear filters")).toBeVisible();
+
+  await page.getByRole("tab", { name: "Dashboard" }).click();
+  await getButton(page, "1 Arriving").click();
+
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+});
+
+test("keeps the search while one of its stays is open", async ({ page, hotel }) => {
+  await createArrivingStay(hotel, 0);
+  await openApp(page, hotel.admin, "/stays");
+  await page.getByRole("searchbox").pressSequentially("ines");
+
+  await page.getByRole("button", { name: /Ines Carvalho/ }).click();
+  await getButton(page, "Back").click();
+
+  await expect(page.getByRole("searchbox")).toHaveValue("ines");
+});
+
+test("leads from an in-house stay's menu to its door", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+
+  await getButton(page, "More actions").click();
+  await page.getByRole("button", { name: "Go to the door" }).click();
+
+  await expect(page).toHaveURL(`/devices/${hotel.lock.id}`);
+});

@@ -2,12 +2,12 @@ import type { DeviceGuest, LockSyncStatus } from "@innlatch/contracts";
 import { formatMaskedKeycode } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { openStay } from "@/lib/features/stays/stay-navigation";
-import { MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
+import { MenuRow, RoomBadge, StatusPill, type Pill } from "@/lib/ui";
 
-const SYNC_PILLS: Partial<Record<LockSyncStatus, ReactElement>> = {
-  pending: <StatusPill label="Pending sync" tone="warning" />,
-  removing: <StatusPill label="Removing" tone="warning" />,
-  failed: <StatusPill label="Not on lock" tone="danger" />,
+const SYNC_PILLS: Partial<Record<LockSyncStatus, Pill>> = {
+  pending: { label: "Pending sync", tone: "warning" },
+  removing: { label: "Removing", tone: "warning" },
+  failed: { label: "Not on lock", tone: "danger" },
 };
 
 export function DeviceGuestRow({ guest }: { guest: DeviceGuest }): ReactElement {
@@ -17,6 +17,7 @@ export function DeviceGuestRow({ guest }: { guest: DeviceGuest }): ReactElement 
     ...(keycodes.length === 0 ? [] : [`${keycodes.length === 1 ? "Keycode" : "Keycodes"} ${maskedKeycodes}`]),
     ...(grantedByName === null ? [] : [`Allowed by ${grantedByName}`]),
   ];
+  const [syncPill] = keycodes.flatMap((keycode) => SYNC_PILLS[keycode.lockSyncStatus] ?? []);
 
   return (
     <MenuRow
@@ -24,7 +25,7 @@ export function DeviceGuestRow({ guest }: { guest: DeviceGuest }): ReactElement 
       title={stay.guestName}
       subtitle={subtitle}
       details={details}
-      trailing={keycodes.map((keycode) => SYNC_PILLS[keycode.lockSyncStatus]).find((pill) => pill !== undefined)}
+      trailing={syncPill && <StatusPill {...syncPill} />}
       onPress={() => openStay(stay.id)}
     />
   );

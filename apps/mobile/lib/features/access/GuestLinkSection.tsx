@@ -66,7 +66,7 @@ export function GuestLinkSection({ stay }: { stay: Stay }): ReactElement | null 
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Reset the guest link?"
-        message={`The link in every message sent to ${stay.guestName} so far stops working at once. Keycodes don't change.`}
+        message={`Every link already sent to ${stay.guestName} stops working now. Keycodes don't change.`}
         confirm={{ label: "Reset link", isLoading: resetMutation.isPending, onPress: () => resetMutation.mutate() }}
         error={resetMutation.error}
         isDestructive

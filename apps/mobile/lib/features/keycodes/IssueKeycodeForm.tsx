@@ -76,6 +76,7 @@ export function IssueKeycodeForm({ options }: { options: KeycodeOptions }): Reac
     sendRequest: (body: IssueKeycodeBody) => post<IssuedKeycode>("/keycodes", body),
     invalidates: KEYCODE_WRITE_DEPENDENCIES,
     hasInlineError: true,
+    // The next screen names the guest without waiting for a request.
     onSuccess: () => cacheStay(stay),
     onError: (error) => setFormErrors(form, error),
   });

@@ -42,10 +42,15 @@ async function issueKeycode(smsAvailability) {
   return session.server.getRequests("POST /keycodes");
 }
 
-it("shows the code with its leading zeros and keeps it out of the query cache", async () => {
+it("shows the code with its leading zeros", async () => {
   await issueKeycode();
 
   expect(screen.getByText("004 947")).toBeOnTheScreen();
+});
+
+it("keeps the code out of the query cache", async () => {
+  await issueKeycode();
+
   expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain("004947");
 });
 

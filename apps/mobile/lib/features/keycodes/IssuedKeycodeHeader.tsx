@@ -1,21 +1,31 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
-import { DURATION_MS, RADIUS, SPACING, useTheme } from "@/lib/theme";
+import { DURATION_MS, RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
 import { Column, Icon, Text } from "@/lib/ui";
 
 const BADGE_ENTRY = ZoomIn.duration(DURATION_MS.slow);
 
-export function IssuedKeycodeHeader({ hasCode }: { hasCode: boolean }): ReactElement {
+const ISSUED_HEADING = { title: "Keycode issued", icon: "checkmark", tone: "success" } as const;
+const REPEATED_HEADING = { title: "Already issued", icon: "eye-off-outline", tone: "primary" } as const;
+
+interface IssuedKeycodeHeaderProps {
+  hasCode: boolean;
+  /** Set while the code cannot open the guest's room. */
+  problemTone: Tone | undefined;
+}
+
+export function IssuedKeycodeHeader({ hasCode, problemTone }: IssuedKeycodeHeaderProps): ReactElement {
   const { colors } = useTheme();
-  const tone = hasCode ? "success" : "primary";
+  const heading = hasCode ? ISSUED_HEADING : REPEATED_HEADING;
+  const tone = problemTone ?? heading.tone;
   return (
     <Column align="center" style={styles.header}>
       <Animated.View entering={BADGE_ENTRY} style={[styles.badge, { backgroundColor: colors[`${tone}Container`] }]}>
-        <Icon name={hasCode ? "checkmark" : "eye-off-outline"} size="xl" color={tone} />
+        <Icon name={problemTone ? "warning-outline" : heading.icon} size="xl" color={tone} />
       </Animated.View>
       <Text role="heading" variant="title" align="center">
-        {hasCode ? "Keycode issued" : "Already issued"}
+        {heading.title}
       </Text>
     </Column>
   );

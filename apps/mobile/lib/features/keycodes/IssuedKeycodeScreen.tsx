@@ -1,4 +1,4 @@
-import type { Keycode } from "@innlatch/contracts";
+import type { Keycode, MessageLog } from "@innlatch/contracts";
 import { MESSAGE_CHANNELS } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
@@ -6,6 +6,7 @@ import { useApiQuery } from "@/lib/api";
 import { defineMessagesQuery } from "@/lib/features/messages/message-queries";
 import { useStay } from "@/lib/features/stays/stay-queries";
 import { goBack } from "@/lib/navigation/go-back";
+import { useProperty } from "@/lib/session";
 import { useHotelNow } from "@/lib/time";
 import { Button, InlineNotice, QueryScreen, Screen, ScrollContent } from "@/lib/ui";
 import { DeliveryStatusList } from "./DeliveryStatusList";
@@ -15,12 +16,17 @@ import { defineKeycodeQuery } from "./keycode-queries";
 import { isKeycodeActive } from "./keycode-state";
 import { KeycodeRevealCard, REVEAL_DURATION_MS } from "./KeycodeRevealCard";
 import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
+import { findRoomDoorNotice } from "./room-door-notice";
 
 /** An imminent result is polled, so that it never depends on the stream. */
 const POLL_INTERVAL_MS = 1000;
 
 function isAwaitingOnlineLock(keycode: Keycode | undefined): boolean {
   return keycode?.lockSyncs.some(({ status, isDeviceOnline }) => status === "pending" && isDeviceOnline) ?? false;
+}
+
+function isAwaitingMessage(keycode: Keycode, messages: readonly MessageLog[] = []): boolean {
+  return messages.some(({ keycodeId, status }) => keycodeId === keycode.id && status === "queued");
 }
 
 function useIsRevealFinished(): boolean {
@@ -34,11 +40,12 @@ function useIsRevealFinished(): boolean {
 
 function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: string | undefined }): ReactElement {
   const now = useHotelNow();
+  const { isGatewayConnected } = useProperty();
   const stay = useStay(keycode.stayId).data;
   const { data: stayMessages = [] } = useApiQuery({
     ...defineMessagesQuery(keycode.stayId),
     staleTime: 0,
-    refetchInterval: ({ state }) => (state.data?.some(({ status }) => status === "queued") ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (isAwaitingMessage(keycode, state.data) ? POLL_INTERVAL_MS : false),
   });
   const [isResendOpen, setIsResendOpen] = useState(false);
   // Done has the position of the button that issued the code, so a double tap would dismiss the code unseen.
@@ -47,6 +54,7 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
   const messages = MESSAGE_CHANNELS.flatMap((channel) =>
     stayMessages.filter((message) => message.keycodeId === keycode.id && message.channel === channel),
   );
+  const doorNotice = findRoomDoorNotice({ keycode, isGatewayConnected, now });
   const shouldOfferResend = code === undefined && isKeycodeActive(keycode, now);
   const resendAction = { label: "Resend", isWrite: true, isDisabled: !stay, onPress: () => setIsResendOpen(true) };
   const footer = (
@@ -64,8 +72,9 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
   return (
     <Screen footer={footer}>
       <ScrollContent>
-        <IssuedKeycodeHeader hasCode={code !== undefined} />
+        <IssuedKeycodeHeader hasCode={code !== undefined} problemTone={doorNotice?.tone} />
         <KeycodeRevealCard keycode={keycode} code={code} stay={stay} />
+        {doorNotice && <InlineNotice {...doorNotice} />}
         {code !== undefined && <InlineNotice icon="eye-off-outline" message="You will only see this code once." />}
         {shouldOfferResend && (
           <InlineNotice message="This code can't be shown again. Resend replaces it with a new one." />
@@ -93,11 +102,12 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
 
 export function IssuedKeycodeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { isGatewayConnected } = useProperty();
   const code = useIssuedCode(id);
   const query = useApiQuery({
     ...defineKeycodeQuery(id),
     staleTime: 0,
-    refetchInterval: ({ state }) => (isAwaitingOnlineLock(state.data) ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (isGatewayConnected && isAwaitingOnlineLock(state.data) ? POLL_INTERVAL_MS : false),
   });
 
   return (

@@ -8,6 +8,7 @@ import { useHotelNow } from "@/lib/time";
 import { Button, Card, Column, InlineNotice, Row, StatusLine, StatusPill, Text } from "@/lib/ui";
 import { formatKeycodeValidity, getKeycodeState, KEYCODE_STATE_PILLS } from "./keycode-state";
 import { describeLockSyncs, formatLockSyncLine } from "./lock-sync-text";
+import { findRoomDoorNotice } from "./room-door-notice";
 
 interface KeycodeCardProps {
   keycode: Keycode;
@@ -21,6 +22,8 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
   const { isGatewayConnected } = useProperty();
   const now = useHotelNow();
   const state = getKeycodeState(keycode, now);
+  const pill = KEYCODE_STATE_PILLS[state];
+  const syncContext = { keycode, isGatewayConnected, now };
   const buttonProps = { size: "compact", isWrite: true, style: styles.button } as const;
 
   return (
@@ -30,20 +33,21 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
           <Text variant="subtitle" isTabular style={styles.digits}>
             {formatMaskedKeycode(keycode.last2)}
           </Text>
-          <StatusPill {...KEYCODE_STATE_PILLS[state]} />
+          <StatusPill label={pill.label} tone={findRoomDoorNotice(syncContext)?.tone ?? pill.tone} />
         </Row>
-        <Row justify="space-between" isWrapping style={styles.facts}>
-          <Text variant="caption" color="muted">
-            {formatKeycodeValidity(keycode, now)}
-          </Text>
-          <Text variant="caption" color="muted">
-            Issued by {keycode.issuedByName}
-          </Text>
-        </Row>
+        <Text variant="caption" color="muted">
+          {`${formatKeycodeValidity(keycode, now)} · issued by ${keycode.issuedByName}`}
+        </Text>
       </Column>
       <Column gap="sm">
-        {describeLockSyncs({ keycode, isGatewayConnected, now }).map((lock) => (
-          <StatusLine key={lock.deviceId} icon={lock.icon} iconColor={lock.tone} label={formatLockSyncLine(lock)} />
+        {describeLockSyncs(syncContext).map((lock) => (
+          <StatusLine
+            key={lock.deviceId}
+            icon={lock.icon}
+            iconColor={lock.tone}
+            color={lock.tone === "warning" || lock.tone === "danger" ? lock.tone : "text"}
+            label={formatLockSyncLine(lock)}
+          />
         ))}
         {keycode.lockSyncs.length === 0 && (
           <StatusLine icon="alert-circle" iconColor="warning" label="No door opens with this code yet" />
@@ -79,6 +83,5 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
 
 const styles = StyleSheet.create({
   digits: { fontFamily: FONT_FAMILY.bold, letterSpacing: SPACING.xxs },
-  facts: { rowGap: 0 },
   button: { flexGrow: 1 },
 });

@@ -5,8 +5,9 @@ import { StyleSheet } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useProperty } from "@/lib/session";
 import { DURATION_MS, SPACING } from "@/lib/theme";
-import { formatDateTime } from "@/lib/time";
+import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
 import { Column, HeroCard, Icon, Row, Text } from "@/lib/ui";
+import { hasKeycodeStarted } from "./keycode-state";
 
 const GROUP_LENGTH = KEYCODE_LENGTH / 2;
 const CARD_ENTRY = FadeInDown.duration(DURATION_MS.normal);
@@ -20,8 +21,22 @@ interface KeycodeRevealCardProps {
   stay: Stay | undefined;
 }
 
+function CardField({ label, value, align }: { label: string; value: string; align?: "right" }): ReactElement {
+  return (
+    <Column accessible gap="none" style={styles.field}>
+      <Text variant="caption" color="onHeroMuted" align={align}>
+        {label}
+      </Text>
+      <Text variant="bodyStrong" color="onHero" align={align}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
 export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProps): ReactElement {
   const property = useProperty();
+  const now = useHotelNow();
   const digits = code ?? formatMaskedKeycode(keycode.last2);
 
   return (
@@ -48,23 +63,23 @@ export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProp
             {digits.slice(0, GROUP_LENGTH)} {digits.slice(GROUP_LENGTH)}
           </Text>
         </Animated.View>
-        <Column gap="none">
-          {stay && (
-            <Text variant="bodyStrong" color="onHero">
-              {stay.guestName}
-            </Text>
-          )}
-          <Row justify="space-between" isWrapping style={styles.facts}>
-            {stay && (
-              <Text variant="caption" color="onHeroMuted">
-                {keycode.spaceIds.includes(stay.roomId) ? formatRoomName(stay.roomName) : "Common areas"}
-              </Text>
-            )}
-            <Text variant="caption" color="onHeroMuted">
-              Until {formatDateTime(keycode.revocationRequestedAt ?? keycode.validTo)}
-            </Text>
-          </Row>
-        </Column>
+        {stay && (
+          <CardField
+            label={keycode.spaceIds.includes(stay.roomId) ? formatRoomName(stay.roomName) : "Common areas"}
+            value={stay.guestName}
+          />
+        )}
+        <Row justify="space-between" align="flex-start">
+          <CardField
+            label="From"
+            value={hasKeycodeStarted(keycode, now) ? "Now" : formatRelativeDateTime(keycode.validFrom, now)}
+          />
+          <CardField
+            label="Until"
+            value={formatRelativeDateTime(keycode.revocationRequestedAt ?? keycode.validTo, now)}
+            align="right"
+          />
+        </Row>
       </HeroCard>
     </Animated.View>
   );
@@ -73,5 +88,5 @@ export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProp
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   digits: { letterSpacing: SPACING.xs },
-  facts: { rowGap: 0 },
+  field: { flexShrink: 1 },
 });

@@ -8,10 +8,11 @@ import { Card, EmptyState, QueryContent, SectionHeader, SkeletonShape } from "@/
 import { EndedKeycodeList } from "./EndedKeycodeList";
 import { openIssueKeycode } from "./keycode-navigation";
 import { defineKeycodesQuery, findKeycode } from "./keycode-queries";
-import { isKeycodeActive, isKeycodeRemoved } from "./keycode-state";
+import { isKeycodeRemoved } from "./keycode-state";
 import { KeycodeCard } from "./KeycodeCard";
 import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
 import { RevokeKeycodeSheet } from "./RevokeKeycodeSheet";
+import { useActiveKeycodes } from "./use-active-keycodes";
 
 const SKELETON = (
   <Card>
@@ -25,7 +26,7 @@ const SKELETON = (
 export function KeycodesSection({ stay }: { stay: Stay }): ReactElement | null {
   const now = useHotelNow();
   const query = useApiQuery(defineKeycodesQuery(stay.id));
-  const activeCount = query.data?.filter((keycode) => isKeycodeActive(keycode, now)).length ?? 0;
+  const activeCount = useActiveKeycodes(stay.id).length;
   const warnings = useApiQuery({ ...defineStayWarningsQuery(stay.id), enabled: activeCount > 0 }).data;
   const [resendKeycodeId, setResendKeycodeId] = useState<string | null>(null);
   const [revokeKeycodeId, setRevokeKeycodeId] = useState<string | null>(null);

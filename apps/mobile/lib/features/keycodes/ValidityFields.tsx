@@ -2,7 +2,7 @@ import type { IssueKeycodeBody, Stay } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useProperty } from "@/lib/session";
-import { addLocalTime } from "@/lib/time";
+import { addLocalTime, toLocalDateTime } from "@/lib/time";
 import { DateTimeField, FieldError, SectionHeader, TileRow } from "@/lib/ui";
 
 interface ValidityFieldsProps {
@@ -10,6 +10,11 @@ interface ValidityFieldsProps {
   stay: Stay;
   /** The server's field map for the current window. */
   errors: Partial<Record<"validFrom" | "validTo", string>>;
+}
+
+/** A picked time has no seconds or offset, so the stay's own minute is replaced with its exact instant. */
+function snapToStayEdge(pickedValue: string, stayEdge: string): string {
+  return pickedValue === toLocalDateTime(stayEdge) ? stayEdge : pickedValue;
 }
 
 export function ValidityFields({ control, stay, errors }: ValidityFieldsProps): ReactElement {
@@ -37,14 +42,14 @@ export function ValidityFields({ control, stay, errors }: ValidityFieldsProps): 
         <DateTimeField
           label="From"
           value={start.field.value}
-          onChange={start.field.onChange}
+          onChange={(value) => start.field.onChange(snapToStayEdge(value, stay.checkInAt))}
           isInvalid={startError !== undefined}
           {...dateLimits}
         />
         <DateTimeField
           label="Until"
           value={end.field.value}
-          onChange={end.field.onChange}
+          onChange={(value) => end.field.onChange(snapToStayEdge(value, stay.checkOutAt))}
           isInvalid={endError !== undefined}
           {...dateLimits}
         />

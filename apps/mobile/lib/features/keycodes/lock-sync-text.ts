@@ -5,7 +5,7 @@ import { countCalendarDays, formatShortDateTime } from "@/lib/time";
 import type { IconName } from "@/lib/ui";
 import { hasKeycodeStarted, isKeycodeActive, mayHoldCode } from "./keycode-state";
 
-interface SyncContext {
+export interface SyncContext {
   keycode: Keycode;
   isGatewayConnected: boolean;
   now: string;

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { apiClient } from "@/lib/api";
 import { ResendKeycodeSheet } from "@/lib/features/keycodes/ResendKeycodeSheet";
+import { useActiveKeycodes } from "@/lib/features/keycodes/use-active-keycodes";
 import { goBack } from "@/lib/navigation/go-back";
 import { formatDateRange } from "@/lib/time";
 import {
@@ -21,6 +22,7 @@ import {
   SectionHeader,
   StackScreen,
 } from "@/lib/ui";
+import type { ChangeConfirmation } from "./change-confirmation";
 import { GuestFields } from "./GuestFields";
 import { RoomConflictNotice } from "./RoomConflictNotice";
 import { RoomField } from "./RoomField";
@@ -28,9 +30,9 @@ import { getStayChanges, isSentToReplacedRecipient, toStayFormValues } from "./s
 import { useStay } from "./stay-queries";
 import { STAY_STATUS_LABELS } from "./stay-state";
 import { StayDateFields } from "./StayDateFields";
-import { useActiveKeycodes } from "./use-active-keycodes";
 import { useChangePreview } from "./use-change-preview";
 import { useStayForm } from "./use-stay-form";
+import { VacatedRoomNotice } from "./VacatedRoomNotice";
 
 const TITLE = "Change stay";
 
@@ -38,7 +40,7 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   // Edits are relative to the values that the form opened with, not to a later refetch.
   const [initialStay] = useState(stay);
   const defaultValues = toStayFormValues(initialStay);
-  const [unconfirmedBody, setUnconfirmedBody] = useState<CreateStayBody | null>(null);
+  const [unconfirmedSave, setUnconfirmedSave] = useState<(ChangeConfirmation & { body: CreateStayBody }) | null>(null);
   const activeKeycodes = useActiveKeycodes(stay.id);
   const [keycodeToResend, setKeycodeToResend] = useState<Keycode | null>(null);
   const { form, mutation, clearSaveError } = useStayForm({
@@ -60,15 +62,14 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
     name: ["checkInAt", "checkOutAt", "roomId"],
   });
   const scheduleChanges = getStayChanges(initialStay, { ...defaultValues, checkInAt, checkOutAt, roomId });
-  const { interval, keycodeEffects } = useChangePreview(stay, scheduleChanges);
-  const revocations = keycodeEffects.filter((effect) => effect.isRevocation);
+  const { interval, keycodeEffects, confirmation } = useChangePreview(stay, scheduleChanges);
   const submitForm = form.handleSubmit((body) =>
-    revocations.length > 0 ? setUnconfirmedBody(body) : mutation.mutate(body),
+    confirmation ? setUnconfirmedSave({ ...confirmation, body }) : mutation.mutate(body),
   );
 
-  function confirmRevocations(): void {
-    setUnconfirmedBody(null);
-    runAfterSheetsClose(() => unconfirmedBody && mutation.mutate(unconfirmedBody));
+  function confirmChanges(): void {
+    setUnconfirmedSave(null);
+    runAfterSheetsClose(() => unconfirmedSave && mutation.mutate(unconfirmedSave.body));
   }
 
   function closeResendSheet(): void {
@@ -94,18 +95,19 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
       </RowGroup>
       <StayDateFields form={form} status={stay.status} onChange={clearSaveError} />
       <RoomField form={form} interval={interval} onChange={clearSaveError} />
+      {roomId !== stay.roomId && <VacatedRoomNotice interval={interval} roomId={roomId} />}
       {keycodeEffects.map(({ keycodeId, tone, message }) => (
         <InlineNotice key={keycodeId} tone={tone} icon="key-outline" message={message} />
       ))}
       <SectionHeader variant="overline" title="Guest details" />
       <GuestFields form={form} />
       <ConfirmSheet
-        isOpen={unconfirmedBody !== null}
-        onClose={() => setUnconfirmedBody(null)}
-        title="Save and revoke?"
-        message={revocations.map((effect) => effect.message).join(" ")}
-        isDestructive
-        confirm={{ label: "Save and revoke", onPress: confirmRevocations }}
+        isOpen={unconfirmedSave !== null}
+        onClose={() => setUnconfirmedSave(null)}
+        title={unconfirmedSave?.title ?? ""}
+        message={unconfirmedSave?.message ?? ""}
+        isDestructive={unconfirmedSave?.isDestructive}
+        confirm={{ label: unconfirmedSave?.confirmLabel ?? "", onPress: confirmChanges }}
         cancelLabel="Keep editing"
       />
       <ResendKeycodeSheet stay={mutation.data ?? stay} keycode={keycodeToResend} onClose={closeResendSheet}>
@@ -126,6 +128,7 @@ function EndedStayScreen(): ReactElement {
           icon="calendar-outline"
           title="This stay has ended"
           message="A stay can't be changed after check-out or cancellation."
+          action={{ label: "Go back", onPress: goBack }}
         />
       </ScrollContent>
     </StackScreen>

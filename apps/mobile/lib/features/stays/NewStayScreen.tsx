@@ -14,6 +14,7 @@ import { RoomField } from "./RoomField";
 import { getDefaultStayDates } from "./stay-dates";
 import { StayDateFields } from "./StayDateFields";
 import { useStayForm } from "./use-stay-form";
+import { VacatedRoomNotice } from "./VacatedRoomNotice";
 
 const TITLE = "New stay";
 
@@ -60,6 +61,7 @@ function NewStayForm(): ReactElement {
       <GuestFields form={form} />
       <StayDateFields form={form} walkInAt={walkInAt} onChange={clearSaveError} />
       <RoomField form={form} interval={interval} onChange={clearSaveError} />
+      <VacatedRoomNotice interval={interval} roomId={roomId} />
     </FormScreen>
   );
 }

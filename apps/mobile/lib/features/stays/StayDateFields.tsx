@@ -2,6 +2,7 @@ import type { StayStatus } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useProperty } from "@/lib/session";
+import { joinPhrases } from "@/lib/text";
 import { addLocalTime, formatNightCount, formatRelativeDateTime, toLocalDate, useHotelNow } from "@/lib/time";
 import { Chip, ChipRow, DateTimeField, FieldError, SectionHeader, TileRow, ValueTile } from "@/lib/ui";
 import { moveCheckIn, type StayDates } from "./stay-dates";
@@ -23,7 +24,8 @@ export function StayDateFields({ form, status, walkInAt, onChange }: StayDateFie
   const { errors, dirtyFields } = useFormState({ control: form.control });
   const isNewStay = status === undefined;
   const [isCheckOutChosen, setIsCheckOutChosen] = useState(!isNewStay);
-  const nightCountSuffix = checkInAt < checkOutAt ? ` · ${formatNightCount(checkInAt, checkOutAt)}` : "";
+  const isOrdered = checkInAt < checkOutAt;
+  const checkOutError = isOrdered ? errors.checkOutAt?.message : "Check-out must be after check-in.";
 
   function setDates(dates: StayDates): void {
     form.setValue("checkInAt", dates.checkInAt, { shouldDirty: true });
@@ -48,7 +50,10 @@ export function StayDateFields({ form, status, walkInAt, onChange }: StayDateFie
 
   return (
     <>
-      <SectionHeader variant="overline" title={`Dates · hotel time${nightCountSuffix}`} />
+      <SectionHeader
+        variant="overline"
+        title={joinPhrases(["Dates", "hotel time", isOrdered && formatNightCount(checkInAt, checkOutAt)])}
+      />
       <TileRow>
         {status === "in_house" ? (
           <ValueTile label="Check-in" value={formatRelativeDateTime(checkInAt, now)} />
@@ -65,10 +70,10 @@ export function StayDateFields({ form, status, walkInAt, onChange }: StayDateFie
           value={checkOutAt}
           onChange={pickCheckOut}
           minDate={toLocalDate(checkInAt)}
-          isInvalid={errors.checkOutAt !== undefined || checkOutAt <= checkInAt}
+          isInvalid={checkOutError !== undefined}
         />
       </TileRow>
-      <FieldError message={errors.checkInAt?.message ?? errors.checkOutAt?.message} />
+      <FieldError message={errors.checkInAt?.message ?? checkOutError} />
       <ChipRow label="Adjust dates">
         <Chip
           icon="remove"

@@ -1,16 +1,18 @@
 import type { Stay } from "@innlatch/contracts";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { useApiQuery, useIsOnline } from "@/lib/api";
 import { AccessSection } from "@/lib/features/access/AccessSection";
 import { GuestLinkSection } from "@/lib/features/access/GuestLinkSection";
 import { GuestDeletionSection } from "@/lib/features/data-deletion/GuestDeletionSection";
 import { EarlyCheckInSection } from "@/lib/features/early-requests/EarlyCheckInSection";
 import { StayTimelineSection } from "@/lib/features/history/StayTimelineSection";
 import { openIssueKeycode } from "@/lib/features/keycodes/keycode-navigation";
+import { defineKeycodesQuery } from "@/lib/features/keycodes/keycode-queries";
 import { KeycodesSection } from "@/lib/features/keycodes/KeycodesSection";
 import { MessagesSection } from "@/lib/features/messages/MessagesSection";
 import { useHotelNow } from "@/lib/time";
-import { Button, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
+import { Button, EmptyState, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
 import { ExpiredKeycodeNotice } from "./ExpiredKeycodeNotice";
 import { useStay } from "./stay-queries";
 import { needsKeycode } from "./stay-state";
@@ -30,13 +32,31 @@ const SKELETON = (
 );
 
 function StaySections({ stay }: { stay: Stay }): ReactElement {
+  const isOnline = useIsOnline();
+  const { data: keycodes } = useApiQuery(defineKeycodesQuery(stay.id));
+  // A pending request goes before the keycodes. It stays there once decided, since a move would unmount its sheets.
+  const [isRequestFirst, setIsRequestFirst] = useState(false);
+  if (!isRequestFirst && stay.pendingEarlyRequestTime !== null) {
+    setIsRequestFirst(true);
+  }
+
+  // The sections load together, so the keycodes stand for all of them.
+  if (!isOnline && keycodes === undefined) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not saved on this phone"
+        message="This stay's keycodes, access and messages will load when you're connected again."
+        isCompact
+      />
+    );
+  }
   return (
     <>
-      <StayHero stay={stay} />
-      <StayStatusNotice stay={stay} />
       <ExpiredKeycodeNotice stay={stay} />
-      <EarlyCheckInSection stay={stay} />
+      {isRequestFirst && <EarlyCheckInSection stay={stay} />}
       <KeycodesSection stay={stay} />
+      {!isRequestFirst && <EarlyCheckInSection stay={stay} />}
       <AccessSection stay={stay} />
       <MessagesSection stay={stay} />
       <GuestLinkSection stay={stay} />
@@ -69,7 +89,13 @@ export function StayDetailScreen(): ReactElement {
         onScroll={({ nativeEvent }) => setIsNameOffscreen(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
       >
         <QueryContent query={query} skeleton={SKELETON}>
-          {(data) => <StaySections stay={data} />}
+          {(data) => (
+            <>
+              <StayHero stay={data} />
+              <StayStatusNotice stay={data} />
+              <StaySections stay={data} />
+            </>
+          )}
         </QueryContent>
       </ScrollContent>
     </StackScreen>

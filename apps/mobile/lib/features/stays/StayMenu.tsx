@@ -2,6 +2,9 @@ import type { Stay } from "@innlatch/contracts";
 import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { useState, type ReactElement } from "react";
 import { Linking } from "react-native";
+import { useApiQuery } from "@/lib/api";
+import { defineGrantsQuery } from "@/lib/features/access/access-queries";
+import { openDevice } from "@/lib/features/devices/device-navigation";
 import { openHistory } from "@/lib/features/history/history-navigation";
 import { openSpace } from "@/lib/features/spaces/space-navigation";
 import { ActionSheet, IconButton, showToast } from "@/lib/ui";
@@ -16,6 +19,8 @@ function openExternalApp(url: string): Promise<void> {
 export function StayMenu({ stay }: { stay: Stay }): ReactElement {
   const [openSheetName, setOpenSheetName] = useState<"menu" | "cancel" | null>(null);
   const { guestPhone, guestEmail } = stay;
+  const { data: grants } = useApiQuery(defineGrantsQuery(stay.id));
+  const roomLockId = grants?.find((grant) => grant.spaceKind === "room" && grant.deviceType === "lock")?.deviceId;
   const closeSheet = (): void => setOpenSheetName(null);
 
   return (
@@ -38,9 +43,16 @@ export function StayMenu({ stay }: { stay: Stay }): ReactElement {
             icon: "mail-outline",
             onPress: () => openExternalApp(`mailto:${guestEmail.split("@").map(encodeURIComponent).join("@")}`),
           },
+          stay.status === "in_house" &&
+            roomLockId !== undefined && {
+              label: "Go to the door",
+              description: "Unlock it if the guest is locked out",
+              icon: "lock-open-outline",
+              onPress: () => openDevice(roomLockId),
+            },
           !hasStayEnded(stay.status) && {
             label: `Go to ${formatRoomName(stay.roomName)}`,
-            description: "Its door, devices and history",
+            description: "Its devices and history",
             icon: "bed-outline",
             onPress: () => openSpace(stay.roomId),
           },

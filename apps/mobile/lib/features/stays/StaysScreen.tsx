@@ -28,10 +28,30 @@ function StayTabs({ tab }: { tab: StayTab }): ReactElement {
   return <SegmentedControl label="Stay status" options={options} value={tab} onChange={selectTab} />;
 }
 
+/** The typed search. A link to the list, which has no `isSearching` parameter, clears it. */
+function useSearchText(): [string, (text: string) => void] {
+  const isSearching = useLocalSearchParams().isSearching === "true";
+  const [searchText, setSearchText] = useState("");
+  const [wasSearching, setWasSearching] = useState(isSearching);
+  if (wasSearching !== isSearching) {
+    setWasSearching(isSearching);
+    setSearchText(isSearching ? searchText : "");
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    if (!isSearching) {
+      router.setParams({ isSearching: "true" });
+    }
+  }
+
+  return [searchText, changeSearchText];
+}
+
 export function StaysScreen(): ReactElement {
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = STAY_TABS.find((candidate) => candidate === params.tab) ?? "upcoming";
-  const [searchText, setSearchText] = useState("");
+  const [searchText, setSearchText] = useSearchText();
   const search = useDebouncedValue(searchText.trim());
 
   return (

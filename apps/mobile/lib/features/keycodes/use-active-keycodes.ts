@@ -1,8 +1,8 @@
 import type { Keycode } from "@innlatch/contracts";
 import { useApiQuery } from "@/lib/api";
-import { defineKeycodesQuery } from "@/lib/features/keycodes/keycode-queries";
-import { isKeycodeActive } from "@/lib/features/keycodes/keycode-state";
 import { useHotelNow } from "@/lib/time";
+import { defineKeycodesQuery } from "./keycode-queries";
+import { isKeycodeActive } from "./keycode-state";
 
 /** Empty until the keycodes load. */
 export function useActiveKeycodes(stayId: string): Keycode[] {

@@ -1,0 +1,33 @@
+import type { LockSync } from "@innlatch/contracts";
+import { createKeycodeFixture } from "@/testing/keycode-fixtures";
+import { createJuneInstant } from "@/testing/stay-fixtures";
+import { findRoomDoorNotice } from "./room-door-notice";
+
+const NOW = createJuneInstant(11, "09:41");
+
+function findMessage(lockSync: Partial<LockSync>, { isGatewayConnected = true, ...overrides } = {}) {
+  const keycode = createKeycodeFixture({ spaceKind: "room", spaceName: "101", ...lockSync }, overrides);
+  return findRoomDoorNotice({ keycode, isGatewayConnected, now: NOW })?.message;
+}
+
+describe("findRoomDoorNotice", () => {
+  it.each<[string, Partial<LockSync>, boolean]>([
+    ["the lock didn't accept it", { status: "failed", error: "no_free_slot" }, true],
+    ["until the previous guest is checked out", { status: "suspended" }, true],
+    ["until the gateway is back online", { status: "pending" }, false],
+    ["until its lock is back online", { status: "pending", isDeviceOnline: false }, true],
+    ["until its lock is back online", { status: "scheduled", isDeviceOnline: false }, true],
+  ])("says %j for %j", (expected, lockSync, isGatewayConnected) => {
+    expect(findMessage(lockSync, { isGatewayConnected })).toContain(expected);
+  });
+
+  it.each<[string, Partial<LockSync>, object]>([
+    ["an offline lock that holds the code", { status: "confirmed", isDeviceOnline: false }, {}],
+    ["a pending sync to an online lock", { status: "pending" }, {}],
+    ["a failure in a common area", { status: "failed", spaceKind: "common" }, {}],
+    ["an occupied room before validFrom", { status: "suspended" }, { validFrom: createJuneInstant(11, "15:00") }],
+    ["an expired keycode", { status: "failed" }, { status: "expired" }],
+  ])("returns undefined for %s", (_title, lockSync, overrides) => {
+    expect(findMessage(lockSync, overrides)).toBeUndefined();
+  });
+});

@@ -1,0 +1,29 @@
+import { formatRoomName } from "@innlatch/domain";
+import type { Notice } from "@/lib/ui";
+import { hasKeycodeStarted, isKeycodeActive } from "./keycode-state";
+import type { SyncContext } from "./lock-sync-text";
+
+const ADVICE = "Give the guest a key or another room.";
+
+/** Why an active keycode cannot reach the guest's own door. Undefined when it has, or is about to. */
+export function findRoomDoorNotice({ keycode, isGatewayConnected, now }: SyncContext): Notice | undefined {
+  const roomSyncs = isKeycodeActive(keycode, now)
+    ? keycode.lockSyncs.filter(({ spaceKind }) => spaceKind === "room")
+    : [];
+  for (const { spaceName, status, isDeviceOnline } of roomSyncs) {
+    const problem = `This code won't open ${formatRoomName(spaceName)}`;
+    if (status === "failed") {
+      return { tone: "danger", message: `${problem}: the lock didn't accept it. ${ADVICE}` };
+    }
+    if (status === "suspended" && hasKeycodeStarted(keycode, now)) {
+      return { tone: "warning", message: `${problem} until the previous guest is checked out.` };
+    }
+    if (status === "pending" && !isGatewayConnected) {
+      return { tone: "warning", message: `${problem} until the gateway is back online. Give the guest a key.` };
+    }
+    if ((status === "pending" || status === "scheduled") && !isDeviceOnline) {
+      return { tone: "warning", message: `${problem} until its lock is back online. ${ADVICE}` };
+    }
+  }
+  return undefined;
+}
