@@ -87,7 +87,13 @@ function createConnectionListener(
   return {
     onReady(connection) {
       reporter.setSender(connection);
-      outbox.setSender(connection);
+      outbox.setSender({
+        send(message) {
+          // A device's new state precedes the event that caused it, and the server stores both in one transaction.
+          reporter.flushReports();
+          connection.send(message);
+        },
+      });
       onConnectionChange?.(true);
     },
     onMessage(message, connection) {

@@ -14,7 +14,7 @@ interface CommandRequest {
 
 /** Returns null on success, which can be after `expiresAtMs` if the driver had already transmitted the command. */
 export async function executeDeviceCommand(
-  { clock, devices, reporter, logger }: GatewayContext,
+  { clock, devices, logger }: GatewayContext,
   { gatewayDeviceId, command, expiresAtMs, onStart }: CommandRequest,
 ): Promise<CommandError | null> {
   if (clock.getTimeMs() >= expiresAtMs) {
@@ -43,7 +43,5 @@ export async function executeDeviceCommand(
     return failure.error;
   } finally {
     expiryTimer.cancel();
-    // The server must have the resulting state before it receives the command's result.
-    reporter.flushReports();
   }
 }

@@ -8,9 +8,8 @@ import { getEarliestDate } from "../../time/date-arithmetic";
 import { applyCommandResult } from "../commands/command-results";
 import { applyLockSyncReport } from "../lock-sync/lock-sync-reports";
 import { applyAutomaticLock, applyDoorEvent } from "./door-events";
-import { updateGatewayRow, type GatewayRow } from "./gateway-repository";
 
-function applyEvent(transaction: Transaction, propertyId: string, event: GatewayEvent): Promise<void> {
+export function applyEvent(transaction: Transaction, propertyId: string, event: GatewayEvent): Promise<void> {
   // A gateway with a fast clock must not write history in the future.
   const occurredAt = getEarliestDate(new Date(event.occurredAt), new Date());
   const payload = { ...event.payload, occurredAt };
@@ -40,21 +39,4 @@ export async function deferEvent(transaction: Transaction, propertyId: string, e
   if (event.payload.type !== "lock_sync") {
     await enqueueJob(transaction, GATEWAY_EVENT_RETRY_JOB, { propertyId, event });
   }
-}
-
-/** Handles each event exactly once: the last sequence commits with the events, and a repeat is skipped. */
-export async function applyGatewayEvents(
-  transaction: Transaction,
-  gateway: GatewayRow,
-  events: readonly GatewayEvent[],
-  handleEvent = applyEvent,
-): Promise<void> {
-  let lastEventSequence = Number(gateway.lastEventSequence);
-  for (const event of events) {
-    if (event.sequence > lastEventSequence) {
-      await handleEvent(transaction, gateway.propertyId, event);
-      lastEventSequence = event.sequence;
-    }
-  }
-  await updateGatewayRow(transaction, gateway.id, { lastEventSequence, lastSeenAt: new Date() });
 }

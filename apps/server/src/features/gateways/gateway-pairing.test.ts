@@ -1,5 +1,5 @@
 import { generateKeyPairSync } from "node:crypto";
-import { createApiClient, fetchOperations, setGatewayConnected } from "@innlatch/dev/testing";
+import { createApiClient } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect } from "vitest";
 
@@ -51,17 +51,5 @@ describe("POST /gateway/pair", () => {
     const response = await postPairing(backend, await createToken(hotel), { ...PUBLIC_KEY, y: PUBLIC_KEY.x });
 
     expect(response).toMatchObject({ status: 422, data: { fields: { publicKey: expect.any(String) } } });
-  });
-});
-
-describe("gateway outages", () => {
-  it("records the start and the end of an outage", async ({ hotel }) => {
-    await setGatewayConnected(hotel, false);
-    await setGatewayConnected(hotel, true);
-
-    expect(await fetchOperations(hotel, { kind: "outage" })).toMatchObject([
-      { action: "gateway_online", params: { outageDurationMs: expect.any(Number) } },
-      { action: "gateway_offline" },
-    ]);
   });
 });

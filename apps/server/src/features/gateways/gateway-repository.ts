@@ -53,6 +53,22 @@ export async function updateGatewayRow(
   await transaction.updateTable("gateways").set(changes).where("id", "=", gatewayId).execute();
 }
 
+/** Sets `lastEventSequence` and `lastSeenAt`. Returns false when `key` or `previousSequence` is outdated. */
+export async function advanceConnection(
+  transaction: Transaction,
+  key: ConnectionKey,
+  { previousSequence, sequence }: { previousSequence: number; sequence: number },
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable("gateways")
+    .set({ lastEventSequence: sequence, lastSeenAt: new Date() })
+    .where("propertyId", "=", key.propertyId)
+    .where("connectionId", "=", key.connectionId)
+    .where("lastEventSequence", "=", String(previousSequence))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}
+
 export async function deleteGateway(transaction: Transaction, propertyId: string): Promise<void> {
   await transaction.deleteFrom("gateways").where("propertyId", "=", propertyId).execute();
 }
