@@ -1,10 +1,16 @@
+import { fdatasync } from "node:fs";
 import { stat, truncate } from "node:fs/promises";
 import path from "node:path";
 import { pino } from "pino";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 import { z } from "zod";
 import { createTemporaryDirectory } from "../testing/test-environment";
 import { Journal } from "./journal";
+
+vi.mock("node:fs", async (importOriginal) => {
+  const original = await importOriginal();
+  return { ...original, fdatasync: vi.fn(original.fdatasync) };
+});
 
 /** Opening a directory again without closing its journal is equivalent to a restart after SIGKILL. */
 async function openTestJournal(directory) {
@@ -63,4 +69,30 @@ it("keeps a table that an intermediate run did not open", async () => {
   const { journal } = await openTestJournal(directory);
 
   expect(journal.openTable("other", z.number()).rows.get("key")).toBe(1);
+});
+
+it("shares one fdatasync between the flushes of an event loop iteration", async () => {
+  const { journal, table } = await openTestJournal(await createTemporaryDirectory());
+  fdatasync.mockClear();
+
+  const flushes = ["first", "second"].map((key) => {
+    table.set(key, 1);
+    return journal.flush();
+  });
+  await Promise.all(flushes);
+
+  expect(fdatasync).toHaveBeenCalledOnce();
+});
+
+it("rewrites the entries that a failed fdatasync lost", async () => {
+  const directory = await createTemporaryDirectory();
+  const { journal, table, filePath } = await openTestJournal(directory);
+  table.set("key", 1);
+  fdatasync.mockImplementationOnce((_fileDescriptor, callback) => callback(new Error("EIO")));
+  await expect(journal.flush()).rejects.toThrow("EIO");
+  await truncate(filePath);
+
+  await journal.flush();
+
+  expect(await readRows(directory)).toEqual({ key: 1 });
 });

@@ -1,5 +1,6 @@
 import { appendFileSync, closeSync, fdatasync, openSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { promisify } from "node:util";
 import PQueue from "p-queue";
 import type { Logger } from "pino";
@@ -75,10 +76,14 @@ export class Journal {
       if (!this.isDirty) {
         return;
       }
+      // The other changes of this event loop iteration, such as a keycode's second lock, then share the fdatasync.
+      await setImmediate();
       this.isDirty = false;
       try {
         await (this.lineCount >= this.compactionLineCount ? this.compactFile() : syncFileData(this.fileDescriptor));
       } catch (error) {
+        // Linux discards the pages of a failed fdatasync and lets the next one succeed, so the retry rewrites the file.
+        this.compactionLineCount = 0;
         this.isDirty = true;
         throw error;
       }
