@@ -1,7 +1,8 @@
-import type { SpaceKind } from "@innlatch/domain";
+import type { DeviceType, SpaceKind } from "@innlatch/domain";
 import { sql, type NotNull, type Selectable } from "kysely";
 import type { Database, Transaction } from "../../database/database";
 import type { Operations } from "../../database/generated-schema";
+import { NotFoundError } from "../../http/errors";
 
 /** A command is an operation that has `expiresAt`. */
 export type CommandRow = Selectable<Operations>;
@@ -11,6 +12,35 @@ export type PendingCommandRow = Pick<CommandRow, "id" | "action" | "params"> & {
   gatewayDeviceId: string;
   spaceKind: SpaceKind;
 };
+
+export interface CommandTarget {
+  type: DeviceType;
+  spaceId: string;
+  /** The in_house stay of the device's room. */
+  occupantId: string | null;
+  /** The gateway's current connection. */
+  connectionId: string | null;
+}
+
+/** The state that decides whether a command for the device can start, in one round trip. */
+export function getCommandTarget(
+  transaction: Transaction,
+  propertyId: string,
+  deviceId: string,
+): Promise<CommandTarget> {
+  return transaction
+    .selectFrom("devices")
+    .select([
+      "type",
+      "spaceId",
+      sql<string | null>`(SELECT id FROM stays WHERE room_id = space_id AND status = 'in_house')`.as("occupantId"),
+      sql<string | null>`(SELECT connection_id FROM gateways WHERE property_id = ${propertyId})`.as("connectionId"),
+    ])
+    .where("id", "=", deviceId)
+    .where("propertyId", "=", propertyId)
+    .where("deletedAt", "is", null)
+    .executeTakeFirstOrThrow(() => new NotFoundError("Device", deviceId));
+}
 
 export function findCommandRow(
   database: Database,
@@ -43,13 +73,18 @@ export function findCommandByIdempotencyKey(
 export function listPendingCommandRows(database: Database, propertyId: string): Promise<PendingCommandRow[]> {
   return database
     .selectFrom("operations")
-    .innerJoin("devices", "devices.id", "operations.deviceId")
-    .innerJoin("spaces", "spaces.id", "operations.spaceId")
-    .select(["operations.id", "action", "params", "expiresAt", "devices.gatewayDeviceId", "spaces.kind as spaceKind"])
-    .where("operations.propertyId", "=", propertyId)
+    .select([
+      "id",
+      "action",
+      "params",
+      "expiresAt",
+      sql<string>`(SELECT gateway_device_id FROM devices WHERE id = device_id)`.as("gatewayDeviceId"),
+      sql<SpaceKind>`(SELECT kind FROM spaces WHERE id = space_id)`.as("spaceKind"),
+    ])
+    .where("propertyId", "=", propertyId)
     .where("result", "=", sql.lit("pending"))
     .where("expiresAt", ">", new Date())
-    .orderBy("operations.id")
+    .orderBy("id")
     .$narrowType<{ expiresAt: NotNull }>()
     .execute();
 }

@@ -6,25 +6,25 @@ import { publishIds } from "../../events/property-events";
 import { ConflictError, ValidationError } from "../../http/errors";
 import { addMilliseconds } from "../../time/date-arithmetic";
 import type { Actor, Member } from "../auth/actor";
-import { getDeviceRow, type DeviceRow } from "../devices/device-repository";
-import { findGatewayByProperty } from "../gateways/gateway-repository";
 import { isGatewayConnected } from "../gateways/gateway-status";
 import { getOperation } from "../operations/operation-service";
 import { recordOperation } from "../operations/record-operation";
-import { findInHouseStayRow } from "../stays/stay-repository";
-import { findCommandByIdempotencyKey } from "./command-repository";
+import { findCommandByIdempotencyKey, getCommandTarget, type CommandTarget } from "./command-repository";
 
 interface NewCommand {
-  device: DeviceRow;
+  device: { id: string };
   body: CommandBody;
-  /** The guest's own stay, or the stay that occupies the device's room. */
-  stayId: string | null;
+  /** A guest's own stay. The default is the stay that occupies the device's room. */
+  stayId?: string;
   idempotencyKeyHash: string | null;
 }
 
-function getCommandParams(device: DeviceRow, { action, params = {} }: CommandBody): OperationParams {
-  if (!isActionSupported(device.type, action)) {
-    throw new ValidationError(`action ${action} is not supported by device type ${device.type}`, {
+function parseCommandParams(
+  { type, occupantId }: CommandTarget,
+  { action, params = {} }: CommandBody,
+): OperationParams {
+  if (!isActionSupported(type, action)) {
+    throw new ValidationError(`action ${action} is not supported by device type ${type}`, {
       action: "This device can't do that.",
     });
   }
@@ -36,26 +36,30 @@ function getCommandParams(device: DeviceRow, { action, params = {} }: CommandBod
     }
     return { temperatureC: params.temperatureC };
   }
+  if (action === "unlock" && occupantId !== null && params.reason === undefined) {
+    throw new ValidationError(`params.reason is required because stay ${occupantId} is in_house in the room`, {
+      "params.reason": "This room is occupied. Choose a reason for unlocking it.",
+    });
+  }
   return action === "unlock" ? { reason: params.reason } : {};
 }
 
 /** Records a command that the caller has authorized, and sends it at commit. Returns the operation id. */
 export async function startCommand(transaction: Transaction, actor: Actor, command: NewCommand): Promise<string> {
   const { device, body, stayId, idempotencyKeyHash } = command;
-  const params = getCommandParams(device, body);
-  const gateway = await findGatewayByProperty(transaction, actor.propertyId);
+  const target = await getCommandTarget(transaction, actor.propertyId, device.id);
   const now = new Date();
   const operationId = await recordOperation(transaction, actor, {
     action: body.action,
-    params,
+    params: parseCommandParams(target, body),
     deviceId: device.id,
-    spaceId: device.spaceId,
-    stayId,
+    spaceId: target.spaceId,
+    stayId: stayId ?? target.occupantId,
     idempotencyKeyHash,
     at: now,
     expiresAt: addMilliseconds(now, COMMAND_TIMEOUT_MS),
     isPending: true,
-    error: isGatewayConnected(gateway) ? null : "gateway_offline",
+    error: isGatewayConnected(target) ? null : "gateway_offline",
   });
   await publishIds(transaction, actor.propertyId, "commands_created", [operationId]);
   return operationId;
@@ -87,29 +91,14 @@ async function findRepeatedCommandId(
   return original.id;
 }
 
-async function startMemberCommand(transaction: Transaction, member: Member, command: MemberCommand): Promise<string> {
-  const { deviceId, body, idempotencyKeyHash } = command;
-  const device = await getDeviceRow(transaction, member.propertyId, deviceId);
-  const occupant = await findInHouseStayRow(transaction, member.propertyId, device.spaceId);
-  const isUnlock = device.type === "lock" && body.action === "unlock";
-  if (isUnlock && occupant !== undefined && body.params?.reason === undefined) {
-    throw new ValidationError(`params.reason is required because stay ${occupant.id} is in_house in the room`, {
-      "params.reason": "This room is occupied. Choose a reason for unlocking it.",
-    });
-  }
-  return startCommand(transaction, member, { device, body, stayId: occupant?.id ?? null, idempotencyKeyHash });
-}
-
 /** Grants restrict guests only, so a member may operate any device. */
-export async function sendMemberCommand(
-  database: Database,
-  member: Member,
-  command: MemberCommand,
-): Promise<Operation> {
+export function sendMemberCommand(database: Database, member: Member, command: MemberCommand): Promise<Operation> {
+  const { deviceId, body, idempotencyKeyHash } = command;
   return runPropertyTransaction(database, member.propertyId, async (transaction) => {
     const operationId =
       (await findRepeatedCommandId(transaction, member, command)) ??
-      (await startMemberCommand(transaction, member, command));
+      (await startCommand(transaction, member, { device: { id: deviceId }, body, idempotencyKeyHash }));
+    // Read before the commit, so that a failed read cannot turn a started command into an error response.
     return getOperation(transaction, member.property, operationId);
   });
 }

@@ -1,15 +1,18 @@
 import {
   createInHouseStay,
+  createSpaceWithLock,
   createTestDevice,
   createTestMember,
   fetchDevice,
   fetchOperations,
   setDeviceOnline,
   setGatewayConnected,
+  setGrant,
   waitForOperationResult,
 } from "@innlatch/dev/testing";
 import { it } from "@innlatch/dev/testing/api-test";
 import { describe, expect, vi } from "vitest";
+import { GatewaySender } from "../gateways/gateway-sender";
 import { applyCommandResult } from "./command-results";
 
 function postCommand(owner, device, body, headers = {}) {
@@ -74,6 +77,31 @@ describe("POST /devices/:id/commands", () => {
     const operation = await runCommand(hotel, hotel.lock, { action: "unlock", params: { reason: "housekeeping" } });
 
     expect(operation).toMatchObject({ result: "done", stayId: stay.id, params: { reason: "housekeeping" } });
+  });
+
+  it("operates a device that the guest is denied", async ({ hotel }) => {
+    const light = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "light" });
+    await setGrant(hotel, await createInHouseStay(hotel), light, false);
+
+    expect(await runCommand(hotel, light, { action: "turn_on" })).toMatchObject({ result: "done" });
+  });
+
+  it.for([
+    ["room", 30_000],
+    ["common", null],
+  ])("sends an unlock in a space of kind %s with relockDelayMs %s", async ([kind, relockDelayMs], { hotel }) => {
+    const { lock } = await createSpaceWithLock(hotel, { name: "Annex", kind });
+    const sendMessage = vi.spyOn(GatewaySender.prototype, "sendMessage");
+
+    const { id: operationId } = await runCommand(hotel, lock, { action: "unlock" });
+
+    expect(sendMessage).toHaveBeenCalledWith(expect.objectContaining({ operationId, relockDelayMs }));
+  });
+
+  it("returns 404 for a deleted device", async ({ hotel }) => {
+    await hotel.client.delete(`/devices/${hotel.lock.id}`);
+
+    expect(await postCommand(hotel, hotel.lock, { action: "unlock" })).toMatchObject({ status: 404 });
   });
 
   it("creates one operation for simultaneous requests with one Idempotency-Key", async ({ hotel }) => {
