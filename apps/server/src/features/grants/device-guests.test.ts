@@ -7,6 +7,7 @@ import {
   createSpaceWithLock,
   createTestDevice,
   createTestKeycode,
+  createTestSpace,
   createTestStay,
   setDeviceOnline,
   setGrant,
@@ -29,6 +30,24 @@ describe("GET /devices/:id/guests", () => {
 
     expect(await fetchDeviceGuests(hotel, gym.lock)).toMatchObject([
       { stay: { id: stay.id }, grantedByName: "Maya Chen", keycodes: [{ last2, lockSyncStatus: "confirmed" }] },
+    ]);
+  });
+
+  it("pages a lock's guests in room order, with their total", async ({ hotel }) => {
+    const entrance = await createSpaceWithLock(hotel, { name: "Entrance", kind: "common" });
+    for (const name of ["10", "2", "9"]) {
+      const room = await createTestSpace(hotel, { name });
+      const stay = await createTestStay(hotel, { roomId: room.id });
+      await createTestKeycode(hotel, stay, { spaceIds: [entrance.space.id] });
+    }
+    const path = `/devices/${entrance.lock.id}/guests`;
+
+    const { data: firstPage } = await hotel.client.get(path, { params: { limit: 2 } });
+    const { data: secondPage } = await hotel.client.get(path, { params: { limit: 2, cursor: firstPage.nextCursor } });
+
+    expect([firstPage, secondPage]).toMatchObject([
+      { items: [{ stay: { roomName: "2" } }, { stay: { roomName: "9" } }], totalCount: 3 },
+      { items: [{ stay: { roomName: "10" } }], totalCount: 3, nextCursor: null },
     ]);
   });
 

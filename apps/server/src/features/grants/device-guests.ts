@@ -3,12 +3,30 @@ import { computeDeviceAccess } from "@innlatch/domain";
 import { groupBy, keyBy } from "es-toolkit";
 import type { Database } from "../../database/database";
 import { createOffsetPage } from "../../http/pagination";
-import { getDeviceRow } from "../devices/device-repository";
+import { getDeviceRow, type DeviceRow } from "../devices/device-repository";
 import type { PropertyRow } from "../properties/property-repository";
 import { toStayReference } from "../stays/room-occupancy";
 import { findInHouseStayRow, listStayRowsById } from "../stays/stay-repository";
-import { listNamedGrantRows } from "./grant-repository";
-import { listCurrentLockKeycodeRows } from "./lock-keycode-repository";
+import { listNamedGrantRows, type NamedGrantRow } from "./grant-repository";
+import { listCurrentLockKeycodeRows, listCurrentLockStayIds } from "./lock-keycode-repository";
+
+/** The stays whose guest page can operate the device now, ordered by room. */
+async function listOperatorStayIds(
+  database: Database,
+  propertyId: string,
+  device: DeviceRow,
+  grantsByStayId: Record<string, NamedGrantRow>,
+): Promise<string[]> {
+  const occupant = await findInHouseStayRow(database, propertyId, device.spaceId);
+  const candidateIds = Object.keys(grantsByStayId).concat(occupant?.id ?? []);
+  const candidates = await listStayRowsById(database, propertyId, candidateIds);
+  return candidates
+    .filter((stay) => {
+      const grantAllowed = grantsByStayId[stay.id]?.allowed ?? null;
+      return computeDeviceAccess({ stay, device, grantAllowed, activeKeycodes: [] }).isOperable;
+    })
+    .map((stay) => stay.id);
+}
 
 /** The guests who can use the device now, ordered by room. A guest stays listed until the lock confirms a removal. */
 export async function listDeviceGuests(
@@ -18,26 +36,20 @@ export async function listDeviceGuests(
   pageQuery: PageQuery,
 ): Promise<DeviceGuestPage> {
   const device = await getDeviceRow(database, property.id, deviceId);
-  const [occupant, grants, lockKeycodes] = await Promise.all([
-    findInHouseStayRow(database, property.id, device.spaceId),
-    listNamedGrantRows(database, { deviceId }),
-    listCurrentLockKeycodeRows(database, deviceId),
-  ]);
-  const grantsByStayId = keyBy(grants, (grant) => grant.stayId);
-  const keycodesByStayId = groupBy(lockKeycodes, (keycode) => keycode.stayId);
-  const candidateStays = await listStayRowsById(database, property.id, [
-    ...(occupant === undefined ? [] : [occupant.id]),
-    ...Object.keys(grantsByStayId),
-    ...Object.keys(keycodesByStayId),
-  ]);
+  const grantsByStayId = keyBy(await listNamedGrantRows(database, { deviceId }), (grant) => grant.stayId);
+  const stayIds =
+    device.type === "lock"
+      ? await listCurrentLockStayIds(database, deviceId)
+      : await listOperatorStayIds(database, property.id, device, grantsByStayId);
 
-  const guests = candidateStays.flatMap((stay): DeviceGuest | [] => {
+  const page = createOffsetPage(stayIds, pageQuery);
+  const stays = await listStayRowsById(database, property.id, page.items);
+  const lockKeycodes = await listCurrentLockKeycodeRows(database, deviceId, page.items);
+  const keycodesByStayId = groupBy(lockKeycodes, (keycode) => keycode.stayId);
+
+  const items = stays.map((stay): DeviceGuest => {
     const grant = grantsByStayId[stay.id];
     const keycodes = keycodesByStayId[stay.id] ?? [];
-    const access = computeDeviceAccess({ stay, device, grantAllowed: grant?.allowed ?? null, activeKeycodes: [] });
-    if (!access.isOperable && keycodes.length === 0) {
-      return [];
-    }
     const isGrantInEffect = grant?.allowed === true && stay.status === "in_house" && device.spaceKind === "common";
     return {
       stay: toStayReference(stay, property.timeZone),
@@ -45,5 +57,5 @@ export async function listDeviceGuests(
       keycodes: keycodes.map(({ keycodeId, last2, status }) => ({ id: keycodeId, last2, lockSyncStatus: status })),
     };
   });
-  return { ...createOffsetPage(guests, pageQuery), totalCount: guests.length };
+  return { items, nextCursor: page.nextCursor, totalCount: stayIds.length };
 }
