@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from "kysely";
 import pg from "pg";
-import Cursor from "pg-cursor";
 import type { Logger } from "pino";
 import type { DB } from "./generated-schema";
 import { createPreparingPool } from "./prepared-statements";
@@ -47,7 +46,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool), cursor: Cursor }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

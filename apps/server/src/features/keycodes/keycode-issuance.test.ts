@@ -125,6 +125,14 @@ describe("POST /keycodes", () => {
     expect(response).toMatchObject({ status: 422, data: { fields: { [field]: expect.any(String) } } });
   });
 
+  it("accepts a space with no lock", async ({ hotel }) => {
+    const garden = await createTestSpace(hotel, { name: "Garden", kind: "common" });
+
+    const response = await postKeycode(hotel, await createTestStay(hotel), { spaceIds: [garden.id] });
+
+    expect(response).toMatchObject({ status: 201, data: { spaceIds: [garden.id], lockSyncs: [] } });
+  });
+
   it("returns 422 when spaceIds lists another room", async ({ hotel }) => {
     const otherRoom = await createTestSpace(hotel, { name: "102" });
 
@@ -173,7 +181,20 @@ describe("POST /keycodes/:id/resend", () => {
 
     const response = await hotel.client.post(`/keycodes/${keycode.id}/resend`, { channels: [] });
 
-    expect(response).toMatchObject({ status: 201, data: { spaceIds: keycode.spaceIds, validTo: keycode.validTo } });
+    expect(response.status).toBe(201);
+  });
+
+  it("keeps the spaces and the window of the old keycode", async ({ hotel }) => {
+    const gym = await createTestSpace(hotel, { name: "Gym", kind: "common" });
+    const { id, spaceIds, validFrom, validTo } = await createTestKeycode(hotel, await createTestStay(hotel), {
+      spaceIds: [gym.id],
+      validFrom: getInstantInHours(2),
+      validTo: getInstantInHours(5),
+    });
+
+    const response = await hotel.client.post(`/keycodes/${id}/resend`, { channels: [] });
+
+    expect(response.data).toMatchObject({ spaceIds, validFrom, validTo });
   });
 
   it("returns 409 invalid_status for a revoked keycode", async ({ hotel }) => {

@@ -42,12 +42,10 @@ export function findKeycodeRow(
   return selectKeycodes(database, propertyId).where("keycodes.id", "=", keycodeId).executeTakeFirst();
 }
 
-export async function getKeycodeRow(database: Database, propertyId: string, keycodeId: string): Promise<KeycodeRow> {
-  const row = await findKeycodeRow(database, propertyId, keycodeId);
-  if (row === undefined) {
-    throw new NotFoundError("Keycode", keycodeId);
-  }
-  return row;
+export function getKeycodeRow(database: Database, propertyId: string, keycodeId: string): Promise<KeycodeRow> {
+  return selectKeycodes(database, propertyId)
+    .where("keycodes.id", "=", keycodeId)
+    .executeTakeFirstOrThrow(() => new NotFoundError("Keycode", keycodeId));
 }
 
 export function getKeycodeDetailRow(

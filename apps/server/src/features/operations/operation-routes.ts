@@ -44,7 +44,6 @@ export function registerOperationRoutes(app: HttpApp, { database }: ServerContex
       return reply
         .type("text/csv; charset=utf-8")
         .header("Content-Disposition", `attachment; filename="history-${date}.csv"`)
-        .header("Cache-Control", "no-store")
         .send(csvStream);
     },
   );
