@@ -2,9 +2,10 @@ import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { gatewayPublicKeySchema, pairGatewayResponseSchema } from "@innlatch/contracts/gateway";
+import writeFileAtomic from "write-file-atomic";
 import { z } from "zod";
 import { parseJson } from "../parse-json";
-import { syncDirectory, writePrivateJsonFile } from "../storage/durable-file";
+import { PRIVATE_FILE_MODE, syncDirectory } from "../storage/durable-file";
 
 const CREDENTIALS_FILE_NAME = "credentials.json";
 
@@ -21,6 +22,7 @@ export async function readCredentials(dataDirectory: string): Promise<Credential
 }
 
 export async function writeCredentials(dataDirectory: string, credentials: Credentials): Promise<void> {
-  await writePrivateJsonFile(path.join(dataDirectory, CREDENTIALS_FILE_NAME), credentials);
+  const filePath = path.join(dataDirectory, CREDENTIALS_FILE_NAME);
+  await writeFileAtomic(filePath, JSON.stringify(credentials), { mode: PRIVATE_FILE_MODE });
   await syncDirectory(dataDirectory);
 }

@@ -1,16 +1,10 @@
 import { mkdir, open } from "node:fs/promises";
-import writeFileAtomic from "write-file-atomic";
 
 export const PRIVATE_FILE_MODE = 0o600;
 const PRIVATE_DIRECTORY_MODE = 0o700;
 
 export async function createPrivateDirectory(directory: string): Promise<void> {
   await mkdir(directory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
-}
-
-/** Replaces the file atomically. The replacement is durable after `syncDirectory` on its parent. */
-export async function writePrivateJsonFile(filePath: string, value: unknown): Promise<void> {
-  await writeFileAtomic(filePath, JSON.stringify(value), { mode: PRIVATE_FILE_MODE });
 }
 
 /** Makes earlier renames and deletions in `directory` survive a power failure. */

@@ -1,11 +1,11 @@
-import { readdir, readFile, rm } from "node:fs/promises";
+import { readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { snapshotKeycodeSchema } from "@innlatch/contracts/gateway";
 import PQueue from "p-queue";
 import type { Logger } from "pino";
 import { z } from "zod";
 import { parseJson } from "../parse-json";
-import { createPrivateDirectory, syncDirectory, writePrivateJsonFile } from "../storage/durable-file";
+import { createPrivateDirectory, PRIVATE_FILE_MODE, syncDirectory } from "../storage/durable-file";
 
 const KEYCODE_DIRECTORY_NAME = "keycodes";
 const FILE_EXTENSION = ".json";
@@ -50,7 +50,7 @@ export class KeycodeStore {
       return;
     }
     try {
-      await Promise.all([...changes].map(([id, keycode]) => this.writeQueue.add(() => this.writeFile(id, keycode))));
+      await Promise.all([...changes].map(([id, keycode]) => this.writeQueue.add(() => this.saveFile(id, keycode))));
     } finally {
       await this.writeQueue.onIdle();
     }
@@ -64,8 +64,15 @@ export class KeycodeStore {
     }
   }
 
-  private writeFile(id: string, keycode: StoredKeycode | null): Promise<void> {
+  /** A plain rename, because write-file-atomic needs twice the system calls to preserve owners and symbolic links. */
+  private async saveFile(id: string, keycode: StoredKeycode | null): Promise<void> {
     const filePath = path.join(this.directory, id + FILE_EXTENSION);
-    return keycode === null ? rm(filePath, { force: true }) : writePrivateJsonFile(filePath, keycode);
+    if (keycode === null) {
+      await rm(filePath, { force: true });
+      return;
+    }
+    const temporaryPath = `${filePath}.tmp`;
+    await writeFile(temporaryPath, JSON.stringify(keycode), { mode: PRIVATE_FILE_MODE, flush: true });
+    await rename(temporaryPath, filePath);
   }
 }

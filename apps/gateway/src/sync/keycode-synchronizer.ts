@@ -100,9 +100,16 @@ export class KeycodeSynchronizer {
   }
 
   private setDesiredCodes({ id, isActive, validFrom, validTo, code, locks }: StoredKeycode): void {
-    const keycode = { keycodeId: id, code, validFromMs: Date.parse(validFrom), validToMs: Date.parse(validTo) };
     for (const { gatewayDeviceId, version, shouldInstall, ...snapshotSlot } of locks) {
-      const desiredCode = { ...keycode, version, shouldInstall: isActive && shouldInstall };
+      // A spread would give each object its own hidden class, which slows every scan of a busy lock's codes.
+      const desiredCode = {
+        keycodeId: id,
+        code,
+        version,
+        shouldInstall: isActive && shouldInstall,
+        validFromMs: Date.parse(validFrom),
+        validToMs: Date.parse(validTo),
+      };
       this.getReconciler(gatewayDeviceId).setDesiredCode(desiredCode, snapshotSlot);
     }
   }
