@@ -4,6 +4,7 @@ import {
   createOverdueStay,
   createTestDevice,
   createTestEarlyRequest,
+  createTestKeycode,
   getGuestPageUrl,
   sendEarlyDecision,
   setDeviceOnline,
@@ -12,18 +13,19 @@ import {
   startTestBackend,
   submitGuestCommand,
 } from "@innlatch/dev/testing";
+import type { Page } from "@playwright/test";
 import { captureScreen } from "../support/capture";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { createAccessScene } from "../support/scenes/access";
 
-// A refresh during a capture would replace the state that is being captured.
-test.beforeEach(async ({ page }) => {
-  await page.route(/\/g\/[^/]+$/, async (route) => {
+/** Keeps the page of a pending command from reloading during its capture. A redirect's target cannot be routed. */
+async function disableCommandRefresh(page: Page): Promise<void> {
+  await page.route("**/commands", async (route) => {
     const response = await route.fetch();
     const { refresh, ...headers } = response.headers();
     await route.fulfill({ response, headers });
   });
-});
+}
 
 test("guest page before arrival", async ({ page, hotel }) => {
   await page.goto(getGuestPageUrl(await createArrivingStay(hotel, 3)));
@@ -61,10 +63,13 @@ test("guest page in house", async ({ page, hotel }) => {
 
   await setGrant(hotel, stay, devices.heater, true);
   await page.getByRole("button", { name: "Warmer" }).click();
+  await expect(page.getByText("Set to 22 °C")).toBeVisible();
   await captureScreen(page, "guest-in-house-done");
 
   hotel.gateway.driver.setMode("timeout");
+  await disableCommandRefresh(page);
   await page.getByRole("switch", { name: "Bedside socket" }).click();
+  await expect(page.getByText("Turning on…")).toBeVisible();
   await captureScreen(page, "guest-in-house-pending");
 });
 
@@ -73,11 +78,20 @@ test("guest page after failed commands", async ({ page, hotel }) => {
   await page.goto(getGuestPageUrl(stay));
   await setDeviceOnline(hotel, devices.light, false);
   await page.getByRole("switch", { name: "Ceiling light" }).click();
+  await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "guest-in-house-failed");
 
   await setGrant(hotel, stay, devices.thermostat, false);
   await page.getByRole("button", { name: "Warmer" }).click();
   await captureScreen(page, "guest-in-house-refused");
+});
+
+test("guest page while the room's lock lacks the code", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await setDeviceOnline(hotel, hotel.lock, false);
+  await createTestKeycode(hotel, stay);
+  await page.goto(getGuestPageUrl(stay));
+  await captureScreen(page, "guest-in-house-lock-offline");
 });
 
 test("guest page past check-out with the gateway offline", async ({ page, hotel }) => {

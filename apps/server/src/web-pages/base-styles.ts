@@ -30,7 +30,7 @@ body {
 }
 main { max-width: 30rem; margin: 0 auto; padding: 20px 20px 40px; }
 main, .stack { display: flex; flex-direction: column; gap: 12px; }
-h1 { font-size: 1.625rem; line-height: 1.23; letter-spacing: -0.02em; }
+h1 { font-size: 1.625rem; line-height: 1.23; letter-spacing: -0.02em; text-wrap: balance; }
 h2 { font-size: 1.0625rem; letter-spacing: -0.006em; }
 h1, h2, h3, strong { font-weight: 600; }
 p, blockquote { text-wrap: pretty; }

@@ -7,8 +7,8 @@ import { renderRowList, type RowContent } from "./row-content";
 const renderSection = compileTemplate<{ heading: string; doorList: string; notice: Notice | null }>(/* html */ `
   <section class="stack" aria-label="<%= it.heading %>">
     <h2><%= it.heading %></h2>
-    <%~ it.doorList %>
     <%~ it.renderNotice(it.notice) %>
+    <%~ it.doorList %>
   </section>
 `);
 
@@ -16,19 +16,23 @@ function hasInstalledKeycode({ keycodeIds, lockKeycodes }: StayDeviceAccess): bo
   return lockKeycodes.some(({ keycodeId, isInstalled }) => isInstalled && keycodeIds.includes(keycodeId));
 }
 
-function getDoorNotice(readyCount: number, waitingCount: number): Notice | null {
+/** The name of the door's space, unless `locks` has several doors in that space. */
+function formatDoorName({ device }: StayDeviceAccess, locks: StayDeviceAccess[]): string {
+  const hasSeveralDoors = locks.filter((lock) => lock.device.spaceId === device.spaceId).length > 1;
+  return hasSeveralDoors
+    ? formatDeviceName(device)
+    : formatSpaceName({ name: device.spaceName, kind: device.spaceKind });
+}
+
+function getDoorNotice(readyCount: number, waitingDoorNames: string[]): Notice | null {
+  if (waitingDoorNames.length > 0) {
+    const doorNames = new Intl.ListFormat("en-GB", { type: "disjunction" }).format(waitingDoorNames);
+    return { tone: "warning", message: `Your code doesn't open ${doorNames} yet. The front desk can let you in.` };
+  }
   if (readyCount === 0) {
-    const message =
-      waitingCount === 0
-        ? "You have no working door code at the moment. Please ask at the front desk."
-        : "Your code isn't ready yet. The front desk can let you in until it is.";
-    return { tone: "warning", message };
+    return { tone: "warning", message: "You have no working door code at the moment. Please ask at the front desk." };
   }
-  if (waitingCount === 0) {
-    return null;
-  }
-  const doors = waitingCount === 1 ? "One more door isn't" : `${waitingCount} more doors aren't`;
-  return { tone: "neutral", message: `${doors} ready for your code yet.` };
+  return null;
 }
 
 /** Lists only the doors that the guest may open and whose lock has confirmed the code. */
@@ -40,19 +44,16 @@ export function renderDoorSection(accessList: StayDeviceAccess[]): string {
   const allowedLocks = locks.filter(({ keycodeIds }) => keycodeIds.length > 0);
   const [readyLocks, waitingLocks] = partition(allowedLocks, hasInstalledKeycode);
 
-  const doors = readyLocks.map(({ device, floor }): RowContent => {
-    const space = { name: device.spaceName, kind: device.spaceKind };
-    const hasSeveralDoors = locks.filter((lock) => lock.device.spaceId === device.spaceId).length > 1;
-    return {
-      iconName: `${getSpaceIconName(space)}-outline`,
-      tone: "primary",
-      title: hasSeveralDoors ? formatDeviceName(device) : formatSpaceName(space),
-      caption: floor === null ? null : formatFloorName(floor),
-    };
-  });
+  const doors = readyLocks.map((lock): RowContent => ({
+    iconName: `${getSpaceIconName({ name: lock.device.spaceName, kind: lock.device.spaceKind })}-outline`,
+    tone: "primary",
+    title: formatDoorName(lock, locks),
+    caption: lock.floor === null ? null : formatFloorName(lock.floor),
+  }));
+  const waitingDoorNames = waitingLocks.map((lock) => formatDoorName(lock, locks));
   return renderSection({
     heading: doors.length > 0 ? "Your code opens" : "Your door code",
     doorList: renderRowList(doors),
-    notice: getDoorNotice(doors.length, waitingLocks.length),
+    notice: getDoorNotice(doors.length, waitingDoorNames),
   });
 }

@@ -76,7 +76,7 @@ function describeRequest({ property, stay }: Guest, request: EarlyRequestRow): R
         tone: "neutral",
         label: "Declined",
         time: requestedTime,
-        message: `Sorry, we can't offer that time. Your check-in stays at ${checkInTime}.`,
+        message: `Sorry, we can't offer that time. You can check in from ${checkInTime}.`,
         linkLabel: "Ask for another time",
       };
   }

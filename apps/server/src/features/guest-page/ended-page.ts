@@ -12,7 +12,7 @@ interface DeletionCard {
 const renderOffer = compileTemplate<DeletionCard>(/* html */ `
   <div class="card stack">
     <div class="row"><%~ it.header %></div>
-    <p class="muted">We keep your name and contact details with the record of this stay. You can ask us to delete them.</p>
+    <p class="muted">We keep these with the record of this stay. You can ask us to delete them.</p>
     <a class="button tone-primary" href="<%= it.pagePath %>?view=deletion">Request data deletion</a>
   </div>
 `);
@@ -20,7 +20,7 @@ const renderOffer = compileTemplate<DeletionCard>(/* html */ `
 const renderConfirmation = compileTemplate<DeletionCard>(/* html */ `
   <form class="card stack" method="post" action="<%= it.pagePath %>/deletion-request">
     <div class="row"><%~ it.header %></div>
-    <p class="muted">We'll erase your name, phone number and e-mail address from this stay, and this link will stop working.</p>
+    <p class="muted">We'll erase your name, phone number and e-mail address from your past stays with us, and this link will stop working.</p>
     <button class="button tone-danger">Delete my data</button>
     <a class="button tone-neutral" href="<%= it.pagePath %>">Cancel</a>
   </form>
@@ -56,7 +56,7 @@ function renderDeletionCard({ property, stay, pagePath }: Guest, view: GuestPage
     iconName: "shield-checkmark-outline",
     tone: "primary",
     title: "Your data",
-    caption: "Name, phone number and e-mail",
+    caption: "Name and contact details",
   });
   return renderOffer({ header, pagePath });
 }

@@ -107,7 +107,7 @@ describe("the page of an in_house stay", () => {
     expect(data).not.toMatch(new RegExp(`\\b${keycode.code}\\b|<form`));
   });
 
-  it("omits a door whose offline lock has not received the code", async ({ hotel }) => {
+  it("names in a warning a door whose offline lock has not received the code", async ({ hotel }) => {
     const { lock: gymLock } = await createSpaceWithLock(hotel, { name: "Gym", kind: "common" });
     const stay = await createInHouseStay(hotel);
     await createInstalledKeycode(hotel, stay);
@@ -116,7 +116,7 @@ describe("the page of an in_house stay", () => {
 
     const { data } = await fetchGuestPage(stay);
 
-    expect(data).toContain("One more door");
+    expect(data).toContain("open Gym yet");
     expect(data).not.toContain(">Gym<");
   });
 
