@@ -77,7 +77,7 @@ async function createRoomHistory(hotel, guestName = "Elena Rossi") {
     { action: "manual_unlock", ...door, at: getInstantInHours(-1.6) },
   ]);
   await verifyTestHistory(hotel);
-  return { room, lock, stay, unlockId };
+  return { room, lock, stay, keycode, unlockId };
 }
 
 test("history and its details", async ({ page, hotel }) => {
@@ -150,6 +150,26 @@ test("a door's history, its gaps and its export", async ({ page, hotel }) => {
   await heldRoutes[0].abort();
   await expect(page.getByText("The file didn't download.")).toBeVisible();
   await captureScreen(page, "history-export-failed");
+});
+
+test("door events, and a delayed keycode removal", async ({ page, hotel }) => {
+  const { room, lock, stay, keycode } = await createRoomHistory(hotel);
+  const subject = { deviceId: lock.id, spaceId: room.id, stayId: stay.id, keycodeId: keycode.id };
+  await insertTestOperations(hotel, [
+    { action: "keycode_remove", ...subject, at: getInstantInHours(-0.7), finishedAt: new Date() },
+  ]);
+  await openApp(page, hotel.admin, `/operations?deviceId=${lock.id}`);
+  await expect(getOperationRow(page, "Removed")).toBeVisible();
+  await captureScreen(page, "history-delayed");
+
+  await getOperationRow(page, "Removed").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, "history-delayed-sheet");
+  await closeSheet(page);
+
+  await chooseHistoryFilter(page, "Kind", "Door events");
+  await expect(getOperationRow(page, "Wrong code")).toBeVisible();
+  await captureScreen(page, "history-door-events");
 });
 
 for (const [violation, statement] of [

@@ -41,6 +41,16 @@ test("warns in a room's history that the gateway was offline", async ({ page, ho
   await expect(page.getByRole("dialog").getByText("Gateway offline")).toBeVisible();
 });
 
+test("offers the remote unlocks that the Door events filter omits", async ({ page, hotel }) => {
+  await insertTestOperations(hotel, [{ action: "unlock", deviceId: hotel.lock.id, spaceId: hotel.room.id }]);
+  await openApp(page, hotel.admin, `/operations?spaceId=${hotel.room.id}`);
+  await chooseHistoryFilter(page, "Kind", "Door events");
+
+  await page.getByRole("button", { name: "Show all" }).click();
+
+  await expect(getOperationRow(page, "Room 101 unlocked")).toBeVisible();
+});
+
 test("lets staff filter by a colleague", async ({ page, hotel }) => {
   const staff = await createTestMember(hotel);
   await staff.client.post(`/devices/${hotel.lock.id}/commands`, { action: "unlock" });

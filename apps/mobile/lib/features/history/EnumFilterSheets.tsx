@@ -9,7 +9,7 @@ import { FilterOptionSheet, type FilterOption, type FilterSheetProps } from "./F
 import { KIND_ICONS } from "./operation-icons";
 
 const KIND_DESCRIPTIONS: Record<OperationKind, string> = {
-  door_event: "Keypad, wrong codes, turned by hand",
+  door_event: "Keypad and by hand, not remote unlocks",
   command: "Remote unlocks, lights, temperature",
   keycode: "Issued, added to locks, removed",
   access: "Devices allowed or denied to guests",

@@ -29,7 +29,12 @@ function HistoryBrowser({ link }: { link?: HistoryLink }): ReactElement {
       toolbar={<FilterBar selections={selections} onChange={setSelections} />}
     >
       {/* The key starts each new filter at the top of its list. */}
-      <OperationList key={JSON.stringify(filter)} filter={filter} onClearFilters={() => setSelections({})} />
+      <OperationList
+        key={JSON.stringify(filter)}
+        filter={filter}
+        onClearFilters={() => setSelections({})}
+        onClearKind={() => setSelections({ ...selections, kind: undefined })}
+      />
       <ExportSheet selections={selections} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </ScreenFrame>
   );

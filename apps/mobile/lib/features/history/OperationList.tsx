@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS, SHADOW, SIZE, SPACING } from "@/lib/theme";
 import { formatDayHeading, formatTime, useHotelNow } from "@/lib/time";
-import { Button, Column, EmptyState, GroupedList, NoMatchesState } from "@/lib/ui";
+import { Button, Column, EmptyState, GroupedList, InlineNotice, NoMatchesState } from "@/lib/ui";
 import { hasLocationFilter } from "./history-filters";
 import { OperationRow } from "./OperationRow";
 import { OperationSheet } from "./OperationSheet";
@@ -29,9 +29,10 @@ function EmptyHistory(): ReactElement {
 interface OperationListProps {
   filter: OperationFilter;
   onClearFilters: () => void;
+  onClearKind: () => void;
 }
 
-export function OperationList({ filter, onClearFilters }: OperationListProps): ReactElement {
+export function OperationList({ filter, onClearFilters, onClearKind }: OperationListProps): ReactElement {
   const now = useHotelNow();
   const listRef = useRef<FlashListRef<Operation>>(null);
   const [selectedOperation, setSelectedOperation] = useState<Operation | null>(null);
@@ -57,6 +58,13 @@ export function OperationList({ filter, onClearFilters }: OperationListProps): R
           <Column gap="sm">
             <VerificationNotice />
             {hasLocationFilter(filter) && <OutageNotice filter={filter} />}
+            {filter.kind === "door_event" && (
+              <InlineNotice
+                tone="warning"
+                message="Remote unlocks by staff aren't in this list."
+                action={{ label: "Show all", onPress: onClearKind }}
+              />
+            )}
           </Column>
         }
         empty={Object.keys(filter).length > 0 ? <NoMatchesState onClear={onClearFilters} /> : <EmptyHistory />}

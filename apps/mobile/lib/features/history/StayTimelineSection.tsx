@@ -35,7 +35,9 @@ function TimelineEntry({ operation, isLast, onPress }: TimelineEntryProps): Reac
           {joinPhrases([formatRelativeDateTime(operation.at, now), subtitle])}
         </Text>
         {operation.result !== "done" && (
-          <StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />
+          <View style={styles.pill}>
+            <StatusPill label={formatResultLabel(operation)} tone={RESULT_TONES[operation.result]} />
+          </View>
         )}
       </Column>
     </Touchable>
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: SPACING.gap },
   connector: { flex: 1, width: 2 * SIZE.border },
   texts: { paddingBottom: SPACING.gutter },
+  pill: { marginTop: SPACING.xs },
   lastTexts: { paddingBottom: SPACING.xs },
 });

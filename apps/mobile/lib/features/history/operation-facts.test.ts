@@ -29,3 +29,9 @@ it("notes that a keycode added in advance opens nothing until it is valid", () =
 
   expect(getOperationNote(operation)).toContain("before Fri 11 June, 15:00");
 });
+
+it("notes that a keycode may have worked during a delayed removal", () => {
+  const operation = createOperation({ action: "keycode_remove", kind: "keycode", result: "done", finishedAt: NOW });
+
+  expect(getOperationNote(operation)).toContain("may still have opened this door");
+});

@@ -15,6 +15,7 @@ import {
   isBefore,
   parseLocalTime,
 } from "@/lib/time";
+import { getConfirmationDelayMs } from "./operation-text";
 
 export interface OperationFact {
   label: string;
@@ -119,7 +120,11 @@ export function formatResultMessage(operation: Operation): string | null {
 }
 
 /** What a reader could wrongly conclude from the operation. */
-export function getOperationNote({ action, at, params, keycodeId }: Operation): string | undefined {
+export function getOperationNote(operation: Operation): string | undefined {
+  const { action, at, params, keycodeId } = operation;
+  if (action === "keycode_remove" && getConfirmationDelayMs(operation) !== null) {
+    return "The removal was delayed. Until it finished, the code may still have opened this door.";
+  }
   if (action === "keypad_entry" && keycodeId === null) {
     return "Innlatch didn't issue this code. It may be a master or staff code that was set on the lock itself.";
   }

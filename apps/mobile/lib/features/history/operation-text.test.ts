@@ -19,3 +19,13 @@ it.each([
 ])("subtitles %j as %s", (overrides, expectedSubtitle) => {
   expect(formatOperationSubtitle({ ...DONE_UNLOCK, ...overrides })).toBe(expectedSubtitle);
 });
+
+it.each([
+  ["10:24:04", "Maya Chen · for Elena Rossi"],
+  ["10:24:25", "Maya Chen · for Elena Rossi · confirmed 23 s later"],
+])("subtitles a keycode removal sent at 10:24:02 and finished at %s as %s", (finishTime, expectedSubtitle) => {
+  const times = { at: "2027-06-11T10:24:02+02:00", finishedAt: `2027-06-11T${finishTime}+02:00` };
+  const operation = { ...DONE_UNLOCK, ...times, action: "keycode_remove", kind: "keycode" };
+
+  expect(formatOperationSubtitle(operation)).toBe(expectedSubtitle);
+});
