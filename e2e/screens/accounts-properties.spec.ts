@@ -6,6 +6,7 @@ import {
   createTestUser,
   signInTestUser,
 } from "@innlatch/dev/testing";
+import { closeSheet } from "../support/actions/controls";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -18,6 +19,11 @@ test("create property", async ({ page, backend }) => {
   await openApp(page, { session: await signInTestUser(backend, user.email) });
   await expect(page.getByText("Welcome to Innlatch")).toBeVisible();
   await captureScreen(page, "property-welcome");
+
+  await page.getByRole("button", { name: "Delete my account" }).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, "property-account-deletion");
+  await closeSheet(page);
 
   await page.getByRole("button", { name: "Set up your property" }).click();
   await page.getByLabel("Property name").fill("Harbour House");

@@ -8,6 +8,7 @@ import {
   type TestHotel,
 } from "@innlatch/dev/testing";
 import type { Page } from "@playwright/test";
+import { confirmAction } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -64,6 +65,29 @@ test("more for staff", async ({ page, hotel }) => {
   await openApp(page, await createTestMember(hotel), "/more");
   await expect(page.getByText("1 room")).toBeVisible();
   await captureScreen(page, "more-staff");
+});
+
+test("deactivation", async ({ page, hotel }) => {
+  const member = await createTestMember(hotel);
+  await openApp(page, hotel.admin, `/staff/${member.id}`);
+  await openAndCaptureSheet(page, "Deactivate", "staff-member-deactivation");
+
+  await hotel.client.patch(`/members/${member.id}`, { active: false });
+  await expect(page.getByText("No access")).toBeVisible();
+  await captureScreen(page, "staff-member-deactivated");
+
+  await page.goto(`/staff/${hotel.admin.id}`);
+  await confirmAction(page, "Deactivate");
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "staff-member-last-admin");
+});
+
+test("a member's pending deletion request", async ({ page, hotel }) => {
+  const member = await createTestMember(hotel);
+  await member.client.post("/me/deletion-request");
+  await openApp(page, member, "/settings");
+  await expect(page.getByText("Waiting for an admin")).toBeVisible();
+  await captureScreen(page, "settings-deletion-requested");
 });
 
 test("invite staff", async ({ page, hotel }) => {

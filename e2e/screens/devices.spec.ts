@@ -1,5 +1,13 @@
 import type { Device, Page } from "@innlatch/contracts";
-import { createTestDevice, createTestProperty, getResponseData, type TestMember } from "@innlatch/dev/testing";
+import {
+  createTestDevice,
+  createTestProperty,
+  getResponseData,
+  insertEnergyHistory,
+  setDeviceOnline,
+  setDeviceReading,
+  type TestMember,
+} from "@innlatch/dev/testing";
 import { getButton } from "../support/actions/controls";
 import { captureRequestStates, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
@@ -34,6 +42,18 @@ test("device list", async ({ page, demoAdmin }) => {
   await page.goto("/devices?filter=uses_energy");
   await expect(page.getByText("Used in 7 days")).toBeVisible();
   await captureScreen(page, "devices-energy");
+});
+
+test("energy chart of a large hotel", async ({ page, hotel }) => {
+  await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
+  await insertEnergyHistory(hotel, [412.4, 388.2, 530.8, 460.1, 402.9, 377.5, 120.3]);
+  await openApp(page, hotel.admin, "/devices?filter=uses_energy");
+  await expect(page.getByText("530.8")).toBeVisible();
+  await captureScreen(page, "devices-energy-no-baseline");
+
+  await hotel.client.patch(`/properties/${hotel.property.id}`, { dailyBaselineKwh: 480 });
+  await expect(getButton(page, "Set baseline")).toBeHidden();
+  await captureScreen(page, "devices-energy-over-baseline");
 });
 
 test("device list without devices", async ({ page, backend }) => {
@@ -79,6 +99,32 @@ test("offline socket and its menu", async ({ page, demoAdmin }) => {
   await captureScreen(page, "device-removal");
 });
 
+test("jammed and offline lock", async ({ page, hotel }) => {
+  hotel.gateway.driver.jamLock(hotel.lock.gatewayDeviceId);
+  await setDeviceReading(hotel, hotel.lock, "batteryPct", 8);
+  await setDeviceReading(hotel, hotel.lock, "rssiDbm", -84);
+  await openApp(page, hotel.admin, `/devices/${hotel.lock.id}`);
+  await expect(getButton(page, "Lock")).toBeVisible();
+  await captureScreen(page, "device-lock-jammed");
+
+  await setDeviceOnline(hotel, hotel.lock, false);
+  await expect(page.getByText("use the spare key")).toBeVisible();
+  await captureScreen(page, "device-lock-offline");
+
+  await getButton(page, "More actions").click();
+  await getButton(page, "Remove device").click();
+  await expect(getButton(page, "Cancel")).toBeVisible();
+  await captureScreen(page, "device-lock-removal");
+});
+
+test("device that the gateway has not reported", async ({ page, hotel }) => {
+  const body = { gatewayDeviceId: "ac-9", type: "ac", spaceId: hotel.room.id };
+  const device = await getResponseData(hotel.client.post<Device>("/devices", body));
+  await openApp(page, hotel.admin, `/devices/${device.id}`);
+  await expect(page.getByText("Not seen yet")).toBeVisible();
+  await captureScreen(page, "device-not-seen");
+});
+
 test("thermostat with a failed command", async ({ page, hotel }) => {
   const thermostat = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
   hotel.gateway.driver.setMode("reject");
@@ -107,10 +153,22 @@ test("add and edit a device", async ({ page, demoAdmin }) => {
   await expect(page.getByText("2 new devices found")).toBeVisible();
   await captureScreen(page, "device-new");
 
+  await getButton(page, "Add device").click();
+  await expect(page.getByRole("alert").first()).toBeVisible();
+  await captureScreen(page, "device-new-invalid");
+
   await page.getByRole("button", { name: "Pick from the gateway" }).click();
   await captureScreen(page, "device-new-discovered");
 
   await page.goto(`/devices/${(await findDemoDevice(demoAdmin, "203 door")).id}/edit`);
   await expect(getButton(page, "Room or area: Room 203")).toBeVisible();
   await captureScreen(page, "device-edit");
+
+  await getButton(page, "Room or area: Room 203").click();
+  await expect(page.getByRole("radio", { name: "Room 101" })).toBeVisible();
+  await captureScreen(page, "device-edit-spaces");
+
+  await page.getByRole("radio", { name: "Room 101" }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await captureScreen(page, "device-edit-move");
 });

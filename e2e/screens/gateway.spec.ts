@@ -1,5 +1,6 @@
 import { setGatewayConnected } from "@innlatch/dev/testing";
 import { getButton } from "../support/actions/controls";
+import { pairWithDisplayedToken } from "../support/actions/gateway";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -27,4 +28,8 @@ test("pairing the first gateway", async ({ page, backend, hotel }) => {
   await getButton(page, "Pair gateway").click();
   await expect(page.getByText("Waiting for the gateway")).toBeVisible();
   await captureScreen(page, "gateway-pairing");
+
+  await pairWithDisplayedToken(page, hotel);
+  await expect(page.getByText("Not started")).toBeVisible();
+  await captureScreen(page, "gateway-not-started");
 });

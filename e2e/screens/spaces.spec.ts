@@ -25,6 +25,20 @@ test("rooms and areas", async ({ page, demoAdmin }) => {
   await captureScreen(page, "space-deletion-blocked");
 });
 
+test("search, and a common area", async ({ page, demoAdmin }) => {
+  await openApp(page, demoAdmin, "/spaces");
+  await page.getByRole("searchbox").fill("ma");
+  await captureScreen(page, "spaces-search");
+
+  await page.getByRole("button", { name: "Main entrance" }).click();
+  await expect(getButton(page, "Add device")).toBeVisible();
+  await captureScreen(page, "space-area");
+
+  await getButton(page, "Edit area").click();
+  await expect(page.getByRole("switch")).toBeVisible();
+  await captureScreen(page, "space-area-edit");
+});
+
 test("rooms setup", async ({ page, backend }) => {
   await openApp(page, (await createTestProperty(backend)).admin, "/spaces");
   await expect(getButton(page, "Add room")).toBeVisible();
@@ -37,6 +51,10 @@ test("rooms setup", async ({ page, backend }) => {
   await getButton(page, "Add 20 rooms").click();
   await expect(getButton(page, "Next: add a lock")).toBeVisible();
   await captureScreen(page, "spaces-setup");
+
+  await page.getByRole("button", { name: "Room 101" }).click();
+  await expect(getButton(page, "Add device")).toBeVisible();
+  await captureScreen(page, "space-without-devices");
 });
 
 test("rooms and areas request states", async ({ page, hotel }) => {
@@ -46,4 +64,11 @@ test("rooms and areas request states", async ({ page, hotel }) => {
     screenPath: "/spaces",
     requestPath: "/spaces",
   });
+});
+
+test("room request states", async ({ page, hotel }) => {
+  const path = `/spaces/${hotel.room.id}`;
+  // The screen would otherwise start from the prefetched list.
+  await page.route("**/spaces?*", () => undefined);
+  await captureRequestStates(page, { name: "space", member: hotel.admin, screenPath: path, requestPath: path });
 });

@@ -35,6 +35,26 @@ test("signs in with a password from Forgot password", async ({ page, backend, ho
   await expect(page.getByRole("tab", { name: "Dashboard", selected: true })).toBeVisible();
 });
 
+test("makes a member an admin", async ({ page, hotel }) => {
+  const member = await createTestMember(hotel);
+  await openApp(page, hotel.admin, `/staff/${member.id}`);
+
+  await page.getByRole("radio", { name: /^Admin/ }).click();
+  await page.getByRole("button", { name: "Make admin" }).click();
+
+  await expect(page.getByRole("radio", { name: /^Admin/ })).toBeChecked();
+});
+
+test("deactivates a member", async ({ page, hotel }) => {
+  const member = await createTestMember(hotel);
+  await openApp(page, hotel.admin, `/staff/${member.id}`);
+
+  await confirmAction(page, "Deactivate");
+
+  await expect(page.getByRole("button", { name: "Reactivate" })).toBeVisible();
+  expect(await member.client.get("/stays")).toMatchObject({ status: 401, data: { code: "deactivated" } });
+});
+
 test("records a member's deletion request from Settings", async ({ page, hotel }) => {
   await openApp(page, await createTestMember(hotel), "/settings");
 

@@ -29,6 +29,30 @@ test("records the reason for unlocking an occupied room", async ({ page, hotel }
   await expect(getOperationRow(page, "Unlocked")).toContainText("guest locked out");
 });
 
+test("turns on a light", async ({ page, hotel }) => {
+  const light = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "light" });
+  await openApp(page, hotel.admin, `/devices/${light.id}`);
+
+  await getButton(page, "Turn on").click();
+
+  await expect(getButton(page, "Turn off")).toBeEnabled();
+  expect(getHardwareState(hotel, light).isOn).toBe(true);
+});
+
+test("shows offline the list's state when it is newer than the cached detail", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/devices");
+  await page.getByRole("button", { name: "Room 101 door, Locked" }).click();
+  await getButton(page, "Back").click();
+  hotel.gateway.driver.turnLockManually(hotel.lock.gatewayDeviceId, false);
+  const unlockedTile = page.getByRole("button", { name: "Room 101 door, Unlocked" });
+  await expect(unlockedTile).toBeVisible();
+  await page.context().setOffline(true);
+
+  await unlockedTile.click();
+
+  await expect(page.getByRole("status").filter({ hasText: /^Unlocked$/ })).toBeVisible();
+});
+
 test("sets a thermostat", async ({ page, hotel }) => {
   const thermostat = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "thermostat" });
   await openApp(page, hotel.admin, `/devices/${thermostat.id}`);

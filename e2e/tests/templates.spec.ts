@@ -1,4 +1,5 @@
 import { fetchTemplate, updateTestTemplate } from "@innlatch/dev/testing";
+import { confirmAction } from "../support/actions/controls";
 import { getKeycodeTemplateRow, openKeycodeTemplate } from "../support/actions/templates";
 import { expect, test } from "../support/fixtures";
 
@@ -56,4 +57,16 @@ test("resets saved and unsaved edits to the default text", async ({ page, hotel 
   await expect(bodyField).toHaveValue(defaultText.body);
   await expect(page.getByText("isn't a placeholder")).toHaveCount(0);
   expect(await fetchTemplate(hotel, "keycode_issued", "sms")).toMatchObject(defaultText);
+});
+
+test("keeps an unsaved change to the switch through a reset", async ({ page, hotel }) => {
+  await updateTestTemplate(hotel, "keycode_issued", "sms", { body: "Use {code}." });
+  await openKeycodeTemplate(page, hotel);
+  await page.getByRole("switch", { name: "Send this message" }).click();
+
+  await confirmAction(page, "Reset to default", "Reset template");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(getKeycodeTemplateRow(page)).toContainText("Off");
 });

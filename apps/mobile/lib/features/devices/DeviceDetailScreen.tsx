@@ -6,6 +6,7 @@ import { RecentOperationsSection } from "@/lib/features/history/RecentOperations
 import { Card, Column, QueryContent, ScrollContent, SkeletonRows, SkeletonShape, StackScreen } from "@/lib/ui";
 import { useDevice } from "./device-queries";
 import { DeviceMenu } from "./DeviceMenu";
+import { DeviceOfflineNotice } from "./DeviceOfflineNotice";
 import { DeviceReadings } from "./DeviceReadings";
 import type { DeviceControlProps } from "./DeviceStatusCaption";
 import { LockControl } from "./LockControl";
@@ -39,6 +40,7 @@ function DeviceSections({ device, updatedAtMs }: DeviceControlProps): ReactEleme
   return (
     <>
       <Control device={device} updatedAtMs={updatedAtMs} />
+      <DeviceOfflineNotice device={device} />
       <DeviceReadings device={device} />
       <DeviceAccessSection device={device} />
       <RecentOperationsSection device={device} />

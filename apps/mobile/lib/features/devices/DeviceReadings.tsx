@@ -31,11 +31,20 @@ function Reading({ label, value, color, minWidth = MIN_READING_WIDTH }: ReadingP
   );
 }
 
+function getSignalLabel({ online, rssiDbm }: Device): string {
+  if (rssiDbm === null) {
+    return "Signal";
+  }
+  if (!online) {
+    return "Last signal";
+  }
+  return isSignalWeak(rssiDbm) ? "Weak signal" : "Good signal";
+}
+
 export function DeviceReadings({ device }: { device: Device }): ReactElement {
-  const { type, online, batteryPct, rssiDbm, activeKeycodeCount } = device;
+  const { type, batteryPct, rssiDbm, activeKeycodeCount } = device;
   const isLow = isBatteryLow(batteryPct);
   const isWeak = isSignalWeak(rssiDbm);
-  const signalLabel = isWeak ? "Weak signal" : "Signal";
   return (
     <Card>
       <Row gap="none" align="flex-start" isWrapping style={styles.readings}>
@@ -48,7 +57,7 @@ export function DeviceReadings({ device }: { device: Device }): ReactElement {
           />
         )}
         <Reading
-          label={online ? signalLabel : "Last signal"}
+          label={getSignalLabel(device)}
           value={rssiDbm === null ? null : formatSignalStrength(rssiDbm)}
           color={isWeak ? "warning" : undefined}
         />

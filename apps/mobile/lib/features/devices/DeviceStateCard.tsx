@@ -4,7 +4,7 @@ import { useIsOnline } from "@/lib/api";
 import { useProperty } from "@/lib/session";
 import { Card, Column, IconHalo, Text } from "@/lib/ui";
 import { getCommandTexts } from "./command-text";
-import { getDeviceAppearance, getStateAppearance } from "./device-appearance";
+import { getDeviceAppearance } from "./device-appearance";
 import { DeviceStatusCaption, type DeviceControlProps } from "./DeviceStatusCaption";
 import { PendingRing } from "./PendingRing";
 import type { DeviceCommand } from "./use-device-command";
@@ -19,7 +19,7 @@ interface DeviceStateCardProps extends DeviceControlProps {
 export function DeviceStateCard({ device, updatedAtMs, command, children }: DeviceStateCardProps): ReactElement {
   const isOnline = useIsOnline();
   const { isGatewayConnected } = useProperty();
-  const { label, icon, tone } = device.lastSeenAt === null ? getDeviceAppearance(device) : getStateAppearance(device);
+  const { label, icon, tone } = getDeviceAppearance(device);
   const isCurrent = isOnline && isGatewayConnected && device.online;
 
   return (

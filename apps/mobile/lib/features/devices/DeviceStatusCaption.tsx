@@ -4,6 +4,7 @@ import { useIsOnline } from "@/lib/api";
 import { useProperty } from "@/lib/session";
 import { formatShortDateTime, formatTimeAgo, toHotelInstant, useHotelNow } from "@/lib/time";
 import { Text } from "@/lib/ui";
+import { getStateAppearance } from "./device-appearance";
 
 export interface DeviceControlProps {
   device: Device;
@@ -28,7 +29,7 @@ export function DeviceStatusCaption({ device, updatedAtMs }: DeviceControlProps)
       return "Last known state · the gateway is offline";
     }
     if (!device.online) {
-      return `Offline · last seen ${formatTimeAgo(device.lastSeenAt, now)}`;
+      return `${getStateAppearance(device).label} when last seen, ${formatTimeAgo(device.lastSeenAt, now)}`;
     }
     return device.currentStay?.status === "in_house"
       ? `Online · ${device.currentStay.guestName} is in house`

@@ -2,7 +2,7 @@ import type { CommandBody, Device, OperationError } from "@innlatch/contracts";
 import { COMMAND_TIMEOUT_MS, RELOCK_DELAY_MS } from "@innlatch/domain";
 import { DEVICE_TYPE_LABELS } from "./device-appearance";
 
-export const RELOCK_NOTE = `Locks again ${RELOCK_DELAY_MS / 1000} seconds after you unlock it`;
+export const RELOCK_NOTE = `Relocks ${RELOCK_DELAY_MS / 1000} seconds after you unlock`;
 
 export function getCommandTexts({ action, params }: CommandBody): Record<"pending" | "done" | "failed", string> {
   switch (action) {

@@ -9,7 +9,7 @@ function formatExplanation({ gatewayId, isGatewayConnected, gatewayLastSeenAt }:
     return "The gateway is a small computer at the hotel that talks to your locks. Keycodes need one.";
   }
   if (isGatewayConnected) {
-    return "Last seen just now. Keycodes and commands reach the hotel at once.";
+    return "Keycodes and commands reach the hotel at once.";
   }
   if (gatewayLastSeenAt === null) {
     return "Paired, but it hasn't connected yet. Start the gateway program.";

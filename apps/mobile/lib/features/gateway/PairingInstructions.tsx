@@ -10,11 +10,14 @@ export function PairingInstructions({
   pairing: PairingToken;
 }): ReactElement {
   const isNarrow = useIsNarrow();
-  // Each option has its own line, because text wrapping can break between its two hyphens.
-  const commandParts = [`pair --server ${serverUrl}`, `--token ${token}`];
+  // Each word is its own element, because text wrapping would break an option or the token at a hyphen.
+  const commandLines = [
+    ["pair", "--server", serverUrl],
+    ["--token", token],
+  ];
 
   async function copyCommandArguments(): Promise<void> {
-    await setStringAsync(commandParts.join(" "));
+    await setStringAsync(commandLines.flat().join(" "));
     showToast("Copied");
   }
 
@@ -26,7 +29,7 @@ export function PairingInstructions({
         </Text>
         <Text
           selectable
-          variant={isNarrow ? "labelStrong" : "section"}
+          variant={isNarrow ? "bodyStrong" : "section"}
           color="brass"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -40,11 +43,15 @@ export function PairingInstructions({
       <SectionHeader title="On the gateway's computer" />
       <Card>
         <Text color="muted">Run the Innlatch gateway program with this command, then start it.</Text>
-        <Column gap="none">
-          {commandParts.map((commandPart) => (
-            <Text key={commandPart} selectable variant="labelStrong">
-              {commandPart}
-            </Text>
+        <Column gap="xs">
+          {commandLines.map((words) => (
+            <Row key={words[0]} accessible gap="xs" isWrapping>
+              {words.map((word) => (
+                <Text key={word} variant="labelStrong">
+                  {word}
+                </Text>
+              ))}
+            </Row>
           ))}
         </Column>
         <Button

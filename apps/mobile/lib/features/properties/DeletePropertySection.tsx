@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { apiClient, useApiMutation } from "@/lib/api";
 import { closeDeletedProperty, useProperty } from "@/lib/session";
 import { matchesName } from "@/lib/text";
-import { ConfirmSheet, ListRow, RowGroup, runAfterSheetsClose, TextField } from "@/lib/ui";
+import { ConfirmSheet, ListRow, RowGroup, runAfterSheetsClose, SectionHeader, TextField } from "@/lib/ui";
 
 export function DeletePropertySection(): ReactElement {
   const property = useProperty();
@@ -27,6 +27,7 @@ export function DeletePropertySection(): ReactElement {
 
   return (
     <>
+      <SectionHeader variant="overline" title="Remove from Innlatch" />
       <RowGroup>
         <ListRow
           icon="trash-outline"

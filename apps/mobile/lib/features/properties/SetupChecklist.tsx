@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useIsAdmin } from "@/lib/session";
 import { formatCount } from "@/lib/text";
 import { SPACING } from "@/lib/theme";
-import { Column, ListRow, MenuRow, ProgressBar, RowGroup, SectionHeader, type IconName } from "@/lib/ui";
+import { Column, ListRow, MenuRow, ProgressBar, Row, RowGroup, Text, type IconName } from "@/lib/ui";
 
 interface SetupChecklistProps {
   roomCount: number;
@@ -72,7 +72,14 @@ export function SetupChecklist(props: SetupChecklistProps): ReactElement | null 
   return (
     <RowGroup label="Finish setting up">
       <Column style={styles.header}>
-        <SectionHeader title="Finish setting up" detail={`${doneCount} of ${steps.length} done`} />
+        <Row justify="space-between" isWrapping>
+          <Text role="heading" aria-level={2} variant="section">
+            Finish setting up
+          </Text>
+          <Text variant="captionStrong" color="primary" isTabular>
+            {doneCount} of {steps.length} done
+          </Text>
+        </Row>
         <ProgressBar label="Setup progress" progress={doneCount / steps.length} />
       </Column>
       {steps.map((step) =>
@@ -102,5 +109,5 @@ export function SetupChecklist(props: SetupChecklistProps): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  header: { padding: SPACING.card, paddingTop: SPACING.gap },
+  header: { padding: SPACING.card },
 });

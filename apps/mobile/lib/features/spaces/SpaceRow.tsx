@@ -5,19 +5,20 @@ import { useHotelNow } from "@/lib/time";
 import { ListRow, MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
 import { getSpaceIcon } from "./space-icon";
 import { openSpace } from "./space-navigation";
-import { DEFAULT_KEYCODE_SPACE_NOTE, formatDeviceSummary, formatOccupancy, getOccupancyPill } from "./space-text";
+import { DEFAULT_KEYCODE_SPACE_NOTE, formatDeviceSummary, formatNextTransition, getOccupancyPill } from "./space-text";
 
 export function SpaceRow({ space }: { space: Space }): ReactElement {
   const now = useHotelNow();
   const rowProps = {
     title: formatSpaceName(space),
-    subtitle: space.currentStay ? formatOccupancy(space.currentStay, now) : formatDeviceSummary(space),
+    subtitle: space.currentStay?.guestName ?? formatDeviceSummary(space),
     onPress: () => openSpace(space.id),
   };
   if (space.kind === "room") {
     return (
       <ListRow
         {...rowProps}
+        details={space.currentStay ? [formatNextTransition(space.currentStay, now)] : []}
         leading={<RoomBadge name={space.name} />}
         trailing={<StatusPill {...getOccupancyPill(space, now)} />}
       />

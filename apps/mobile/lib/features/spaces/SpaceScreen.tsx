@@ -31,7 +31,7 @@ import {
 } from "@/lib/ui";
 import { DeleteSpaceSheet } from "./DeleteSpaceSheet";
 import { useSpace } from "./space-queries";
-import { DEFAULT_KEYCODE_SPACE_NOTE, formatOccupancy, getOccupancyPill, SPACE_NOUNS } from "./space-text";
+import { DEFAULT_KEYCODE_SPACE_NOTE, formatNextTransition, getOccupancyPill, SPACE_NOUNS } from "./space-text";
 
 const SKELETON = (
   <>
@@ -43,6 +43,9 @@ const SKELETON = (
 function SpaceHero({ space }: { space: Space }): ReactElement {
   const now = useHotelNow();
   const { floor, capacity, currentStay } = space;
+  const caption = currentStay
+    ? formatNextTransition(currentStay, now)
+    : space.isDefaultKeycodeSpace && DEFAULT_KEYCODE_SPACE_NOTE;
   return (
     <HeroCard>
       <Column gap="xs">
@@ -55,9 +58,9 @@ function SpaceHero({ space }: { space: Space }): ReactElement {
         <Text variant="title" color="onHero">
           {formatSpaceName(space)}
         </Text>
-        {space.isDefaultKeycodeSpace && (
+        {caption && (
           <Text variant="caption" color="onHeroMuted">
-            {DEFAULT_KEYCODE_SPACE_NOTE}
+            {caption}
           </Text>
         )}
       </Column>
@@ -66,7 +69,7 @@ function SpaceHero({ space }: { space: Space }): ReactElement {
           variant="onHeroTonal"
           size="compact"
           icon="person-outline"
-          label={formatOccupancy(currentStay, now)}
+          label={currentStay.guestName}
           onPress={() => openStay(currentStay.id)}
         />
       )}

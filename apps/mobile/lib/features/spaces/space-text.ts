@@ -9,16 +9,11 @@ export function formatShortOccupancy(stay: StayReference, now: string): string {
   return stay.status === "in_house" ? stay.guestName : `arriving ${formatShortDateTime(stay.checkInAt, now)}`;
 }
 
-/** Joins the day and the time with a no-break space, so that they wrap together. */
-function formatNonBreakingDateTime(value: string, now: string): string {
-  return formatShortDateTime(value, now).replace(/ (?=\S+$)/, "\u00a0");
-}
-
-/** "Elena Rossi · until Sun 11:00" or "Elena Rossi · from 15:00". */
-export function formatOccupancy(stay: StayReference, now: string): string {
+/** "Check-out Sun 11:00" for a guest in house, and "Check-in 15:00" for a booking. */
+export function formatNextTransition(stay: StayReference, now: string): string {
   return stay.status === "in_house"
-    ? `${stay.guestName} · until ${formatNonBreakingDateTime(stay.checkOutAt, now)}`
-    : `${stay.guestName} · from ${formatNonBreakingDateTime(stay.checkInAt, now)}`;
+    ? `Check-out ${formatShortDateTime(stay.checkOutAt, now)}`
+    : `Check-in ${formatShortDateTime(stay.checkInAt, now)}`;
 }
 
 export function formatDeviceSummary({ deviceCount, lockCount }: Space): string {

@@ -98,6 +98,7 @@ export function MemberDetails({ member, onAction }: MemberDetailsProps): ReactEl
         <InlineNotice
           tone="warning"
           message={`Asked for data deletion ${formatTimeAgo(deletionRequestedAt, now)}. Nothing is erased until an admin confirms.`}
+          action={{ label: "Confirm", isWrite: true, onPress: () => onAction("erase") }}
         />
       )}
       <RolePicker isWrite value={member.role} onChange={(role) => onAction(`make_${role}`)} />

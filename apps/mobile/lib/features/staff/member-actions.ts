@@ -42,8 +42,8 @@ export function describeMemberAction(type: MemberActionType, member: PropertyMem
       return {
         title: `Deactivate ${objectName}?`,
         message:
-          `${pronoun} lose access to this property straight away. ` +
-          "Keycodes already issued keep working, the history stays, and an admin can undo this.",
+          `${pronoun} lose access to this property straight away. The history stays, and an admin can undo this.` +
+          (isSelf ? "" : " Keycodes they issued keep working. If they may know one, resend it to change its digits."),
         confirmLabel: "Deactivate",
         successMessage: `${member.name} deactivated`,
         request: { method: "PATCH", url, data: { active: false } },
