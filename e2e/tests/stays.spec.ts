@@ -1,4 +1,4 @@
-import { createArrivingStay, createInHouseStay } from "@innlatch/dev/testing";
+import { createArrivingStay, createInHouseStay, patchStay } from "@innlatch/dev/testing";
 import { getButton } from "../support/actions/controls";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -60,4 +60,20 @@ test("leads from an in-house stay's menu to its door", async ({ page, hotel }) =
   await page.getByRole("button", { name: "Go to the door" }).click();
 
   await expect(page).toHaveURL(`/devices/${hotel.lock.id}`);
+});
+
+test("shows a stay's newer list row instead of its older detail while offline", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await openApp(page, hotel.admin, "/stays?tab=in_house");
+  await page.getByRole("button", { name: /Elena Rossi/ }).click();
+  await expect(page.getByText("+44 7700 900142")).toBeVisible();
+  await getButton(page, "Back").click();
+  await patchStay(hotel, stay, { guestName: "Elena Bianchi" });
+  const stayRow = page.getByRole("button", { name: /Elena Bianchi/ });
+  await expect(stayRow).toBeVisible();
+  await page.context().setOffline(true);
+
+  await stayRow.click();
+
+  await expect(page.getByRole("heading", { name: "Elena Bianchi" })).toBeVisible();
 });

@@ -1,14 +1,9 @@
-import type { DeviceGuest, LockSyncStatus } from "@innlatch/contracts";
+import type { DeviceGuest } from "@innlatch/contracts";
 import { formatMaskedKeycode } from "@innlatch/domain";
 import type { ReactElement } from "react";
 import { openStay } from "@/lib/features/stays/stay-navigation";
-import { MenuRow, RoomBadge, StatusPill, type Pill } from "@/lib/ui";
-
-const SYNC_PILLS: Partial<Record<LockSyncStatus, Pill>> = {
-  pending: { label: "Pending sync", tone: "warning" },
-  removing: { label: "Removing", tone: "warning" },
-  failed: { label: "Not on lock", tone: "danger" },
-};
+import { MenuRow, RoomBadge, StatusPill } from "@/lib/ui";
+import { findGuestSyncPill } from "./guest-sync-pill";
 
 export function DeviceGuestRow({ guest }: { guest: DeviceGuest }): ReactElement {
   const { stay, keycodes, grantedByName } = guest;
@@ -17,7 +12,7 @@ export function DeviceGuestRow({ guest }: { guest: DeviceGuest }): ReactElement 
     ...(keycodes.length === 0 ? [] : [`${keycodes.length === 1 ? "Keycode" : "Keycodes"} ${maskedKeycodes}`]),
     ...(grantedByName === null ? [] : [`Allowed by ${grantedByName}`]),
   ];
-  const [syncPill] = keycodes.flatMap((keycode) => SYNC_PILLS[keycode.lockSyncStatus] ?? []);
+  const syncPill = findGuestSyncPill(keycodes.map((keycode) => keycode.lockSyncStatus));
 
   return (
     <MenuRow

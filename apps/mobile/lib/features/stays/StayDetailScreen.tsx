@@ -45,8 +45,8 @@ function StaySections({ stay }: { stay: Stay }): ReactElement {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Not saved on this phone"
-        message="This stay's keycodes, access and messages will load when you're connected again."
+        title="Needs a connection"
+        message="This stay's keycodes, access and messages load when you're back online."
         isCompact
       />
     );

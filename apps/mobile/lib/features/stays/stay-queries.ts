@@ -15,6 +15,7 @@ import {
   findCachedListItem,
   queryClient,
   useApiQuery,
+  useIsOnline,
   type PagedQueryDefinition,
   type QueryDefinition,
   type QueryDependency,
@@ -50,12 +51,22 @@ export function defineOverlappingStaysQuery(params: OverlappingStaysQuery): Quer
   return defineQuery({ path: "/stays/overlapping", params, dependsOn: ["stays"], isPersisted: false });
 }
 
-/** Starts from the stay's row in a cached list, which has no `guestUrl` or `formattedGuestPhone`. */
+/** A list row has no `guestUrl` or `formattedGuestPhone`. */
+function toStayDetail(stay: Stay): StayDetail {
+  return { ...stay, guestUrl: null, formattedGuestPhone: null };
+}
+
+/** Starts from the stay's row in a cached list. Offline, that row also replaces a detail that is older than it. */
 export function useStay(stayId: string): UseQueryResult<StayDetail> {
-  const cached = findCachedListItem<Stay>("/stays", (stay) => stay.id === stayId);
+  const isOnline = useIsOnline();
+  const definition = defineStayQuery(stayId);
+  const listCopy = findCachedListItem<Stay>("/stays", (stay) => stay.id === stayId);
+  const detailUpdatedAt = queryClient.getQueryState(definition.queryKey)?.dataUpdatedAt ?? 0;
+  const isDetailOutdated = !isOnline && listCopy !== undefined && listCopy.updatedAt > detailUpdatedAt;
   return useApiQuery({
-    ...defineStayQuery(stayId),
-    placeholderData: cached && { ...cached.item, guestUrl: null, formattedGuestPhone: null },
+    ...definition,
+    placeholderData: listCopy && toStayDetail(listCopy.item),
+    select: (stay) => (isDetailOutdated ? toStayDetail(listCopy.item) : stay),
   });
 }
 
