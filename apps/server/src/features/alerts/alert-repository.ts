@@ -9,11 +9,12 @@ import type { InstantCursor } from "../../http/pagination";
 
 export type AlertRow = Selectable<Alerts>;
 export type AlertContent = Omit<AlertRow, "id" | "propertyId" | "raisedAt">;
-export type AlertCursor = InstantCursor & Pick<AlertRow, "type">;
+export type AlertCursor = InstantCursor & Pick<NamedAlertRow, "type" | "urgency">;
 export type NamedAlertRow = AlertRow &
   Pick<Alert, "deviceName" | "deviceType" | "guestName" | "roomName" | "occupantName"> & {
     spaceName: string | null;
     spaceKind: SpaceKind | null;
+    urgency: number;
   };
 
 const OCCUPANT_NAME = sql<string | null>`(
@@ -21,7 +22,10 @@ const OCCUPANT_NAME = sql<string | null>`(
   WHERE alerts.type = 'keycode_suspended' AND occupants.room_id = stays.room_id AND occupants.status = 'in_house'
 )`;
 
-/** Most urgent first, and newest first within a type. */
+/** Ranks the alerts of one type. It is higher for an emptier battery, and 0 for the other types. */
+const URGENCY = sql<number>`coalesce(100 - (alerts.params ->> 'batteryPct')::integer, 0)`;
+
+/** Most urgent first, then newest first. */
 function queryNamedAlertRows(
   database: Database,
   propertyId: string,
@@ -42,10 +46,12 @@ function queryNamedAlertRows(
       "stays.guestName",
       sql<string | null>`(SELECT name FROM spaces AS rooms WHERE rooms.id = stays.room_id)`.as("roomName"),
       OCCUPANT_NAME.as("occupantName"),
+      URGENCY.as("urgency"),
     ])
     .where("alerts.propertyId", "=", propertyId)
     .where(condition)
     .orderBy("alerts.type", "desc")
+    .orderBy("urgency", "desc")
     .orderBy("alerts.raisedAt", "desc")
     .orderBy("alerts.id", "desc")
     .limit(rowCount)
@@ -60,7 +66,8 @@ export function listNamedAlertRows(
   const condition =
     cursor === null
       ? sql<SqlBool>`true`
-      : sql<SqlBool>`(alerts.type, alerts.raised_at, alerts.id) < (${cursor.type}, ${cursor.instant}, ${cursor.id})`;
+      : sql<SqlBool>`(alerts.type, ${URGENCY}, alerts.raised_at, alerts.id)
+          < (${cursor.type}, ${cursor.urgency}, ${cursor.instant}, ${cursor.id})`;
   return queryNamedAlertRows(database, propertyId, condition, rowCount);
 }
 

@@ -1,12 +1,13 @@
 import { alertSchema, type Alert, type Page, type PageQuery } from "@innlatch/contracts";
 import { formatDeviceName } from "@innlatch/domain";
+import { z } from "zod";
 import type { Database } from "../../database/database";
 import { createPage, instantCursorSchema, parseCursor } from "../../http/pagination";
 import { formatInstant, formatOptionalInstant } from "../../time/hotel-time";
 import type { PropertyRow } from "../properties/property-repository";
 import { listNamedAlertRows, listNamedAlertRowsById, type NamedAlertRow } from "./alert-repository";
 
-const alertCursorSchema = instantCursorSchema.extend({ type: alertSchema.shape.type });
+const alertCursorSchema = instantCursorSchema.extend({ type: alertSchema.shape.type, urgency: z.int32() });
 
 function toAlert(
   { deviceName: name, spaceName, spaceKind, subjectId, ...row }: NamedAlertRow,
@@ -32,7 +33,7 @@ export async function listAlerts(
   });
   return createPage(rows, limit, {
     toItem: (row) => toAlert(row, property.timeZone),
-    toCursor: ({ type, raisedAt, id }) => ({ type, instant: raisedAt, id }),
+    toCursor: ({ type, urgency, raisedAt, id }) => ({ type, urgency, instant: raisedAt, id }),
   });
 }
 

@@ -157,6 +157,20 @@ describe("GET /alerts", () => {
     expect(secondPage.data).toMatchObject({ items: [{ type: "low_battery" }], nextCursor: null });
   });
 
+  it("pages low batteries from the emptiest, whichever is newer", async ({ hotel }) => {
+    const { lock } = await createSpaceWithLock(hotel, { name: "102" });
+    await raiseLowBatteryAlert(hotel);
+    await setDeviceReading(hotel, lock, "batteryPct", 19);
+    await waitForAlerts(hotel, ["low_battery", "low_battery"]);
+
+    const firstPage = await hotel.client.get("/alerts?limit=1");
+    const secondPage = await hotel.client.get("/alerts", { params: { cursor: firstPage.data.nextCursor } });
+
+    expect([...firstPage.data.items, ...secondPage.data.items].map(({ params }) => params.batteryPct)).toEqual([
+      15, 19,
+    ]);
+  });
+
   it("omits the alerts of another property", async ({ backend, hotel }) => {
     await raiseLowBatteryAlert(hotel);
 
