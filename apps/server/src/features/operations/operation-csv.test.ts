@@ -1,5 +1,6 @@
 import { operationActionSchema } from "@innlatch/contracts";
 import {
+  createInstalledKeycode,
   createTestKeycode,
   createTestProperty,
   createTestStay,
@@ -85,6 +86,15 @@ it("exports the validity window of an issued keycode", async ({ hotel }) => {
   expect(records).toContainEqual(
     expect.objectContaining({ Action: "keycode_issue", From: keycode.validFrom, Until: keycode.validTo }),
   );
+});
+
+it("exports the time at which a pending operation finished", async ({ hotel }) => {
+  await createInstalledKeycode(hotel, await createTestStay(hotel));
+  const [{ id, finishedAt }] = await fetchOperations(hotel, { action: "keycode_add" });
+
+  const records = await fetchCsvRecords(hotel);
+
+  expect(records).toContainEqual(expect.objectContaining({ Record: id, Finished: finishedAt }));
 });
 
 it("has an event and a user for every action", async ({ hotel }) => {

@@ -35,6 +35,7 @@ const HEADERS = [
   "Until",
   "Action",
   "Record",
+  "Finished",
 ] as const;
 
 export const CSV_HEADER = `${BYTE_ORDER_MARK}${HEADERS.join(",")}\r\n`;
@@ -90,6 +91,7 @@ function createCells(timeZone: string): Record<(typeof HEADERS)[number], SqlValu
     Until: formatLocalTime(sql`ends_at`, timeZone),
     Action: sql`batch.action`,
     Record: sql`batch.id`,
+    Finished: formatLocalTime(sql`finished_at`, timeZone),
   };
 }
 
@@ -116,7 +118,7 @@ export async function fetchCsvChunks(
   const spaceName = sql`CASE WHEN kind = 'room' AND name ~* ${ROOM_NUMBER_PATTERN.source} THEN 'Room ' || name ELSE name END`;
   const query = sql<{ text: string }>`
     WITH batch AS MATERIALIZED (
-      SELECT id, at, action, actor_type, actor_id, space_id, device_id, stay_id, keycode_id, result, error,
+      SELECT id, at, finished_at, action, actor_type, actor_id, space_id, device_id, stay_id, keycode_id, result, error,
         row_number() OVER (ORDER BY at DESC, id DESC ROWS CURRENT ROW) AS line_number,
         nullif(params, '{}') AS params,
         (params ->> 'startsAt')::timestamptz AS starts_at,
