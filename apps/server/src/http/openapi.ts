@@ -1,6 +1,7 @@
 import fastifySwagger from "@fastify/swagger";
 import { errorResponseSchema } from "@innlatch/contracts";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { z } from "zod";
 import packageJson from "../../package.json" with { type: "json" };
 import type { AccessLevel } from "./access-control";
 import type { HttpApp } from "./http-app";
@@ -12,6 +13,11 @@ const SECURITY_BY_ACCESS_LEVEL: Record<AccessLevel, Record<string, string[]>[]> 
   staff: MEMBER_SECURITY,
   admin: MEMBER_SECURITY,
 };
+
+/** The `response` schema of a route that streams text, which is not validated. */
+export function createStreamResponseSchema(contentType: string, description: string): object {
+  return { 200: { description, content: { [contentType]: { schema: z.string() } } } };
+}
 
 export async function registerOpenApi(app: HttpApp): Promise<void> {
   await app.register(fastifySwagger, {

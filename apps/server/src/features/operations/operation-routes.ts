@@ -13,6 +13,7 @@ import { MINUTE_MS } from "@innlatch/domain";
 import { z } from "zod";
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
+import { createStreamResponseSchema } from "../../http/openapi";
 import type { ServerContext } from "../../server-context";
 import { toHotelTime } from "../../time/hotel-time";
 import { OperationExporter } from "./operation-exporter";
@@ -34,8 +35,15 @@ export function registerOperationRoutes(app: HttpApp, { database }: ServerContex
 
   app.get(
     "/operations.csv",
-    // A HEAD request would record an export that never happened.
-    { config: { access: "staff" }, schema: { querystring: operationExportQuerySchema }, exposeHeadRoute: false },
+    {
+      config: { access: "staff" },
+      schema: {
+        querystring: operationExportQuerySchema,
+        response: createStreamResponseSchema("text/csv", "The matching operations, newest first."),
+      },
+      // A HEAD request would record an export that never happened.
+      exposeHeadRoute: false,
+    },
     async (request, reply) => {
       const member = getMember(request);
       const date = toHotelTime(new Date(), member.property.timeZone).toISODate();

@@ -3,6 +3,7 @@ import { MINUTE_MS } from "@innlatch/domain";
 import { getMember, getSession } from "../../http/access-control";
 import { HttpError } from "../../http/errors";
 import type { HttpApp } from "../../http/http-app";
+import { createStreamResponseSchema } from "../../http/openapi";
 import type { ServerContext } from "../../server-context";
 import { EventStream } from "./event-stream";
 import { PropertyChannel } from "./property-channel";
@@ -30,7 +31,12 @@ export function registerStreamRoutes(app: HttpApp, context: ServerContext): void
 
   app.get(
     "/operations/stream",
-    { config: { access: "staff" }, sse: { kind: "manual", heartbeat: false }, exposeHeadRoute: false },
+    {
+      config: { access: "staff" },
+      schema: { response: createStreamResponseSchema("text/event-stream", "The property's server-sent events.") },
+      sse: { kind: "manual", heartbeat: false },
+      exposeHeadRoute: false,
+    },
     async (request, reply) => {
       const { property, userId } = getMember(request);
       const channel = channelsByPropertyId.get(property.id) ?? new PropertyChannel(context, property);
