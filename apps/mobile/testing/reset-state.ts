@@ -8,11 +8,18 @@ import { hideToast } from "@/lib/ui/feedback/toast-store";
 import { runAfterSheetsClose } from "@/lib/ui/sheets/sheet-queue";
 import { stopStubServers } from "./stub-server";
 
-// A throttled write would outlive its test and restore that test's cache into the next one.
+// The persister's write throttle is replaced, because its timer would outlive a test, by a minute if the test moved
+// Date.now. That keeps the Jest worker alive and restores one test's cache into the next.
 jest.mock("@tanstack/query-async-storage-persister", (): typeof PersisterModule => {
   const actual = jest.requireActual<typeof PersisterModule>("@tanstack/query-async-storage-persister");
   return {
-    createAsyncStoragePersister: (options) => actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+    createAsyncStoragePersister: (options) => {
+      const { storage, key = "cache", serialize = JSON.stringify } = options;
+      return {
+        ...actual.createAsyncStoragePersister({ ...options, key }),
+        persistClient: async (client) => void (await storage?.setItem(key, await serialize(client))),
+      };
+    },
   };
 });
 
