@@ -1,9 +1,10 @@
+import { DAY_MS } from "@innlatch/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { PersistedClient, PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
-export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+export const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 /** Android cannot read back an AsyncStorage value above 2 MB. */
 const MAX_SERIALIZED_LENGTH = 1_500_000;
 

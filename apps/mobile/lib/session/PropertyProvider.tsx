@@ -1,11 +1,11 @@
-import type { Property } from "@innlatch/contracts";
-import { focusManager, useIsRestoring, useQuery } from "@tanstack/react-query";
+import { useIsRestoring, useQuery } from "@tanstack/react-query";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { defineQuery, useIsOnline } from "@/lib/api";
+import { useIsOnline } from "@/lib/api";
 import { startLiveUpdates } from "@/lib/api/live-updates";
-import { prefetchTabs } from "@/lib/navigation/tab-prefetches";
 import { Button, QueryContent, Screen, ScrollContent, SkeletonRows, SkeletonShape } from "@/lib/ui";
+import { startTabPrefetching } from "./offline-cache";
 import { PropertyContext } from "./property-context";
+import { definePropertyQuery } from "./property-query";
 import { openPropertyPicker, useMembership } from "./session-store";
 import { useAccountQuery } from "./use-account-query";
 
@@ -18,22 +18,12 @@ const SKELETON = (
   </>
 );
 
-/** Repeats on each return to the foreground, or an app left open overnight would go offline with yesterday's lists. */
-function startTabPrefetching(): () => void {
-  prefetchTabs();
-  return focusManager.subscribe((isFocused) => {
-    if (isFocused) {
-      prefetchTabs();
-    }
-  });
-}
-
 /** Loads the current property for useProperty, prefetches the tabs and keeps the property's data live. */
 export function PropertyProvider({ children }: { children: ReactNode }): ReactElement {
   const { propertyId } = useMembership();
   const isOnline = useIsOnline();
   const isRestoringCache = useIsRestoring();
-  const query = useQuery(defineQuery<Property>({ path: `/properties/${propertyId}`, dependsOn: ["property"] }));
+  const query = useQuery(definePropertyQuery(propertyId));
   useAccountQuery();
 
   useEffect(() => {
