@@ -76,7 +76,7 @@ export function AttentionSection({ summary }: { summary: DashboardSummary }): Re
             icon="checkmark-done-outline"
             tone="success"
             title="All clear"
-            subtitle="No problems with doors or stays"
+            subtitle="No alerts or overdue stays"
           />
         )}
       </RowGroup>

@@ -70,7 +70,7 @@ export function MoreScreen(): ReactElement {
             icon="settings-outline"
             tone="neutral"
             title="Settings"
-            subtitle="Profile, alerts and your data"
+            subtitle="Profile, alerts and data"
             onPress={() => router.push("/settings")}
           />
         </RowGroup>

@@ -5,7 +5,23 @@ import { useForm } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
 import { useAccount } from "@/lib/session";
-import { FormScreen, FormTextField, ListRow, RowGroup } from "@/lib/ui";
+import { Card, FormScreen, FormTextField, Row, Text } from "@/lib/ui";
+
+/** A long address wraps before its "@" instead of inside a word. */
+function SignInAddressCard({ email }: { email: string }): ReactElement {
+  return (
+    <Card gap="none">
+      <Text variant="bodyStrong">You sign in with</Text>
+      <Row accessible gap="none" isWrapping>
+        {email.split(/(?=@)/).map((part) => (
+          <Text key={part} variant="caption" color="muted">
+            {part}
+          </Text>
+        ))}
+      </Row>
+    </Card>
+  );
+}
 
 export function EditProfileScreen(): ReactElement {
   const { user } = useAccount();
@@ -37,9 +53,7 @@ export function EditProfileScreen(): ReactElement {
         autoComplete="name"
         hint="Your colleagues see this name in the history."
       />
-      <RowGroup>
-        <ListRow title="You sign in with" subtitle={user.email} />
-      </RowGroup>
+      <SignInAddressCard email={user.email} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { Children, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { MIN_TOUCH_SIZE, OPACITY, RADIUS, SIZE, SPACING, useTheme, type ColorName, type Tone } from "@/lib/theme";
 import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
@@ -76,6 +76,7 @@ function ScrollingChips({
   visibleChipIndex,
 }: Pick<ChipRowProps, "children" | "visibleChipIndex">): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
   const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
   // The previous chip stays in view too, which shows that the row scrolls.
   const scrollOffset = visibleChipIndex === undefined ? undefined : (chipOffsets[visibleChipIndex - 1] ?? 0);
@@ -84,7 +85,7 @@ function ScrollingChips({
     if (scrollOffset !== undefined) {
       scrollViewRef.current?.scrollTo({ x: Math.max(0, scrollOffset - SPACING.gutter) });
     }
-  }, [scrollOffset]);
+  }, [scrollOffset, windowWidth]);
 
   return (
     <ScrollView
