@@ -72,7 +72,6 @@ function listStringsOutsideText(node) {
   return node.type === "Text" ? [] : node.children.flatMap(listStringsOutsideText);
 }
 
-// The clock stays shifted for the whole file, because the cache's write throttle waits out any backward step.
 beforeAll(() => {
   const clockOffsetMs = Date.parse(createJuneInstant(11, "09:00")) - Date.now();
   jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + clockOffsetMs);
