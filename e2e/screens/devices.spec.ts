@@ -6,6 +6,7 @@ import {
   insertEnergyHistory,
   setDeviceOnline,
   setDeviceReading,
+  setGatewayConnected,
   type TestMember,
 } from "@innlatch/dev/testing";
 import { getButton } from "../support/actions/controls";
@@ -118,6 +119,8 @@ test("jammed and offline lock", async ({ page, hotel }) => {
 });
 
 test("device that the gateway has not reported", async ({ page, hotel }) => {
+  // A connected fake gateway simulates every device that is added.
+  await setGatewayConnected(hotel, false);
   const body = { gatewayDeviceId: "ac-9", type: "ac", spaceId: hotel.room.id };
   const device = await getResponseData(hotel.client.post<Device>("/devices", body));
   await openApp(page, hotel.admin, `/devices/${device.id}`);

@@ -91,7 +91,7 @@ export function EnergyChart({ readings }: { readings: EnergyReading[] }): ReactE
   const maxKwh = Math.max(1, ...readings.flatMap((reading) => [reading.kwhActual ?? 0, reading.kwhBaseline ?? 0]));
   return (
     <Column>
-      <Row gap="xxs">
+      <Row gap="xxs" style={styles.days}>
         {readings.map((reading) => (
           <DayColumn key={reading.date} reading={reading} maxKwh={maxKwh} />
         ))}
@@ -106,6 +106,8 @@ export function EnergyChart({ readings }: { readings: EnergyReading[] }): ReactE
 }
 
 const styles = StyleSheet.create({
+  // The outer bars are inset in their columns, so the columns can extend into the card's padding.
+  days: { marginHorizontal: -SPACING.sm },
   plot: { height: PLOT_HEIGHT, marginBottom: SPACING.xs },
   bar: {
     position: "absolute",

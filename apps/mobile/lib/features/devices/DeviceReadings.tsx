@@ -73,6 +73,6 @@ export function DeviceReadings({ device }: { device: Device }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readings: { rowGap: SPACING.gap },
+  readings: { rowGap: SPACING.gap, marginHorizontal: -SPACING.sm },
   reading: { flexGrow: 1 },
 });

@@ -36,7 +36,9 @@ export function DiscoveredDevicePicker(props: DiscoveredDevicePickerProps): Reac
     );
   }
   if (query.data?.length === 0) {
-    return <InlineNotice message="The gateway hasn't found any new devices. You can still type an ID." />;
+    return (
+      <InlineNotice message="The gateway hasn't found any new devices. One appears here once the installer has joined it to the gateway's network. You can still type an ID." />
+    );
   }
   return (
     <>

@@ -6,7 +6,7 @@ import { FormProvider, useForm } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
 import { refreshAccount } from "@/lib/session";
-import { FormScreen, ListRow, RowGroup } from "@/lib/ui";
+import { DetailRow, FormScreen, RowGroup } from "@/lib/ui";
 import { useTimeZones } from "./location-queries";
 import { PropertyFields } from "./PropertyFields";
 import { startRoomsSetup } from "./RoomsSetupRedirect";
@@ -48,7 +48,7 @@ export function CreatePropertyScreen(): ReactElement {
         <PropertyFields />
       </FormProvider>
       <RowGroup>
-        <ListRow icon="leaf-outline" tone="success" title="Energy unit" subtitle="Savings are shown in kWh" />
+        <DetailRow label="Energy unit" value="Always kWh" />
       </RowGroup>
     </FormScreen>
   );

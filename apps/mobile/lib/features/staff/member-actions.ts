@@ -43,7 +43,7 @@ export function describeMemberAction(type: MemberActionType, member: PropertyMem
         title: `Deactivate ${objectName}?`,
         message:
           `${pronoun} lose access to this property straight away. The history stays, and an admin can undo this.` +
-          (isSelf ? "" : " Keycodes they issued keep working. If they may know one, resend it to change its digits."),
+          (isSelf ? "" : " Keycodes they issued keep working: resend any they might remember."),
         confirmLabel: "Deactivate",
         successMessage: `${member.name} deactivated`,
         request: { method: "PATCH", url, data: { active: false } },
