@@ -74,6 +74,7 @@ test("issue while the room's lock is offline", async ({ page, hotel }) => {
   await openIssueScreen(page, hotel, await createOccupyingStay(hotel, 2, ARRIVING_GUEST));
   await submitIssueForm(page);
   await expect(page.getByText("until its lock is back online")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Done" })).toBeEnabled();
   await captureScreen(page, "keycodes-issued-door-offline");
 });
 

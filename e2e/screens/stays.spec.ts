@@ -92,7 +92,7 @@ test("new stay", async ({ page, hotel }) => {
   await captureScreen(page, "stays-new-rooms");
 
   await page.getByRole("dialog").getByRole("radio", { name: "Room 102" }).click();
-  await page.getByText("may need cleaning").scrollIntoViewIfNeeded();
+  await expect(page.getByText("may need cleaning")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
   await captureScreen(page, "stays-new-vacated");
 

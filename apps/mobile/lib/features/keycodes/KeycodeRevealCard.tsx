@@ -21,13 +21,13 @@ interface KeycodeRevealCardProps {
   stay: Stay | undefined;
 }
 
-function CardField({ label, value, align }: { label: string; value: string; align?: "right" }): ReactElement {
+function CardField({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Column accessible gap="none" style={styles.field}>
-      <Text variant="caption" color="onHeroMuted" align={align}>
+      <Text variant="caption" color="onHeroMuted">
         {label}
       </Text>
-      <Text variant="bodyStrong" color="onHero" align={align}>
+      <Text variant="bodyStrong" color="onHero">
         {value}
       </Text>
     </Column>
@@ -69,7 +69,7 @@ export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProp
             value={stay.guestName}
           />
         )}
-        <Row justify="space-between" align="flex-start">
+        <Row justify="space-between" isWrapping>
           <CardField
             label="From"
             value={hasKeycodeStarted(keycode, now) ? "Now" : formatRelativeDateTime(keycode.validFrom, now)}
@@ -77,7 +77,6 @@ export function KeycodeRevealCard({ keycode, code, stay }: KeycodeRevealCardProp
           <CardField
             label="Until"
             value={formatRelativeDateTime(keycode.revocationRequestedAt ?? keycode.validTo, now)}
-            align="right"
           />
         </Row>
       </HeroCard>

@@ -83,7 +83,12 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
       mutation={mutation}
       isDirty={form.formState.isDirty}
       errorMessage={form.formState.errors.root?.message}
-      footer={<RoomConflictNotice interval={interval} roomId={roomId} error={mutation.error} />}
+      footer={
+        <>
+          <RoomConflictNotice interval={interval} roomId={roomId} error={mutation.error} />
+          {roomId !== stay.roomId && <VacatedRoomNotice interval={interval} roomId={roomId} />}
+        </>
+      }
       submit={{ label: "Save changes", isDisabled: !form.formState.isDirty, onPress: submitForm }}
     >
       <RowGroup>
@@ -95,7 +100,6 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
       </RowGroup>
       <StayDateFields form={form} status={stay.status} onChange={clearSaveError} />
       <RoomField form={form} interval={interval} onChange={clearSaveError} />
-      {roomId !== stay.roomId && <VacatedRoomNotice interval={interval} roomId={roomId} />}
       {keycodeEffects.map(({ keycodeId, tone, message }) => (
         <InlineNotice key={keycodeId} tone={tone} icon="key-outline" message={message} />
       ))}

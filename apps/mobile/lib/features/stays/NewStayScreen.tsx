@@ -54,14 +54,16 @@ function NewStayForm(): ReactElement {
       isDirty={form.formState.isDirty}
       errorMessage={form.formState.errors.root?.message}
       footer={
-        <RoomConflictNotice interval={interval} roomId={mutation.isSuccess ? "" : roomId} error={mutation.error} />
+        <>
+          <RoomConflictNotice interval={interval} roomId={mutation.isSuccess ? "" : roomId} error={mutation.error} />
+          <VacatedRoomNotice interval={interval} roomId={roomId} />
+        </>
       }
       submit={{ label: "Create stay", onPress: form.handleSubmit((body) => mutation.mutate(body)) }}
     >
       <GuestFields form={form} />
       <StayDateFields form={form} walkInAt={walkInAt} onChange={clearSaveError} />
       <RoomField form={form} interval={interval} onChange={clearSaveError} />
-      <VacatedRoomNotice interval={interval} roomId={roomId} />
     </FormScreen>
   );
 }
