@@ -8,7 +8,7 @@ export function getGreetingName(guestName: string): string {
   return FORMAL_NAME_PATTERN.test(guestName) ? guestName : guestName.replace(/ .*/, "");
 }
 
-/** "Sun 13 June, 11:00" */
+/** "Sun 13 June, 11:00", with no-break spaces inside the date. */
 export function formatHotelDateTime(instant: Date, timeZone: string): string {
-  return formatHotelTime(instant, timeZone, "ccc d LLLL, HH:mm");
+  return formatHotelTime(instant, timeZone, "ccc\u00a0d\u00a0LLLL, HH:mm");
 }
