@@ -1,16 +1,18 @@
-import { execFileSync, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomBytes, randomInt } from "node:crypto";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { Agent } from "node:https";
 import path from "node:path";
 import { createTemporaryDirectory } from "@innlatch/gateway/testing/test-environment";
 import getPort, { portNumbers } from "get-port";
+import { generate } from "selfsigned";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { dropDatabase } from "../database/local-database";
 import { createUnmigratedDatabase } from "../database/temporary-database";
 import { createApiClient } from "../testing";
 
+const IP_ADDRESS_NAME_TYPE = 7;
 const STARTUP_TIMEOUT_MS = 80_000;
 const ENTRY_PATH = path.join(import.meta.dirname, "../../apps/server/src/main.ts");
 const SECRET_NAMES = ["ACCESS_TOKEN_SECRET", "KEYCODE_SECRET", "GUEST_LINK_SECRET", "HISTORY_SECRET"];
@@ -59,10 +61,12 @@ async function startServer(env) {
 async function createCertificateFiles() {
   const directory = await createTemporaryDirectory();
   const files = { TLS_CERT_FILE: path.join(directory, "cert.pem"), TLS_KEY_FILE: path.join(directory, "key.pem") };
-  const options = "req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1";
-  execFileSync("openssl", [...options.split(" "), "-out", files.TLS_CERT_FILE, "-keyout", files.TLS_KEY_FILE], {
-    stdio: "pipe",
+  const certificate = await generate([{ name: "commonName", value: "127.0.0.1" }], {
+    algorithm: "sha256",
+    extensions: [{ name: "subjectAltName", altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: "127.0.0.1" }] }],
   });
+  writeFileSync(files.TLS_CERT_FILE, certificate.cert);
+  writeFileSync(files.TLS_KEY_FILE, certificate.private);
   return files;
 }
 
