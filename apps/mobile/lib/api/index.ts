@@ -9,4 +9,5 @@ export * from "./query-client";
 export * from "./query-definitions";
 export * from "./use-api-mutation";
 export * from "./use-api-query";
+export * from "./use-detail-query";
 export * from "./use-idempotent-post";

@@ -5,11 +5,11 @@ import {
   definePagedQuery,
   defineQuery,
   findCachedListItem,
+  useDetailQuery,
   type PagedQueryDefinition,
   type QueryDefinition,
   type QueryDependency,
 } from "@/lib/api";
-import { useDetailQuery } from "./use-detail-query";
 
 /** Large enough that the first page, which is the one kept for offline use, holds a small hotel. */
 const DEVICE_PAGE_SIZE = 120;

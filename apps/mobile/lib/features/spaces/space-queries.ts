@@ -1,7 +1,6 @@
 import type { Space } from "@innlatch/contracts";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { defineAllItemsQuery, defineQuery, queryClient, type QueryDefinition } from "@/lib/api";
-import { useDetailQuery } from "@/lib/features/devices/use-detail-query";
+import { defineAllItemsQuery, defineQuery, queryClient, useDetailQuery, type QueryDefinition } from "@/lib/api";
 
 /** Rooms, then common areas, each in natural name order. */
 export function defineSpacesQuery(): QueryDefinition<Space[]> {

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffectEvent, useLayoutEffect } from "react";
-import { queryClient, useApiQuery, type QueryDefinition } from "@/lib/api";
+import { queryClient } from "./query-client";
+import type { QueryDefinition } from "./query-definitions";
+import { useApiQuery } from "./use-api-query";
 
 /** Starts from the newer of the cached detail and `listCopy`, the same item in a cached list, and then refetches. */
 export function useDetailQuery<Item>(
