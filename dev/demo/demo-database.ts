@@ -1,10 +1,12 @@
 import pg from "pg";
 import { getDatabaseName } from "../database/local-database";
 import { StartupError } from "../startup-error";
+import { DEMO_LOGINS } from "./demo-logins";
 
-/** Any demo account counts, because each of them can be erased in the app. */
+/** Any demo login counts, because each of them can be erased in the app. */
 export async function hasDemoAccount(client: pg.Client | pg.Pool): Promise<boolean> {
-  const { rowCount } = await client.query("SELECT FROM users WHERE email LIKE '%@innlatch.example' LIMIT 1");
+  const emails = Object.values(DEMO_LOGINS).map((login) => login.email);
+  const { rowCount } = await client.query("SELECT FROM users WHERE email = ANY($1) LIMIT 1", [emails]);
   return rowCount === 1;
 }
 

@@ -1,5 +1,6 @@
 import type { Alert, DashboardSummary, Page } from "@innlatch/contracts";
 import type { AlertType } from "@innlatch/domain";
+import { runPropertyTransaction } from "@innlatch/server/database/property-transaction";
 import { publishEntityChange } from "@innlatch/server/events/property-events";
 import { upsertEnergyDayRows } from "@innlatch/server/features/energy/energy-repository";
 import { getEarliestDate } from "@innlatch/server/time/date-arithmetic";
@@ -31,9 +32,8 @@ export function waitForAlerts(owner: ClientOwner, types: AlertType[]): Promise<A
 
 /** Moves the start of each current outage and of each keycode's sync state `durationMs` into the past. */
 export async function backdateOutages({ backend, property }: PropertyOwner, durationMs: number): Promise<void> {
-  const { database } = backend.context;
   const duration = sql`${durationMs} * interval '1 millisecond'`;
-  await sql`
+  const statement = sql`
     WITH gateway_update AS (
       UPDATE gateways SET last_seen_at = last_seen_at - ${duration}
       WHERE property_id = ${property.id} AND connection_id IS NULL
@@ -43,8 +43,12 @@ export async function backdateOutages({ backend, property }: PropertyOwner, dura
     )
     UPDATE lock_syncs SET status_changed_at = status_changed_at - ${duration}
     WHERE keycode_id IN (SELECT id FROM keycodes WHERE property_id = ${property.id})
-  `.execute(database);
-  await publishEntityChange(database, property.id, ["devices"]);
+  `;
+  // The property lock keeps a concurrent gateway report from restoring the times that it has already read.
+  await runPropertyTransaction(backend.context.database, property.id, async (transaction) => {
+    await statement.execute(transaction);
+    await publishEntityChange(transaction, property.id, ["devices"]);
+  });
 }
 
 /** Stores one fully metered day for each of `dailyKwh`. The last value is today's. */
