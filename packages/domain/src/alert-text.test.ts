@@ -23,6 +23,11 @@ it.each([
     "Ines · the lock is full",
   ],
   [
+    { type: "keycode_not_removed", params: { cause: "lock_offline" } },
+    "Old keycode still on Gym door",
+    "Ines · the lock is offline",
+  ],
+  [
     { type: "keycode_suspended" },
     "Room 204 is still occupied",
     "Ines's keycode won't open it until Priya is checked out",

@@ -71,8 +71,10 @@ export function describeAlert(alert: AlertValues, formatTime: (instant: string) 
       return createText(`${device} is jammed`, ["Check the bolt at the door"]);
     case "keycode_not_installed":
       return createText(`${keycodes} not on ${device}`, keycodeDetail);
-    case "keycode_not_removed":
-      return createText(`${keycodes} still on ${device}`, keycodeDetail);
+    case "keycode_not_removed": {
+      const oldKeycodes = affectedCount === 1 ? "Old keycode" : `${affectedCount} old keycodes`;
+      return createText(`${oldKeycodes} still on ${device}`, keycodeDetail);
+    }
     case "keycode_suspended":
       return createText(`${room} is still occupied`, [
         `${guest}'s keycode won't open it until ${alert.occupantName ?? "the previous guest"} is checked out`,
