@@ -5,6 +5,7 @@ import { pino } from "pino";
 import { expect, it, onTestFinished } from "vitest";
 import { getRoomReadiness } from "../features/early-requests/room-readiness";
 import { getPropertyRow } from "../features/properties/property-repository";
+import { listStays } from "../features/stays/stay-service";
 import { createDatabase, createPool } from "./database";
 import { migrateDatabase, MIGRATION_SCRIPTS } from "./migrate";
 
@@ -66,4 +67,15 @@ it("reports a room as vacated by a move that version 1.0.0 stored", async () => 
   });
 
   expect(result).toMatchObject({ readiness: "vacated", vacatedAt: new Date("2026-06-11T08:00Z") });
+});
+
+it.each(["oneill", "O'Neill", "a-102"])("matches the search %j to a stay that version 1.0.0 stored", async (search) => {
+  const pool = await createFirstReleasePool();
+  await pool.query(`UPDATE stays SET guest_name = 'Sean O’Neill'; UPDATE spaces SET name = 'A-' || name`);
+  await migrateDatabase(pool, LOGGER);
+  const database = createDatabase(pool);
+
+  const { items } = await listStays(database, await getPropertyRow(database, PROPERTY_ID), { search, limit: 10 });
+
+  expect(items).toMatchObject([{ guestName: "Sean O’Neill", roomName: "A-102" }]);
 });

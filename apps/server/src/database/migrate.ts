@@ -15,6 +15,7 @@ import { OPERATION_CHAIN_MIGRATION } from "./migrations/008-operation-chain";
 import { ALERTS_MIGRATION } from "./migrations/009-alerts";
 import { ENERGY_MIGRATION } from "./migrations/010-energy";
 import { ROOM_DEPARTURES_MIGRATION } from "./migrations/011-room-departures";
+import { SEARCH_PUNCTUATION_MIGRATION } from "./migrations/012-search-punctuation";
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -29,6 +30,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "009-alerts": ALERTS_MIGRATION,
   "010-energy": ENERGY_MIGRATION,
   "011-room-departures": ROOM_DEPARTURES_MIGRATION,
+  "012-search-punctuation": SEARCH_PUNCTUATION_MIGRATION,
 };
 
 /** A migration, and the wait for another process's migration, may take any time. */

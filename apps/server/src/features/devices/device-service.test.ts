@@ -51,11 +51,11 @@ describe("GET /devices", () => {
     expect((await fetchDevicePage(hotel, { search: "room 101 DOOR" })).items).toMatchObject([{ id: hotel.lock.id }]);
   });
 
-  it("matches the name of the guest who is in the room", async ({ hotel }) => {
+  it.for(["zoe", "oneill"])("matches %j to the name of the guest who is in the room", async (search, { hotel }) => {
     await createSpaceWithLock(hotel, { name: "102" });
-    await createInHouseStay(hotel, { guestName: "Zoë Martin" });
+    await createInHouseStay(hotel, { guestName: "Zoë O'Neill" });
 
-    expect((await fetchDevicePage(hotel, { search: "zoe" })).items).toMatchObject([{ id: hotel.lock.id }]);
+    expect((await fetchDevicePage(hotel, { search })).items).toMatchObject([{ id: hotel.lock.id }]);
   });
 
   it("pages by space and then by type", async ({ hotel }) => {

@@ -128,6 +128,33 @@ describe("GET /stays", () => {
     expect(await listGuestNames(hotel, { search })).toEqual(["Anne-Zoë O’Neill"]);
   });
 
+  it.for([
+    ["oneill", "Sean O'Neill"],
+    ["oneill", "Sean O’Neill"],
+    ["o neill", "Sean O'Neill"],
+    ["o´neill", "Sean O'Neill"],
+    ["o'neill", "Sean ONeill"],
+    ["annemarie", "Anne-Marie Roux"],
+    ["anne marie", "Anne-Marie Roux"],
+    ["anne - marie", "Anne-Marie Roux"],
+    ["anne-marie", "Annemarie Roux"],
+    ["anne-marie", "Anne Marie Roux"],
+  ])("matches the search %j to the name %j", async ([search, guestName], { hotel }) => {
+    const room = await createTestSpace(hotel, { name: "204" });
+    await createTestStay(hotel, { roomId: room.id, guestName });
+    await createTestStay(hotel);
+
+    expect(await listGuestNames(hotel, { search })).toEqual([guestName]);
+  });
+
+  it.for(["E-1", "e1"])("matches the search %j only to the room E-1", async (search, { hotel }) => {
+    const room = await createTestSpace(hotel, { name: "E-1" });
+    await createTestStay(hotel, { roomId: room.id, guestName: "Omar Haddad" });
+    await createTestStay(hotel, { guestName: "Elena Rossi" });
+
+    expect(await listGuestNames(hotel, { search })).toEqual(["Omar Haddad"]);
+  });
+
   it.for(["%", "_", "\\"])("treats %j in a search as text", async (search, { hotel }) => {
     await createTestStay(hotel);
 
