@@ -18,6 +18,8 @@ export async function seedAccounts(context: ServerContext): Promise<DemoProperty
       name: "Harbour House",
       timeZone: DEMO_TIME_ZONE,
       countryCode: "GB",
+      // Ofcom reserves 020 7946 0xxx for fiction.
+      frontDeskPhone: "+442079460123",
       standardCheckIn: "14:00",
       checkOut: "11:00",
       guestMinTemperatureC: 18,

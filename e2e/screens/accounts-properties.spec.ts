@@ -33,6 +33,9 @@ test("create property", async ({ page, backend }) => {
   await page.getByRole("button", { name: /^Time zone/ }).click();
   await expect(page.getByRole("radio").first()).toBeVisible();
   await captureScreen(page, "property-time-zone");
+
+  await page.getByRole("searchbox").fill("eastern");
+  await captureScreen(page, "property-time-zone-search");
 });
 
 test("setup checklist and property picker", async ({ page, backend, hotel }) => {
@@ -62,4 +65,17 @@ test("property settings", async ({ page, hotel }) => {
   await page.getByRole("dialog").getByRole("button", { name: "Delete property" }).click();
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "property-delete-refused");
+});
+
+test("front desk phone", async ({ page, hotel }) => {
+  await hotel.client.patch(`/properties/${hotel.property.id}`, { frontDeskPhone: "020 7946 0123" });
+  await openApp(page, hotel.admin, "/property");
+  await page.getByText("As low as").scrollIntoViewIfNeeded();
+  await page.getByLabel(/^Front desk phone/).focus();
+  await captureScreen(page, "property-front-desk-phone");
+
+  await page.getByLabel(/^Front desk phone/).fill("020 79");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("alert")).toContainText("That isn't a complete phone number.");
+  await captureScreen(page, "property-front-desk-phone-invalid");
 });

@@ -27,6 +27,10 @@ async function disableCommandRefresh(page: Page): Promise<void> {
   });
 }
 
+test.beforeEach(async ({ hotel }) => {
+  await hotel.client.patch(`/properties/${hotel.property.id}`, { frontDeskPhone: "020 7946 0123" });
+});
+
 test("guest page before arrival", async ({ page, hotel }) => {
   await page.goto(getGuestPageUrl(await createArrivingStay(hotel, 3)));
   await page.getByRole("radio", { name: "11:00" }).check();

@@ -1,4 +1,10 @@
-import { addTestMembership, createTestMember, createTestProperty, createTestStay } from "@innlatch/dev/testing";
+import {
+  addTestMembership,
+  createTestMember,
+  createTestProperty,
+  createTestStay,
+  getGuestPageUrl,
+} from "@innlatch/dev/testing";
 import { fillFirstProperty } from "../support/actions/accounts";
 import { expect, test } from "../support/fixtures";
 import { openApp } from "../support/open-app";
@@ -33,6 +39,29 @@ test("saves property settings", async ({ page, hotel }) => {
     guestMinTemperatureC: 17,
     dailyBaselineKwh: 84.5,
   });
+});
+
+test("shows a saved front desk phone on the guest page", async ({ page, hotel }) => {
+  await openApp(page, hotel.admin, "/property");
+  await page.getByLabel(/^Front desk phone/).fill("(020) 7946-0123");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("Property saved")).toBeVisible();
+
+  await page.goto(getGuestPageUrl(await createTestStay(hotel)));
+
+  await expect(page.getByRole("link", { name: "Call the front desk" })).toHaveAttribute("href", "tel:+442079460123");
+});
+
+test("removes the front desk phone when its field is emptied", async ({ page, hotel }) => {
+  await hotel.client.patch(`/properties/${hotel.property.id}`, { frontDeskPhone: "020 7946 0123" });
+  await openApp(page, hotel.admin, "/property");
+  await expect(page.getByLabel(/^Front desk phone/)).toHaveValue("+44 20 7946 0123");
+
+  await page.getByLabel(/^Front desk phone/).clear();
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Property saved")).toBeVisible();
+  expect((await hotel.client.get(`/properties/${hotel.property.id}`)).data).toMatchObject({ frontDeskPhone: null });
 });
 
 test("shows none of the previous property's data after a switch", async ({ page, backend, hotel }) => {

@@ -8,6 +8,8 @@ export const TEST_PROPERTY: Property = {
   timeZone: "Europe/Berlin",
   utcOffsetMinutes: 120,
   countryCode: "DE",
+  frontDeskPhone: null,
+  formattedFrontDeskPhone: null,
   standardCheckIn: "15:00",
   checkOut: "11:00",
   earlyWindowMinutes: 60,

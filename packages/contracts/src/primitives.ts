@@ -5,6 +5,7 @@ import { z } from "zod";
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_PHONE_LENGTH = 40;
 const MAX_EMAIL_LENGTH = 254;
 
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\n]/u;

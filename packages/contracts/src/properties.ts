@@ -1,6 +1,14 @@
 import { z } from "zod";
 import { temperatureSchema } from "./devices";
-import { createPageSchema, createRequiredTextSchema, idSchema, instantSchema, timeOfDaySchema } from "./primitives";
+import {
+  createPageSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_PHONE_LENGTH,
+  timeOfDaySchema,
+} from "./primitives";
 
 export const propertySchema = z.object({
   id: idSchema,
@@ -9,6 +17,10 @@ export const propertySchema = z.object({
   /** The current offset of `timeZone`, from which the app derives hotel time without a time zone database. */
   utcOffsetMinutes: z.number(),
   countryCode: z.string().nullable(),
+  /** E.164. The guest page links to it. */
+  frontDeskPhone: z.string().nullable(),
+  /** `frontDeskPhone` with its digits grouped for reading. */
+  formattedFrontDeskPhone: z.string().nullable(),
   standardCheckIn: z.string(),
   checkOut: z.string(),
   earlyWindowMinutes: z.number(),
@@ -44,6 +56,8 @@ export const MAX_EARLY_WINDOW_MINUTES = 1440;
 const MAX_DAILY_BASELINE_KWH = 1_000_000;
 
 export const propertySettingsSchema = createPropertyBodySchema.extend({
+  /** Null or an empty string removes the number. */
+  frontDeskPhone: createTextSchema(MAX_PHONE_LENGTH).nullish(),
   earlyWindowMinutes: z.int(`Choose 0 to ${MAX_EARLY_WINDOW_MINUTES} minutes.`).min(0).max(MAX_EARLY_WINDOW_MINUTES),
   guestMinTemperatureC: temperatureSchema,
   guestMaxTemperatureC: temperatureSchema,

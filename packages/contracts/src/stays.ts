@@ -7,6 +7,7 @@ import {
   idSchema,
   instantInputSchema,
   instantSchema,
+  MAX_PHONE_LENGTH,
   optionalEmailSchema,
   pageQuerySchema,
 } from "./primitives";
@@ -66,7 +67,7 @@ export type StayPage = z.infer<typeof stayPageSchema>;
 export const createStayBodySchema = z.object({
   roomId: z.guid("Choose a room.").toLowerCase(),
   guestName: createRequiredTextSchema(120, "Enter the guest's name."),
-  guestPhone: createRequiredTextSchema(40, "Enter the guest's phone number."),
+  guestPhone: createRequiredTextSchema(MAX_PHONE_LENGTH, "Enter the guest's phone number."),
   guestEmail: optionalEmailSchema,
   checkInAt: instantInputSchema,
   checkOutAt: instantInputSchema,

@@ -16,6 +16,7 @@ import { ALERTS_MIGRATION } from "./migrations/009-alerts";
 import { ENERGY_MIGRATION } from "./migrations/010-energy";
 import { ROOM_DEPARTURES_MIGRATION } from "./migrations/011-room-departures";
 import { SEARCH_PUNCTUATION_MIGRATION } from "./migrations/012-search-punctuation";
+import { FRONT_DESK_PHONE_MIGRATION } from "./migrations/013-front-desk-phone";
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -31,6 +32,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "010-energy": ENERGY_MIGRATION,
   "011-room-departures": ROOM_DEPARTURES_MIGRATION,
   "012-search-punctuation": SEARCH_PUNCTUATION_MIGRATION,
+  "013-front-desk-phone": FRONT_DESK_PHONE_MIGRATION,
 };
 
 /** A migration, and the wait for another process's migration, may take any time. */

@@ -37,6 +37,18 @@ export function PropertyRuleFields(): ReactElement {
 
   return (
     <>
+      <SectionHeader variant="overline" title="Guest page" />
+      <FormTextField
+        control={control}
+        name="frontDeskPhone"
+        label="Front desk phone (optional)"
+        kind="phone"
+        icon="call-outline"
+        autoComplete="off"
+        placeholder="Not set"
+        hint="Guests can tap this number to call you from the link in their messages."
+      />
+
       <SectionHeader variant="overline" title="Keycodes" />
       <SelectField
         label="Early window"

@@ -23,5 +23,9 @@ export type PropertyFormValues = z.input<typeof propertyFormSchema>;
 
 export function toPropertyFormValues(property: Property): PropertyFormValues {
   const { dailyBaselineKwh, ...settings } = propertySettingsSchema.parse(property);
-  return { ...settings, dailyBaselineKwh: dailyBaselineKwh?.toFixed(2).replace(/\.?0+$/, "") ?? "" };
+  return {
+    ...settings,
+    frontDeskPhone: property.formattedFrontDeskPhone ?? "",
+    dailyBaselineKwh: dailyBaselineKwh?.toFixed(2).replace(/\.?0+$/, "") ?? "",
+  };
 }

@@ -7,6 +7,8 @@ export interface GuestPageContent {
   greeting: string;
   caption: string;
   notices?: (Notice | null)[];
+  /** Whether one of `notices` refers the guest to the front desk. Its phone number then precedes `sections`. */
+  hasFrontDeskNotice?: boolean;
   /** HTML from compiled templates. */
   sections: string[];
   refresh?: WebPage["refresh"];

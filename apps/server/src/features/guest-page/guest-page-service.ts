@@ -11,6 +11,7 @@ import { parseRequestedTime } from "../early-requests/request-times";
 import { recordOperation } from "../operations/record-operation";
 import { createArrivalContent } from "./arrival-page";
 import { createEndedContent } from "./ended-page";
+import { renderFrontDeskSection } from "./front-desk-section";
 import { authenticateGuest, runGuestTransaction, type Guest } from "./guest-authentication";
 import type { GuestPageContent, GuestPageView } from "./guest-page-content";
 import { GUEST_PAGE_STYLESHEET } from "./guest-page-styles";
@@ -59,7 +60,10 @@ async function createContent(
 /** Reads only, because messaging apps prefetch links. */
 export async function getGuestPage(context: ServerContext, token: string, options: GuestPageOptions): Promise<WebPage> {
   const guest = await authenticateGuest(context.database, token);
-  const { greeting, caption, notices = [], sections, refresh } = await createContent(context, guest, options);
+  const content = await createContent(context, guest, options);
+  const { greeting, caption, notices = [], hasFrontDeskNotice, refresh } = content;
+  const frontDesk = renderFrontDeskSection(guest.property);
+  const sections = hasFrontDeskNotice ? [frontDesk, ...content.sections] : [...content.sections, frontDesk];
   const heading = `${greeting}, ${getGreetingName(guest.stay.guestName)}`;
   const hero = renderHero({ overline: guest.property.name, heading, caption });
   return {

@@ -13,6 +13,8 @@ h2 { padding-top: 4px; }
 .rows > * + * { border-top: 1px solid var(--divider); }
 .status-primary { color: var(--primary); }
 .status-success { color: var(--success); }
+.call-link { padding-block: 10px; text-decoration: none; }
+.call-link:active { opacity: 0.8; }
 
 /* After a command the page reopens at its device. The margin keeps a device near the top from scrolling at all. */
 .device { scroll-margin-top: 65vh; }

@@ -12,9 +12,11 @@ import {
   fetchOperations,
   fetchStay,
   getInstantInHours,
+  getResponseData,
   setDeviceOnline,
   setGatewayConnected,
   setGrant,
+  submitGuestCommand,
   submitGuestForm,
   waitForLockSyncStatus,
 } from "@innlatch/dev/testing";
@@ -167,5 +169,61 @@ describe("the page of an ended stay", () => {
 
     expect(await fetchOperations(hotel, { action: "deletion_request" })).toMatchObject([{ actorType: "guest" }]);
     expect((await fetchStay(hotel, stay)).deletionRequestedAt).not.toBeNull();
+  });
+});
+
+describe("the front desk link", () => {
+  function setFrontDeskPhone(hotel) {
+    return hotel.client.patch(`/properties/${hotel.property.id}`, { frontDeskPhone: "020 7946 0123" });
+  }
+
+  it("is absent when the property has no frontDeskPhone", async ({ hotel }) => {
+    const { data } = await fetchGuestPage(await createInHouseStay(hotel));
+
+    expect(data).not.toMatch(/tel:|Need help/);
+  });
+
+  it.for([
+    ["booked", []],
+    ["in_house", ["check-in"]],
+    ["checked_out", ["check-in", "check-out"]],
+    ["cancelled", ["cancel"]],
+  ])("dials frontDeskPhone for a stay with status %s", async ([, transitions], { hotel }) => {
+    await setFrontDeskPhone(hotel);
+    const stay = await createTestStay(hotel);
+    for (const transition of transitions) {
+      await getResponseData(hotel.client.post(`/stays/${stay.id}/${transition}`));
+    }
+
+    const { data } = await fetchGuestPage(stay);
+
+    expect(data).toMatch(/href="tel:\+442079460123".*\+44 20 7946 0123/s);
+  });
+
+  it("follows the door section", async ({ hotel }) => {
+    await setFrontDeskPhone(hotel);
+
+    const { data } = await fetchGuestPage(await createInHouseStay(hotel));
+
+    expect(data).toMatch(/no working door code.*Call the front desk/s);
+  });
+
+  it("precedes the sections after checkOutAt", async ({ hotel }) => {
+    await setFrontDeskPhone(hotel);
+
+    const { data } = await fetchGuestPage(await createOverdueStay(hotel));
+
+    expect(data).toMatch(/past your check-out time.*Call the front desk.*Your door code/s);
+  });
+
+  it("precedes the sections after a denied command", async ({ hotel }) => {
+    await setFrontDeskPhone(hotel);
+    const light = await createTestDevice(hotel, { spaceId: hotel.room.id, type: "light" });
+    const stay = await createInHouseStay(hotel);
+    await setGrant(hotel, stay, light, false);
+
+    const { data } = await submitGuestCommand(stay, light, { action: "turn_on" });
+
+    expect(data).toMatch(/The front desk can help.*Call the front desk.*Your door code/s);
   });
 });

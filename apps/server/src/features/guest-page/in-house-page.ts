@@ -57,6 +57,7 @@ export async function createInHouseContent(
       isOverdue ? OVERDUE_NOTICE : null,
       devices.length > 0 && !isGatewayConnected(gateway) ? GATEWAY_OFFLINE_NOTICE : null,
     ],
+    hasFrontDeskNotice: isDenied || isOverdue,
     sections: [renderDeviceSections(guest, devices, isDenied ? undefined : command), renderDoorSection(accessList)],
     refresh: command?.result === "pending" ? getCommandRefresh(guest, command) : undefined,
   };

@@ -44,6 +44,7 @@ describe("PATCH /properties/:id", () => {
       name: "Casa do Rio",
       timeZone: "Europe/Lisbon",
       countryCode: "PT",
+      frontDeskPhone: "+442079460123",
       standardCheckIn: "16:00",
       checkOut: "12:00",
       earlyWindowMinutes: 0,
@@ -70,6 +71,7 @@ describe("PATCH /properties/:id", () => {
     ["name", { name: " " }],
     ["timeZone", { timeZone: "Europe/Atlantis" }],
     ["countryCode", { countryCode: "ZZ" }],
+    ["frontDeskPhone", { frontDeskPhone: "020 79" }],
     ["checkOut", { checkOut: "25:00" }],
     ["earlyWindowMinutes", { earlyWindowMinutes: -1 }],
     ["guestMaxTemperatureC", { guestMaxTemperatureC: 31 }],
@@ -79,6 +81,48 @@ describe("PATCH /properties/:id", () => {
     const response = await patchProperty(hotel, body);
 
     expect(response).toMatchObject({ status: 422, data: { fields: { [field]: expect.stringMatching(/\.$/) } } });
+  });
+});
+
+describe("frontDeskPhone", () => {
+  it.for(["020 7946 0123", "+44 (0)20 7946-0123", "0044 20 7946 0123"])(
+    "stores %j as E.164",
+    async (frontDeskPhone, { hotel }) => {
+      const { data } = await patchProperty(hotel, { frontDeskPhone });
+
+      expect(data).toMatchObject({ frontDeskPhone: "+442079460123", formattedFrontDeskPhone: "+44 20 7946 0123" });
+    },
+  );
+
+  it("reads a national number with the countryCode of the same request", async ({ hotel }) => {
+    const { data } = await patchProperty(hotel, { countryCode: "US", frontDeskPhone: "(212) 555-0123" });
+
+    expect(data.frontDeskPhone).toBe("+12125550123");
+  });
+
+  it.for([null, "", " "])("is removed by %j", async (frontDeskPhone, { hotel }) => {
+    await patchProperty(hotel, { frontDeskPhone: "020 7946 0123" });
+
+    const { data } = await patchProperty(hotel, { frontDeskPhone });
+
+    expect(data).toMatchObject({ frontDeskPhone: null, formattedFrontDeskPhone: null });
+  });
+
+  it("is kept by a request that omits it", async ({ hotel }) => {
+    await patchProperty(hotel, { frontDeskPhone: "020 7946 0123" });
+
+    const { data } = await patchProperty(hotel, { countryCode: "US" });
+
+    expect(data.frontDeskPhone).toBe("+442079460123");
+  });
+
+  it("records one change, without the digits, for one number in two formats", async ({ hotel }) => {
+    await patchProperty(hotel, { frontDeskPhone: "020 7946 0123" });
+    await patchProperty(hotel, { frontDeskPhone: "+44 20 7946 0123" });
+
+    const operations = await fetchOperations(hotel, { action: "property_update" });
+
+    expect(operations.map(({ params }) => params)).toEqual([{ changedFields: ["frontDeskPhone"] }]);
   });
 });
 

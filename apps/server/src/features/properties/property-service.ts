@@ -17,6 +17,7 @@ import { findGatewayByProperty } from "../gateways/gateway-repository";
 import { isGatewayConnected } from "../gateways/gateway-status";
 import { insertMember } from "../members/member-repository";
 import { recordOperation } from "../operations/record-operation";
+import { formatPhoneNumber, normalizePhoneNumber } from "../stays/phone-numbers";
 import { insertDefaultTemplates } from "../templates/template-repository";
 import { validateLocation } from "./locations";
 import {
@@ -32,6 +33,7 @@ export async function getProperty(database: Database, property: PropertyRow): Pr
   return {
     ...property,
     utcOffsetMinutes: toHotelTime(new Date(), property.timeZone).offset,
+    formattedFrontDeskPhone: formatPhoneNumber(property.frontDeskPhone),
     gatewayId: gateway?.id ?? null,
     isGatewayConnected: isGatewayConnected(gateway),
     gatewayLastSeenAt: formatOptionalInstant(gateway?.lastSeenAt ?? null, property.timeZone),
@@ -77,20 +79,30 @@ function validateGuestTemperatureRange({ guestMinTemperatureC, guestMaxTemperatu
   }
 }
 
+/** A national number is read with the `countryCode` that the property has after the update. */
+function parseFrontDeskPhone(property: PropertyRow, body: UpdatePropertyBody): string | null {
+  const { frontDeskPhone, countryCode = property.countryCode } = body;
+  if (frontDeskPhone === undefined) {
+    return property.frontDeskPhone;
+  }
+  return frontDeskPhone ? normalizePhoneNumber(frontDeskPhone, countryCode, "frontDeskPhone") : null;
+}
+
 /** Existing stays and keycodes keep their instants, also when the time zone changes. */
 export function updateProperty(database: Database, admin: Member, body: UpdatePropertyBody): Promise<Property> {
   validateLocation(body);
   return runPropertyTransaction(database, admin.propertyId, async (transaction) => {
     const property = await getPropertyRow(transaction, admin.propertyId);
+    const changes = { ...body, frontDeskPhone: parseFrontDeskPhone(property, body) };
     const changedFields = updatePropertyBodySchema
       .keyof()
-      .options.filter((field) => body[field] !== undefined && body[field] !== property[field]);
+      .options.filter((field) => changes[field] !== undefined && changes[field] !== property[field]);
     if (changedFields.length === 0) {
       return getProperty(transaction, property);
     }
-    validateGuestTemperatureRange({ ...property, ...body });
+    validateGuestTemperatureRange({ ...property, ...changes });
 
-    const updatedProperty = await updatePropertyRow(transaction, property.id, body);
+    const updatedProperty = await updatePropertyRow(transaction, property.id, changes);
     await recordOperation(transaction, admin, { action: "property_update", params: { changedFields } });
     // Every response can depend on the settings, since each instant carries the time zone's offset.
     await publishEntityChange(transaction, property.id, [...ENTITY_NAMES]);

@@ -24,7 +24,7 @@ describe("normalizePhoneNumber", () => {
     "+44 7700 900142,",
     "０７７００ ９００１４２",
   ])("converts %s to E.164", (text) => {
-    expect(normalizePhoneNumber(text, "GB")).toBe("+447700900142");
+    expect(normalizePhoneNumber(text, "GB", "guestPhone")).toBe("+447700900142");
   });
 
   it.each([
@@ -34,7 +34,7 @@ describe("normalizePhoneNumber", () => {
     ["011 44 7700 900142", "US"],
     ["0011 44 7700 900142", "AU"],
   ])("reads the international prefix of %s at a property in %s", (text, countryCode) => {
-    expect(normalizePhoneNumber(text, countryCode)).toBe("+447700900142");
+    expect(normalizePhoneNumber(text, countryCode, "guestPhone")).toBe("+447700900142");
   });
 
   it.each([
@@ -49,7 +49,7 @@ describe("normalizePhoneNumber", () => {
     ["+999 7700 900142", "GB", "country code"],
     ["07700 900142", null, "country code"],
   ])("rejects %s for countryCode %s with its cause", (text, countryCode, expectedText) => {
-    expect(() => normalizePhoneNumber(text, countryCode)).toThrow(
+    expect(() => normalizePhoneNumber(text, countryCode, "guestPhone")).toThrow(
       expect.objectContaining({ extras: { fields: { guestPhone: expect.stringContaining(expectedText) } } }),
     );
   });

@@ -29,8 +29,11 @@ function toAsciiPhoneText(text: string): string {
     .replace(/^tel:\s*|[,;]$/gi, "");
 }
 
-/** Converts a number as people type it to E.164. `countryCode` applies to national formats. */
-export function normalizePhoneNumber(text: string, countryCode: string | null): string {
+/**
+ * Converts a number as people type it to E.164.
+ * `countryCode` applies to national formats, and `field` is the key in the 422 field map.
+ */
+export function normalizePhoneNumber(text: string, countryCode: string | null, field: string): string {
   const defaultCountry = countryCode !== null && isSupportedCountry(countryCode) ? countryCode : undefined;
   const asciiText = toAsciiPhoneText(text);
   const internationalText = asciiText.replace(INTERNATIONAL_PREFIX_PATTERN, "+");
@@ -42,8 +45,8 @@ export function normalizePhoneNumber(text: string, countryCode: string | null): 
     }
   }
   const cause = validatePhoneNumberLength(internationalText, defaultCountry) ?? "INVALID_LENGTH";
-  throw new ValidationError(`guestPhone is not a possible number for countryCode ${countryCode ?? "null"}: ${cause}`, {
-    guestPhone: ERROR_MESSAGES[cause],
+  throw new ValidationError(`${field} is not a possible number for countryCode ${countryCode ?? "null"}: ${cause}`, {
+    [field]: ERROR_MESSAGES[cause],
   });
 }
 

@@ -36,7 +36,10 @@ type StayValues = Pick<StayRow, (typeof EDITABLE_FIELDS)[number]>;
 function parseStayValues({ countryCode, timeZone }: PropertyRow, stay: StayRow, body: ChangeStayBody): StayValues {
   return {
     guestName: body.guestName ?? stay.guestName,
-    guestPhone: body.guestPhone === undefined ? stay.guestPhone : normalizePhoneNumber(body.guestPhone, countryCode),
+    guestPhone:
+      body.guestPhone === undefined
+        ? stay.guestPhone
+        : normalizePhoneNumber(body.guestPhone, countryCode, "guestPhone"),
     guestEmail: body.guestEmail === undefined ? stay.guestEmail : body.guestEmail,
     roomId: body.roomId ?? stay.roomId,
     checkInAt: body.checkInAt === undefined ? stay.checkInAt : parseCheckInAt(body.checkInAt, timeZone),

@@ -72,7 +72,7 @@ export async function listStays(
 
 export async function createStay(context: ServerContext, member: Member, body: CreateStayBody): Promise<StayDetail> {
   const { property } = member;
-  const guestPhone = normalizePhoneNumber(body.guestPhone, property.countryCode);
+  const guestPhone = normalizePhoneNumber(body.guestPhone, property.countryCode, "guestPhone");
   const checkInAt = parseCheckInAt(body.checkInAt, property.timeZone);
   const checkOutAt = parseCheckOutAt(body.checkOutAt, property.timeZone);
   validateStayDates(checkInAt, checkOutAt);
