@@ -5,6 +5,7 @@ import {
   createOverdueStay,
   createTestKeycode,
   fetchKeycode,
+  getImminentInstant,
   getInstantInHours,
   setDeviceOnline,
 } from "@innlatch/dev/testing";
@@ -142,7 +143,7 @@ test("overdue stay and the arrival that waits for its room", async ({ page, hote
 
 test("stay with an expired keycode", async ({ page, hotel }) => {
   const stay = await createInHouseStay(hotel);
-  const keycode = await createInstalledKeycode(hotel, stay, { validTo: getInstantInHours(5 / 3600) });
+  const keycode = await createInstalledKeycode(hotel, stay, { validTo: getImminentInstant() });
   await expect.poll(() => fetchKeycode(hotel, keycode)).toMatchObject({ status: "expired" });
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
   await expect(page.getByRole("group", { name: "Ended keycodes" })).toBeVisible();

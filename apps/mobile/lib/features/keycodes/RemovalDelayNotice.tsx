@@ -26,16 +26,12 @@ export function RemovalDelayNotice({ keycode, hasReplacement = false }: RemovalD
   const lockSubject = unreachableLocks.length === 1 ? "that lock is" : "those locks are";
   const subject = isGatewayConnected ? lockSubject : "the gateway is";
   const lockNames = formatList(unreachableLocks.map(formatLockName));
-  // A pending lock most likely holds an earlier code of the guest instead of this one.
-  const consequence = unreachableLocks.every(({ status }) => status === "pending")
-    ? `The codes on ${lockNames} can't change`
-    : `${formatMaskedKeycode(keycode.last2)} may still open ${lockNames}`;
   const replacementNote = hasReplacement ? " The new code won't work there before then." : "";
   return (
     <InlineNotice
       tone="warning"
       icon="cloud-offline-outline"
-      message={`${consequence} until ${subject} back online.${replacementNote}`}
+      message={`${formatMaskedKeycode(keycode.last2)} may still open ${lockNames} until ${subject} back online.${replacementNote}`}
     />
   );
 }

@@ -26,6 +26,11 @@ describe("findRoomDoorNotice", () => {
     ["a pending sync to an online lock", { status: "pending" }, {}],
     ["a failure in a common area", { status: "failed", spaceKind: "common" }, {}],
     ["an occupied room before validFrom", { status: "suspended" }, { validFrom: createJuneInstant(11, "15:00") }],
+    [
+      "an offline lock on the day before validFrom",
+      { status: "scheduled", isDeviceOnline: false },
+      { validFrom: createJuneInstant(12, "15:00") },
+    ],
     ["an expired keycode", { status: "failed" }, { status: "expired" }],
   ])("returns undefined for %s", (_title, lockSync, overrides) => {
     expect(findMessage(lockSync, overrides)).toBeUndefined();

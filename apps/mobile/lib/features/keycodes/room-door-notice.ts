@@ -1,4 +1,5 @@
 import { formatRoomName } from "@innlatch/domain";
+import { countCalendarDays } from "@/lib/time";
 import type { Notice } from "@/lib/ui";
 import { hasKeycodeStarted, isKeycodeActive } from "./keycode-state";
 import type { SyncContext } from "./lock-sync-text";
@@ -10,6 +11,8 @@ export function findRoomDoorNotice({ keycode, isGatewayConnected, now }: SyncCon
   const roomSyncs = isKeycodeActive(keycode, now)
     ? keycode.lockSyncs.filter(({ spaceKind }) => spaceKind === "room")
     : [];
+  // An outage is likely to end before a code that starts on a later day is needed.
+  const isNeededToday = countCalendarDays(now, keycode.validFrom) <= 0;
   for (const { spaceName, status, isDeviceOnline } of roomSyncs) {
     const problem = `This code won't open ${formatRoomName(spaceName)}`;
     if (status === "failed") {
@@ -18,10 +21,10 @@ export function findRoomDoorNotice({ keycode, isGatewayConnected, now }: SyncCon
     if (status === "suspended" && hasKeycodeStarted(keycode, now)) {
       return { tone: "warning", message: `${problem} until the previous guest is checked out.` };
     }
-    if (status === "pending" && !isGatewayConnected) {
+    if (isNeededToday && status === "pending" && !isGatewayConnected) {
       return { tone: "warning", message: `${problem} until the gateway is back online. Give the guest a key.` };
     }
-    if ((status === "pending" || status === "scheduled") && !isDeviceOnline) {
+    if (isNeededToday && (status === "pending" || status === "scheduled") && !isDeviceOnline) {
       return { tone: "warning", message: `${problem} until its lock is back online. ${ADVICE}` };
     }
   }
