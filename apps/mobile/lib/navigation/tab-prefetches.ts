@@ -7,8 +7,8 @@ import { defineOperationsQuery, defineVerificationQuery } from "@/lib/features/h
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { defineStaysQuery } from "@/lib/features/stays/stay-queries";
 
-/** Makes every tab show at once and work offline. A failure stays in its query, for its screen to show. */
-export function prefetchTabs(): void {
+/** The lists that show who is staying where. A failure stays in its query, for its screen to show. */
+export function prefetchGuestLists(): void {
   void Promise.allSettled([
     queryClient.query(defineDashboardQuery()),
     queryClient.infiniteQuery(defineAlertsQuery()),
@@ -20,6 +20,13 @@ export function prefetchTabs(): void {
     queryClient.infiniteQuery(defineDevicesQuery({ filter: "weak_signal" })),
     queryClient.infiniteQuery(defineEarlyRequestsQuery({ status: "pending" })),
     queryClient.query(defineSpacesQuery()),
+  ]);
+}
+
+/** Makes every tab show at once and work offline. */
+export function prefetchTabs(): void {
+  prefetchGuestLists();
+  void Promise.allSettled([
     queryClient.infiniteQuery(defineOperationsQuery()),
     queryClient.query(defineVerificationQuery()),
   ]);

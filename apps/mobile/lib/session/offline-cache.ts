@@ -1,21 +1,21 @@
 import { focusManager } from "@tanstack/react-query";
 import { queryClient } from "@/lib/api";
 import { subscribeToStream } from "@/lib/api/live-updates";
-import { prefetchTabs } from "@/lib/navigation/tab-prefetches";
+import { prefetchGuestLists, prefetchTabs } from "@/lib/navigation/tab-prefetches";
 
 /** Merges the changes of a busy desk, so that the hidden tabs cost few requests. */
 export const PREFETCH_DELAY_MS = 20_000;
 
 /**
- * Prefetches the tabs now, on each return to the foreground and after stays change, so that the app does not go
- * offline with outdated guests in its lists. Returns the function that stops it.
+ * Prefetches the tabs now and on each return to the foreground, and the guest lists after stays change, so that the
+ * app does not go offline with outdated guests. Returns the function that stops it.
  */
 export function startTabPrefetching(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function handleTimeout(): void {
     timer = undefined;
-    prefetchTabs();
+    prefetchGuestLists();
   }
 
   prefetchTabs();
@@ -37,8 +37,14 @@ export function startTabPrefetching(): () => void {
   };
 }
 
-/** Removes the property's cached data that no visible screen uses, and prefetches the tabs again. */
+/** Refetches the property's data that is on screen, removes the rest, and prefetches the tabs again. */
 export function resetOfflineCache(propertyId: string): void {
-  queryClient.removeQueries({ queryKey: [propertyId], type: "inactive" });
+  const queryKey = [propertyId];
+  queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+  // refetchQueries would skip a disabled query, such as that of a scrolled History.
+  const visibleQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, predicate: ({ state }) => state.data !== undefined });
+  void Promise.allSettled(visibleQueries.map((query) => query.fetch()));
   prefetchTabs();
 }
