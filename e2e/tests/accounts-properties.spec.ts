@@ -41,6 +41,22 @@ test("saves property settings", async ({ page, hotel }) => {
   });
 });
 
+for (const { search, expectedCity } of [
+  { search: "eastern", expectedCity: "New York" },
+  { search: "pacific time", expectedCity: "Los Angeles" },
+  { search: "central european", expectedCity: "Amsterdam" },
+  { search: "CET", expectedCity: "Amsterdam" },
+]) {
+  test(`lists ${expectedCity} for the time zone search "${search}"`, async ({ page, backend }) => {
+    await fillFirstProperty(page, backend);
+    await page.getByRole("button", { name: /^Time zone/ }).click();
+
+    await page.getByRole("searchbox").fill(search);
+
+    await expect(page.getByRole("radio", { name: `${expectedCity} (UTC` })).toBeVisible();
+  });
+}
+
 test("shows a saved front desk phone on the guest page", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, "/property");
   await page.getByLabel(/^Front desk phone/).fill("(020) 7946-0123");

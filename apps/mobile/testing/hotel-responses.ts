@@ -78,6 +78,8 @@ const BODY_BY_PATH: Record<string, unknown> = {
   "/time-zones": createPage<TimeZone>({
     name: TEST_PROPERTY.timeZone,
     aliases: [TEST_PROPERTY.timeZone],
+    commonName: "Central European Time",
+    abbreviation: "CET",
     countryCode: "DE",
     countryName: "Germany",
     mainCities: ["Berlin", "Hamburg"],

@@ -76,6 +76,10 @@ const timeZoneSchema = z.object({
   name: z.string(),
   /** Every IANA name with the same country and rules, including `name` and outdated spellings. */
   aliases: z.array(z.string()),
+  /** Such as "Central European Time". */
+  commonName: z.string(),
+  /** Of the zone's standard time, such as "CET". */
+  abbreviation: z.string(),
   countryCode: z.string(),
   countryName: z.string(),
   mainCities: z.array(z.string()),

@@ -36,6 +36,6 @@ export function listTimeZoneOptions(timeZones: readonly TimeZone[], selectedName
   return (selectedZone ? sortByProximity(timeZones, selectedZone) : timeZones).map((zone) => ({
     value: zone === selectedZone ? selectedName : zone.name,
     label: `${formatTimeZoneCity(zone.name)} (${formatUtcOffset(zone.utcOffsetMinutes)})`,
-    description: `${zone.countryName} · ${zone.mainCities.join(", ")}`,
+    description: `${zone.commonName} (${zone.abbreviation})\n${zone.countryName} · ${zone.mainCities.join(", ")}`,
   }));
 }

@@ -9,9 +9,11 @@ import { ValidationError } from "../../http/errors";
 export function listTimeZones(): TimeZone[] {
   const timeZones = rawTimeZones
     .filter(({ name }) => IANAZone.create(name).isValid)
-    .map(({ name, group, countryCode, countryName, mainCities }) => ({
+    .map(({ name, group, alternativeName, abbreviation, countryCode, countryName, mainCities }) => ({
       name,
       aliases: group,
+      commonName: alternativeName,
+      abbreviation,
       countryCode,
       countryName,
       mainCities,

@@ -32,6 +32,16 @@ it("lists time zones by their current names, with the outdated ones as aliases",
   });
 });
 
+it.for([
+  { name: "America/New_York", commonName: "Eastern Time", abbreviation: "EST" },
+  { name: "America/Los_Angeles", commonName: "Pacific Time", abbreviation: "PST" },
+  { name: "Europe/Berlin", commonName: "Central European Time", abbreviation: "CET" },
+])("lists the time zone $name with its common name and abbreviation", async (expectedZone, { hotel }) => {
+  const { data } = await hotel.client.get("/time-zones");
+
+  expect(data.items.find(({ name }) => name === expectedZone.name)).toMatchObject(expectedZone);
+});
+
 it("lists countries with their calling codes", async ({ hotel }) => {
   const { data } = await hotel.client.get("/countries");
 
