@@ -7,6 +7,7 @@ import type {
   KeycodeOptions,
   OutageSummary,
   Page,
+  RoomDeparture,
   StayPage,
   TimeZone,
 } from "@innlatch/contracts";
@@ -63,6 +64,7 @@ const BODY_BY_PATH: Record<string, unknown> = {
   "/operations/verifications/latest": TEST_VERIFICATION,
   "/spaces": createPage(TEST_ROOM),
   "/spaces/room-1": TEST_ROOM,
+  "/spaces/room-1/departure": { vacatedAt: null } satisfies RoomDeparture,
   "/stays": { ...createPage(TEST_STAY), counts: { booked: 1, inHouse: 0 } } satisfies StayPage,
   "/stays/overlapping": createPage(),
   "/stays/stay-1": TEST_STAY,

@@ -88,6 +88,7 @@ export const ROUTE_TABLE: Record<string, RouteSample> = {
   "GET /spaces": { access: "staff" },
   "POST /spaces": { access: "admin", body: { name: "201", kind: "room", capacity: 2 } },
   "GET /spaces/:id": { access: "staff", param: "{roomId}" },
+  "GET /spaces/:id/departure": { access: "staff", param: "{roomId}", query: { checkInAt: STAY_DATES.checkInAt } },
   "PATCH /spaces/:id": { access: "admin", param: "{roomId}", body: { capacity: 3 } },
   "DELETE /spaces/:id": { access: "admin", param: "{roomId}" },
 

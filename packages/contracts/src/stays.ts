@@ -88,6 +88,15 @@ export type OverlappingStaysQuery = z.infer<typeof overlappingStaysQuerySchema>;
 /** The first overlapping stay of each room, always in one page. */
 export const overlappingStayPageSchema = createPageSchema(stayReferenceSchema);
 
+export const roomDepartureQuerySchema = overlappingStaysQuerySchema.pick({ checkInAt: true });
+export type RoomDepartureQuery = z.infer<typeof roomDepartureQuerySchema>;
+
+export const roomDepartureSchema = z.object({
+  /** When the last guest left, if the room's readiness for the arrival is `vacated`. */
+  vacatedAt: instantSchema.nullable(),
+});
+export type RoomDeparture = z.infer<typeof roomDepartureSchema>;
+
 /** What staff need to know before they check a stay in or out, and after they change it. */
 export const stayWarningsSchema = z.object({
   /** Another stay that is in_house in this stay's room. */

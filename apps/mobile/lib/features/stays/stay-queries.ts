@@ -1,6 +1,8 @@
 import type {
   OverlappingStaysQuery,
   Page,
+  RoomDeparture,
+  RoomDepartureQuery,
   Stay,
   StayDetail,
   StayListQuery,
@@ -49,6 +51,10 @@ export function defineStayWarningsQuery(stayId: string): QueryDefinition<StayWar
 
 export function defineOverlappingStaysQuery(params: OverlappingStaysQuery): QueryDefinition<Page<StayReference>> {
   return defineQuery({ path: "/stays/overlapping", params, dependsOn: ["stays"], isPersisted: false });
+}
+
+export function defineRoomDepartureQuery(roomId: string, params: RoomDepartureQuery): QueryDefinition<RoomDeparture> {
+  return defineQuery({ path: `/spaces/${roomId}/departure`, params, dependsOn: ["stays"], isPersisted: false });
 }
 
 /** A list row has no `guestUrl` or `formattedGuestPhone`. */

@@ -7,6 +7,7 @@ import {
   createTestSpace,
   fetchAlerts,
   fetchEarlyRequest,
+  getInstantInHours,
   getResponseData,
   getTimeZoneAtHour,
   patchStay,
@@ -29,6 +30,10 @@ async function moveStay(hotel, stay, roomName = "102") {
 /** Returns the time of the transition. */
 async function endStay(hotel, stay, transition) {
   return (await getResponseData(hotel.client.post(`/stays/${stay.id}/${transition}`))).endedAt;
+}
+
+function fetchRoomDeparture(hotel, checkInAt?: string) {
+  return getResponseData(hotel.client.get(`/spaces/${hotel.room.id}/departure`, { params: { checkInAt } }));
 }
 
 /** A stay's row and its operation are written a few milliseconds apart. */
@@ -68,6 +73,24 @@ describe.for([
     expect(request).toMatchObject({ readiness: "ready", precedingStay: null });
   });
 
+  it.for([
+    ["absent", undefined],
+    ["later that day", 5],
+    ["before the departure", -1],
+  ])("returns that time as its departure when checkInAt is %s", async ([, hourCount], { morningHotel: hotel }) => {
+    const expectedInstant = await vacateRoom(hotel, await createOccupyingStay(hotel, 1));
+
+    const { vacatedAt } = await fetchRoomDeparture(hotel, hourCount && getInstantInHours(hourCount));
+
+    expectSameTime(vacatedAt, expectedInstant);
+  });
+
+  it("returns no departure when checkInAt is on the next day", async ({ morningHotel: hotel }) => {
+    await vacateRoom(hotel, await createOccupyingStay(hotel, 1));
+
+    expect(await fetchRoomDeparture(hotel, getInstantInHours(29))).toEqual({ vacatedAt: null });
+  });
+
   it.for([0, 1])("raises an alert for a blocked request %i days ahead", async (dayCount, { morningHotel: hotel }) => {
     const occupant = await createOccupyingStay(hotel, dayCount);
     await createTestEarlyRequest(hotel, await createArrivingStay(hotel, dayCount));
@@ -98,6 +121,12 @@ it("keeps a room ready when its guest was moved before checking in", async ({ mo
   await getResponseData(hotel.client.post(`/stays/${movedStay.id}/check-in`));
 
   expect(await fetchEarlyRequest(hotel, request)).toMatchObject({ readiness: "ready", precedingStay: null });
+});
+
+it("returns no departure for a stay that was cancelled before checking in", async ({ morningHotel: hotel }) => {
+  await endStay(hotel, await createPrecedingStay(hotel, 0), "cancel");
+
+  expect(await fetchRoomDeparture(hotel)).toEqual({ vacatedAt: null });
 });
 
 it("raises no early_request_room_vacated for a departure before the request", async ({ morningHotel: hotel }) => {

@@ -2,6 +2,8 @@ import {
   createdSpaceSchema,
   createSpaceBodySchema,
   idParamsSchema,
+  roomDepartureQuerySchema,
+  roomDepartureSchema,
   spaceListQuerySchema,
   spacePageSchema,
   spaceSchema,
@@ -10,6 +12,7 @@ import {
 import { getMember } from "../../http/access-control";
 import type { HttpApp } from "../../http/http-app";
 import type { ServerContext } from "../../server-context";
+import { getRoomDeparture } from "./room-departure";
 import { createSpaces, deleteSpace, updateSpace } from "./space-administration";
 import { getSpace, listSpaces } from "./space-service";
 
@@ -24,6 +27,15 @@ export function registerSpaceRoutes(app: HttpApp, { database }: ServerContext): 
     "/spaces/:id",
     { config: { access: "staff" }, schema: { params: idParamsSchema, response: { 200: spaceSchema } } },
     (request) => getSpace(database, getMember(request).property, request.params.id),
+  );
+
+  app.get(
+    "/spaces/:id/departure",
+    {
+      config: { access: "staff" },
+      schema: { params: idParamsSchema, querystring: roomDepartureQuerySchema, response: { 200: roomDepartureSchema } },
+    },
+    (request) => getRoomDeparture(database, getMember(request).property, request.params.id, request.query),
   );
 
   app.post(
