@@ -31,8 +31,9 @@ function normalizeReading(value: number | null, { min, max }: { min: number; max
 function toReportRow(propertyId: string, report: DeviceReport, previous: DeviceReportRow | undefined): DeviceReportRow {
   const now = new Date();
   return {
-    ...report,
+    // A leading spread would give each row its own hidden class, which grows the heap during a burst of reports.
     propertyId,
+    ...report,
     batteryPct: normalizeReading(report.batteryPct, BATTERY_RANGE_PCT),
     rssiDbm: normalizeReading(report.rssiDbm, RSSI_RANGE_DBM),
     reportedAt: now,
