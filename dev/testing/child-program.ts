@@ -12,8 +12,8 @@ export interface ChildProgram {
 }
 
 /** Runs a TypeScript entry point in its own process. Its first argument is `options` as JSON. */
-export function startChildProgram(entryUrl: URL, options: object): ChildProgram {
-  const child = fork(entryUrl, [JSON.stringify(options)], { execArgv: ["--import", "tsx"] });
+export function startChildProgram(entryUrl: URL, options: object, nodeFlags: string[] = []): ChildProgram {
+  const child = fork(entryUrl, [JSON.stringify(options)], { execArgv: ["--import", "tsx", ...nodeFlags] });
   const exitController = new AbortController();
   const exit = once(child, "exit").then(() => {
     exitController.abort(`${entryUrl.pathname} exited with ${String(child.exitCode ?? child.signalCode)}`);
