@@ -38,6 +38,19 @@ describe("normalizePhoneNumber", () => {
   });
 
   it.each([
+    ["0011 65 9123 4567", "AU", "+6591234567"],
+    ["001 65 9123 4567", "KR", "+6591234567"],
+    ["001 65 9123 4567", "HK", "+6591234567"],
+    ["001 65 9123 4567", "TH", "+6591234567"],
+    ["001 212 555 0123", "KR", "+12125550123"],
+    ["0086 138 0013 8000", "KR", "+8613800138000"],
+  ])("reads the ambiguous %s at a property in %s as %s", (text, countryCode, expectedNumber) => {
+    expect(normalizePhoneNumber(text, countryCode, "guestPhone")).toBe(expectedNumber);
+  });
+
+  it.each([
+    ["0044 7700 90", "US", "isn't a complete phone number"],
+    ["0044 7700 9001", "JP", "a digit too many or too few"],
     ["12", "GB", "isn't a complete phone number"],
     ["+44 77", "GB", "isn't a complete phone number"],
     ["+44 7700 90014222", "GB", "too many digits"],

@@ -2,9 +2,11 @@ import { foldFullWidth, foldPunctuation } from "@innlatch/domain";
 import {
   formatIncompletePhoneNumber,
   isSupportedCountry,
+  Metadata,
   parseDigits,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
+  type CountryCode,
   type ValidatePhoneNumberLengthResult,
 } from "libphonenumber-js";
 import { ValidationError } from "../../http/errors";
@@ -29,6 +31,14 @@ function toAsciiPhoneText(text: string): string {
     .replace(/^tel:\s*|[,;]$/gi, "");
 }
 
+/** Whether `text` starts with the prefix that `country` dials for international calls, such as Australia's 0011. */
+function hasDialingPrefix(text: string, country: CountryCode): boolean {
+  const metadata = new Metadata();
+  metadata.selectNumberingPlan(country);
+  const prefixPattern = metadata.numberingPlan?.IDDPrefix();
+  return prefixPattern !== undefined && new RegExp(`^(${prefixPattern})[1-9]`).test(parseDigits(text));
+}
+
 /**
  * Converts a number as people type it to E.164.
  * `countryCode` applies to national formats, and `field` is the key in the 422 field map.
@@ -37,12 +47,14 @@ export function normalizePhoneNumber(text: string, countryCode: string | null, f
   const defaultCountry = countryCode !== null && isSupportedCountry(countryCode) ? countryCode : undefined;
   const asciiText = toAsciiPhoneText(text);
   const internationalText = asciiText.replace(INTERNATIONAL_PREFIX_PATTERN, "+");
-  // The second candidate covers a country whose own international prefix is longer, such as Australia's 0011.
-  for (const candidate of [internationalText, asciiText]) {
-    const phoneNumber = parsePhoneNumberFromString(candidate, { defaultCountry, extract: false });
-    if (phoneNumber?.isPossible()) {
-      return phoneNumber.number;
-    }
+  // Such a prefix can also be read as 00 and a country code: in South Korea, 0086 is both 008 6… and 00 86….
+  const isAmbiguous = defaultCountry !== undefined && hasDialingPrefix(asciiText, defaultCountry);
+  const candidates = (isAmbiguous ? [asciiText, internationalText] : [internationalText])
+    .flatMap((candidateText) => parsePhoneNumberFromString(candidateText, { defaultCountry, extract: false }) ?? [])
+    .filter((candidate) => candidate.isPossible());
+  const phoneNumber = candidates.find((candidate) => candidate.isValid()) ?? candidates[0];
+  if (phoneNumber !== undefined) {
+    return phoneNumber.number;
   }
   const cause = validatePhoneNumberLength(internationalText, defaultCountry) ?? "INVALID_LENGTH";
   throw new ValidationError(`${field} is not a possible number for countryCode ${countryCode ?? "null"}: ${cause}`, {
