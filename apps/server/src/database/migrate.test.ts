@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { createDatabaseIfMissing, createDatabaseUrl, dropDatabase } from "@innlatch/dev/database/local-database";
+import { emailSchema } from "@innlatch/contracts";
+import { dropDatabase } from "@innlatch/dev/database/local-database";
+import { createUnmigratedDatabase } from "@innlatch/dev/database/temporary-database";
 import { pickBy } from "es-toolkit";
 import { pino } from "pino";
 import { expect, it, onTestFinished } from "vitest";
@@ -28,8 +30,7 @@ const FIRST_RELEASE_ROWS = `
       '{"changedFields": ["roomId"], "previousSpaceId": "${PREVIOUS_ROOM_ID}"}')`;
 
 async function createFirstReleasePool() {
-  const databaseUrl = createDatabaseUrl(`innlatch_test_${randomUUID().slice(0, 8)}`);
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseUrl = await createUnmigratedDatabase();
   const pool = createPool(databaseUrl, LOGGER);
   onTestFinished(async () => {
     await pool.end();
@@ -78,4 +79,40 @@ it.each(["oneill", "O'Neill", "a-102"])("matches the search %j to a stay that ve
   const { items } = await listStays(database, await getPropertyRow(database, PROPERTY_ID), { search, limit: 10 });
 
   expect(items).toMatchObject([{ guestName: "Sean O’Neill", roomName: "A-102" }]);
+});
+
+it("converts each e-mail address that version 1.0.0 stored as emailSchema does", async () => {
+  const storedEmail = "zoë–o’neill@ｅｘ\u00adample.com";
+  const pool = await createFirstReleasePool();
+  await pool.query(`
+    INSERT INTO users (email, name) VALUES ('${storedEmail}', 'Zoë');
+    INSERT INTO members (property_id, role, name, invited_email) VALUES ('${PROPERTY_ID}', 'staff', 'Zoë', '${storedEmail}');
+    UPDATE stays SET guest_email = '${storedEmail}';
+    INSERT INTO templates (property_id, event, channel, body) VALUES ('${PROPERTY_ID}', 'keycode_issued', 'email', '{code}');
+    INSERT INTO message_logs (property_id, stay_id, template_id, channel, recipient, expires_at)
+    SELECT property_id, '${STAY_ID}', id, channel, '${storedEmail}', now() FROM templates`);
+
+  await migrateDatabase(pool, LOGGER);
+
+  const { rows } = await pool.query(`
+    SELECT email FROM users UNION ALL SELECT invited_email FROM members
+    UNION ALL SELECT guest_email FROM stays UNION ALL SELECT recipient FROM message_logs`);
+  expect(rows).toEqual(Array(4).fill({ email: emailSchema.parse(storedEmail) }));
+});
+
+it.each([
+  ["o'neill@example.com", ["o’neill@example.com", "o'neill@example.com"]],
+  ["o‘neill@example.com", ["o'neill@example.com", "o‘neill@example.com"]],
+])("keeps both accounts when o’neill@example.com collides with a later %s", async (laterEmail, expectedEmails) => {
+  const pool = await createFirstReleasePool();
+  await pool.query(
+    `INSERT INTO users (email, name, created_at)
+    VALUES ('o’neill@example.com', 'Sean', '2026-06-01'), ($1, 'Sean', '2026-06-02')`,
+    [laterEmail],
+  );
+
+  await migrateDatabase(pool, LOGGER);
+
+  const { rows } = await pool.query("SELECT email FROM users ORDER BY created_at");
+  expect(rows.map(({ email }) => email)).toEqual(expectedEmails);
 });

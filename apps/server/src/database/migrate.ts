@@ -17,6 +17,7 @@ import { ENERGY_MIGRATION } from "./migrations/010-energy";
 import { ROOM_DEPARTURES_MIGRATION } from "./migrations/011-room-departures";
 import { SEARCH_PUNCTUATION_MIGRATION } from "./migrations/012-search-punctuation";
 import { FRONT_DESK_PHONE_MIGRATION } from "./migrations/013-front-desk-phone";
+import { EMAIL_FOLDING_MIGRATION } from "./migrations/014-email-folding";
 
 /** Applied in key order. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -33,6 +34,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   "011-room-departures": ROOM_DEPARTURES_MIGRATION,
   "012-search-punctuation": SEARCH_PUNCTUATION_MIGRATION,
   "013-front-desk-phone": FRONT_DESK_PHONE_MIGRATION,
+  "014-email-folding": EMAIL_FOLDING_MIGRATION,
 };
 
 /** A migration, and the wait for another process's migration, may take any time. */
