@@ -37,3 +37,8 @@ export function foldPunctuation(text: string): string {
     .replace(/[\u201c\u201d]/g, '"')
     .replace(/[\u2010-\u2015\u2212]/g, "-");
 }
+
+/** "Anne-Marie" gives "Anne Marie". A room name such as "A-1" is unchanged. */
+export function splitHyphenatedWords(text: string): string {
+  return text.replace(/(\p{L})\p{Pd}(?=\p{L})/gu, "$1 ");
+}

@@ -4,6 +4,14 @@ it.each(["o’brien", "O'Brien", "obrien", "sean"])("matches Seán O'Brien for t
   expect(matchesSearch("Seán O'Brien", search)).toBe(true);
 });
 
+it.each([
+  ["Anne-Marie", "annemarie"],
+  ["Anne–Marie", "anne marie"],
+  ["Anne Marie", "anne-marie"],
+])("matches %s for the search %s", (text, search) => {
+  expect(matchesSearch(text, search)).toBe(true);
+});
+
 it("requires every word of the search", () => {
   expect(matchesSearch("Seán O'Brien", "sean murphy")).toBe(false);
 });

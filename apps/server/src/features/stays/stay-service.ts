@@ -16,9 +16,6 @@ import { countOpenStays, getStaySummaryRow, listStaySummaryRows, type StaySummar
 import { insertStay } from "./stay-repository";
 import { parseCheckInAt, parseCheckOutAt, validateRoomId, validateStayDates } from "./stay-validation";
 
-/** Splitting a search here lets "Anne-Marie" match "Anne Marie", while a room name such as "A-1" stays one term. */
-const HYPHEN_BETWEEN_LETTERS_PATTERN = /(?<=\p{L})\p{Pd}(?=\p{L})/gu;
-
 function toStay(row: StaySummaryRow, timeZone: string): Stay {
   return {
     ...toStayReference(row, timeZone),
@@ -53,11 +50,10 @@ export async function listStays(
   property: PropertyRow,
   { status, search, cursor, limit }: StayListQuery,
 ): Promise<StayPage> {
-  const terms = parseSearchTerms(search?.replace(HYPHEN_BETWEEN_LETTERS_PATTERN, " "));
   const [rows, counts] = await Promise.all([
     listStaySummaryRows(database, property.id, {
       status,
-      search: { terms, phoneDigits: getPhoneSearchDigits(search) },
+      search: { terms: parseSearchTerms(search), phoneDigits: getPhoneSearchDigits(search) },
       cursor: parseCursor(cursor, instantCursorSchema),
       rowCount: limit + 1,
     }),
