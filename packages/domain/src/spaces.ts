@@ -15,9 +15,9 @@ export function formatRoomName(roomName: string): string {
   return ROOM_NUMBER_PATTERN.test(roomName) ? `Room ${roomName}` : roomName;
 }
 
-/** Two names with the same key count as one name in a property. */
+/** Two names with the same key count as one name in a property. "101" and "Room 101" are displayed alike. */
 export function getSpaceNameKey(name: string): string {
-  return foldPunctuation(foldFullWidth(name)).toLowerCase();
+  return formatRoomName(foldPunctuation(foldFullWidth(name))).toLowerCase();
 }
 
 export function formatFloorName(floor: number): string {

@@ -39,6 +39,8 @@ describe("POST /spaces", () => {
     ["Étoile", "étoile"],
     ["Étoile", "E\u0301toile"],
     ["Captain's suite", "Captain’s suite"],
+    ["201", "Room 201"],
+    ["room 201", "201"],
     ["B-12", "B–12"],
     ["B-12", "Ｂ－１２"],
   ])("treats %s and %s as one name", async ([existingName, name], { hotel }) => {
