@@ -70,8 +70,7 @@ test("property settings", async ({ page, hotel }) => {
 test("front desk phone", async ({ page, hotel }) => {
   await hotel.client.patch(`/properties/${hotel.property.id}`, { frontDeskPhone: "020 7946 0123" });
   await openApp(page, hotel.admin, "/property");
-  await page.getByText("As low as").scrollIntoViewIfNeeded();
-  await page.getByLabel(/^Front desk phone/).focus();
+  await page.getByRole("button", { name: /^Early window/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, "property-front-desk-phone");
 
   await page.getByLabel(/^Front desk phone/).fill("020 79");

@@ -1,4 +1,4 @@
-import { formatDeviceName, formatFloorName, formatSpaceName, getSpaceIconName } from "@innlatch/domain";
+import { formatDeviceName, formatFloorName, formatRoomName, formatSpaceName, getSpaceIconName } from "@innlatch/domain";
 import { partition } from "es-toolkit";
 import { compileTemplate, type Notice } from "../../web-pages/templates";
 import type { StayDeviceAccess } from "../grants/stay-access";
@@ -24,13 +24,27 @@ function formatDoorName({ device }: StayDeviceAccess, locks: StayDeviceAccess[])
     : formatSpaceName({ name: device.spaceName, kind: device.spaceKind });
 }
 
-function getDoorNotice(readyCount: number, waitingDoorNames: string[]): Notice | null {
+/** The name of the stay's room, if it has locks and no keycode is meant to open any of them. */
+function findExcludedRoomName(locks: StayDeviceAccess[]): string | undefined {
+  const roomLocks = locks.filter(({ device }) => device.spaceKind === "room");
+  return roomLocks.every(({ keycodeIds }) => keycodeIds.length === 0) ? roomLocks[0]?.device.spaceName : undefined;
+}
+
+function getDoorNotice(
+  readyCount: number,
+  waitingDoorNames: string[],
+  excludedRoomName: string | undefined,
+): Notice | null {
   if (waitingDoorNames.length > 0) {
     const doorNames = new Intl.ListFormat("en-GB", { type: "disjunction" }).format(waitingDoorNames);
     return { tone: "warning", message: `Your code doesn't open ${doorNames} yet. The front desk can let you in.` };
   }
   if (readyCount === 0) {
     return { tone: "warning", message: "You have no working door code at the moment. Please ask at the front desk." };
+  }
+  if (excludedRoomName !== undefined) {
+    const message = `Your code doesn't open ${formatRoomName(excludedRoomName)} at the moment. Please ask at the front desk.`;
+    return { tone: "warning", message };
   }
   return null;
 }
@@ -54,6 +68,6 @@ export function renderDoorSection(accessList: StayDeviceAccess[]): string {
   return renderSection({
     heading: doors.length > 0 ? "Your code opens" : "Your door code",
     doorList: renderRowList(doors),
-    notice: getDoorNotice(doors.length, waitingDoorNames),
+    notice: getDoorNotice(doors.length, waitingDoorNames, findExcludedRoomName(locks)),
   });
 }

@@ -122,6 +122,23 @@ describe("the page of an in_house stay", () => {
     expect(data).not.toContain(">Gym<");
   });
 
+  it.for([
+    { allowed: false, hasWarning: true },
+    { allowed: true, hasWarning: false },
+  ])(
+    "has a room warning ($hasWarning) when the room lock's grant has allowed $allowed",
+    async ({ allowed, hasWarning }, { hotel }) => {
+      const { space: gym } = await createSpaceWithLock(hotel, { name: "Gym", kind: "common" });
+      const stay = await createInHouseStay(hotel);
+      await createInstalledKeycode(hotel, stay, { spaceIds: [stay.roomId, gym.id] });
+      await setGrant(hotel, stay, hotel.lock, allowed);
+
+      const { data } = await fetchGuestPage(stay);
+
+      expect(data.includes("open Room 101 at the moment")).toBe(hasWarning);
+    },
+  );
+
   it("omits a door whose code starts later", async ({ hotel }) => {
     const { space: gym } = await createSpaceWithLock(hotel, { name: "Gym", kind: "common" });
     const stay = await createInHouseStay(hotel);
@@ -136,7 +153,7 @@ describe("the page of an in_house stay", () => {
     const stay = await createInHouseStay(hotel);
     await setGatewayConnected(hotel, false);
 
-    expect((await fetchGuestPage(stay)).data).toContain("These controls are offline");
+    expect((await fetchGuestPage(stay)).data).toContain("Room controls are offline");
   });
 
   it("keeps the controls and refers to the front desk after checkOutAt", async ({ hotel }) => {

@@ -19,7 +19,7 @@ const OVERDUE_NOTICE: Notice = {
 };
 const GATEWAY_OFFLINE_NOTICE: Notice = {
   tone: "warning",
-  message: "These controls are offline at the moment. Please use the switches in the room.",
+  message: "Room controls are offline at the moment. Please use the switches in the room.",
 };
 const ACCESS_DENIED_NOTICE: Notice = {
   tone: "danger",
