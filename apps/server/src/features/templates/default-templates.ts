@@ -15,7 +15,7 @@ export const DEFAULT_TEMPLATES: Record<TemplateEvent, Record<MessageChannel, Tem
       "Your door code for {property}",
       "Your code for {room} is {code}. Type it on the keypad at the door.",
       "It works from {valid_from} to {valid_to}. Please keep it to yourself.",
-      "We look forward to welcoming you to {property}. Everything about your stay is on your guest page:",
+      "Everything about your stay at {property} is on your guest page:",
     ),
   },
   early_invitation: {
@@ -32,11 +32,11 @@ export const DEFAULT_TEMPLATES: Record<TemplateEvent, Record<MessageChannel, Tem
   early_approved: {
     sms: {
       subject: null,
-      body: "Good news, {guest_name}: {room} at {property} is yours from {valid_from}. If you have a door code, it stays the same and opens {room}.",
+      body: "Good news, {guest_name}: {room} at {property} is yours from {valid_from}. If you have a door code, it stays the same.",
     },
     email: createEmailText(
       "Your early check-in at {property} is confirmed",
-      "Good news: {room} is yours from {valid_from}. If you have a door code, it stays the same and opens {room}.",
+      "Good news: {room} is yours from {valid_from}. If you have a door code, it stays the same.",
       "We look forward to welcoming you to {property}. Your guest page has the details:",
     ),
   },
