@@ -45,10 +45,13 @@ it.each([
 });
 
 it.each([
-  ["keypad_entry", "Opened with ••••07"],
-  ["keycode_add", "Added ••••07"],
-])("formats %s without the device as %s", (action, expectedTitle) => {
-  expect(formatOperationTitleWithoutDevice(createOperation({ action }))).toBe(expectedTitle);
+  [{ action: "keypad_entry" }, "Opened with ••••07"],
+  [{ action: "keycode_add" }, "Added ••••07"],
+  [{ action: "set_temperature", params: { temperatureC: 22 } }, "Temperature set to 22 °C"],
+  [{ action: "set_temperature" }, "Temperature set"],
+  [{ action: "set_temperature", result: "failed" }, "Set temperature"],
+])("formats %j without the device as %s", (overrides, expectedTitle) => {
+  expect(formatOperationTitleWithoutDevice(createOperation(overrides))).toBe(expectedTitle);
 });
 
 it.each([

@@ -47,7 +47,7 @@ function formatPhrase(preposition: string, term: string): string {
 }
 
 function formatSetpoint({ params }: DescribedOperation): string {
-  return params.temperatureC === undefined ? "a new temperature" : `${params.temperatureC} °C`;
+  return params.temperatureC === undefined ? "" : `to ${params.temperatureC} °C`;
 }
 
 function formatStayChange({ guest, space }: TitleTerms, { params }: DescribedOperation): string {
@@ -76,8 +76,8 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
     ({ device }) => `Turn off ${device}`,
   ),
   set_temperature: selectByResult(
-    ({ device }, operation) => `${device} set to ${formatSetpoint(operation)}`,
-    ({ device }, operation) => `Set ${device || "temperature"} to ${formatSetpoint(operation)}`,
+    ({ device }, operation) => `${device || "Temperature"} set ${formatSetpoint(operation)}`,
+    ({ device }, operation) => `Set ${device || "temperature"} ${formatSetpoint(operation)}`,
   ),
   keypad_entry: ({ door, code }, { actorType }) =>
     `${door} opened with ${actorType === "system" ? "a code set on the lock" : code}`,
