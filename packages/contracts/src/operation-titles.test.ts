@@ -55,6 +55,19 @@ it.each([
 });
 
 it.each([
+  ["access_link_reset", "Guest link reset"],
+  ["check_in", "A guest checked in"],
+  ["keycode_issue", "Issued a keycode"],
+  ["member_invite", "Someone invited to the staff"],
+  ["member_join", "Someone joined the staff"],
+  ["space_create", "Room or area added"],
+])("formats %s without names, for the CSV export, as %s", (action, expectedTitle) => {
+  const names = { deviceName: null, spaceName: null, guestName: null, memberName: null, keycodeLast2: null };
+
+  expect(formatOperationTitleWithoutDevice(createOperation({ action, ...names }))).toBe(expectedTitle);
+});
+
+it.each([
   [{ action: "keypad_entry" }, "Elena Rossi's keycode"],
   [{ action: "check_in", params: { cause: "keypad_entry" } }, "Elena Rossi's keycode"],
   [{ action: "turn_on" }, "Elena Rossi's guest page"],

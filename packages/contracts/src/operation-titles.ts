@@ -29,6 +29,7 @@ interface TitleTerms {
   device: string;
   /** "Room 203" for a lock with the default name, and otherwise the same as `device`. */
   door: string;
+  /** Empty when the operation names no space. */
   space: string;
   guest: string;
   member: string;
@@ -52,7 +53,7 @@ function formatSetpoint({ params }: DescribedOperation): string {
 
 function formatStayChange({ guest, space }: TitleTerms, { params }: DescribedOperation): string {
   if (params.previousSpaceId !== undefined) {
-    return `${guest} moved to ${space}`;
+    return `${guest} moved ${formatPhrase("to", space)}`;
   }
   const hasNewDates = params.changedFields?.some((field) => field === "checkInAt" || field === "checkOutAt");
   return `${guest}'s ${hasNewDates ? "dates" : "stay"} changed`;
@@ -85,8 +86,8 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
   manual_unlock: ({ door }) => `${door} unlocked by hand`,
   manual_lock: ({ door }) => `${door} locked by hand`,
   jam: ({ device }) => `${device} jammed`,
-  keycode_issue: ({ code, space }) => `Issued ${code} for ${space}`,
-  keycode_revoke: ({ code, space }) => `Asked to revoke ${code} for ${space}`,
+  keycode_issue: ({ code, space }) => `Issued ${code} ${formatPhrase("for", space)}`,
+  keycode_revoke: ({ code, space }) => `Asked to revoke ${code} ${formatPhrase("for", space)}`,
   keycode_add: selectByResult(
     ({ code, door }) => `Added ${code} ${formatPhrase("to", door)}`,
     ({ code, door }) => `Add ${code} ${formatPhrase("to", door)}`,
@@ -105,10 +106,10 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
   ),
   access_allow: ({ door }) => `${door} access on`,
   access_deny: ({ door }) => `${door} access off`,
-  access_link_reset: ({ guest }) => `${guest}'s guest link reset`,
-  check_in: ({ guest, space }) => `${guest} checked in to ${space}`,
-  check_out: ({ guest, space }) => `${guest} checked out of ${space}`,
-  stay_create: ({ guest, space }) => `${space} booked for ${guest}`,
+  access_link_reset: (_terms, { guestName }) => `${guestName ? `${guestName}'s` : ""} guest link reset`,
+  check_in: ({ guest, space }) => `${guest} checked in ${formatPhrase("to", space)}`,
+  check_out: ({ guest, space }) => `${guest} checked out ${formatPhrase("of", space)}`,
+  stay_create: ({ guest, space }) => `${space || "Room"} booked for ${guest}`,
   stay_change: formatStayChange,
   stay_cancel: ({ guest }) => `${guest}'s stay cancelled`,
   early_request: selectByResult(
@@ -126,16 +127,16 @@ const TITLE_FORMATTERS: Record<OperationAction, TitleFormatter> = {
   property_create: () => "Property created",
   property_update: () => "Property settings changed",
   property_delete: () => "Property deleted",
-  space_create: ({ space }) => `${space} added`,
-  space_update: ({ space }) => `${space} edited`,
-  space_delete: ({ space }) => `${space} deleted`,
+  space_create: ({ space }) => `${space || "Room or area"} added`,
+  space_update: ({ space }) => `${space || "Room or area"} edited`,
+  space_delete: ({ space }) => `${space || "Room or area"} deleted`,
   device_create: ({ device }) => `${device || "Device"} added`,
   device_update: ({ device }) => `${device || "Device"} edited`,
   device_delete: ({ device }) => `${device || "Device"} deleted`,
   template_update: () => "Message template edited",
-  member_invite: ({ member }) => `${member} invited to the staff`,
+  member_invite: (_terms, { memberName }) => `${memberName ?? "Someone"} invited to the staff`,
   member_invitation_cancel: (_terms, { memberName }) => `Invitation ${memberName ? `for ${memberName} ` : ""}cancelled`,
-  member_join: ({ member }) => `${member} joined the staff`,
+  member_join: (_terms, { memberName }) => `${memberName ?? "Someone"} joined the staff`,
   member_update: ({ member }) => `${member}'s profile changed`,
   member_role_change: ({ member }, { params }) => `${member}'s role changed ${formatPhrase("to", params.role ?? "")}`,
   member_deactivate: ({ member }) => `${member} deactivated`,
@@ -160,7 +161,7 @@ export function formatOperationDevice({ deviceName, spaceName, spaceKind }: Desc
 function getTitleTerms(operation: DescribedOperation): TitleTerms {
   const { deviceName, guestName, memberName, keycodeLast2 } = operation;
   const device = formatOperationDevice(operation) ?? "a device";
-  const space = formatOperationSpace(operation) ?? "a room";
+  const space = formatOperationSpace(operation) ?? "";
   return {
     device,
     door: deviceName === DEFAULT_DEVICE_NAMES.lock ? space : device,
