@@ -18,6 +18,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   return {
     headerShown: false,
+    // The badge has a fixed height, and on Android its text scales by default.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: "below-icon",
     tabBarStyle: { height: SIZE.tabBar + insets.bottom, paddingHorizontal: SPACING.sm, elevation: 0 },
     tabBarBadgeStyle: {

@@ -37,6 +37,7 @@ export * from "./layout/HeroCard";
 export * from "./layout/SectionHeader";
 export * from "./layout/TileRow";
 export * from "./layout/use-is-narrow";
+export * from "./layout/use-is-text-large";
 export * from "./lists/GroupedList";
 export * from "./lists/ListRow";
 export * from "./lists/QueryList";

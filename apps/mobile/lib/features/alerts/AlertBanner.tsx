@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { DURATION_MS, RADIUS, SHADOW, SIZE, SPACING, useTheme } from "@/lib/theme";
-import { Column, IconButton, ListRow, useAnnouncement } from "@/lib/ui";
+import { Column, IconButton, ListRow, useAnnouncement, useIsTextLarge } from "@/lib/ui";
 import { ALERT_APPEARANCES } from "./alert-appearance";
 import { openAlertSubject } from "./alert-navigation";
 import { useAlertText } from "./use-alert-text";
@@ -12,6 +12,7 @@ import { useAlertText } from "./use-alert-text";
 export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
   const { colors } = useTheme();
   const { headline, detail } = useAlertText(alert);
+  const isTextLarge = useIsTextLarge();
   const themedStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   useAnnouncement(`${headline}. ${detail}`);
@@ -33,6 +34,7 @@ export function AlertBanner({ alert, onClose }: { alert: Alert; onClose: () => v
         {...ALERT_APPEARANCES[alert.type]}
         title={headline}
         subtitle={detail}
+        subtitleLineCount={isTextLarge ? 2 : undefined}
         onPress={openSubject}
         control={
           <Column style={styles.dismissButton}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { NotificationPermissionStatus } from "@/lib/platform/push-service";
-import { Button, ListRow, StatusPill } from "@/lib/ui";
+import { ListRow, StatusPill } from "@/lib/ui";
 import { useNotificationPermission } from "./use-notification-permission";
 
 const SUBTITLES: Record<NotificationPermissionStatus, string> = {
@@ -19,10 +19,8 @@ export function NotificationSettingsRow(): ReactElement {
       title="Notifications"
       subtitle={status && SUBTITLES[status]}
       trailing={status === "granted" && <StatusPill label="On" tone="success" />}
-      control={
-        isOff && (
-          <Button variant="text" label="Turn on" accessibleName="Turn on notifications" onPress={requestPermission} />
-        )
+      action={
+        isOff ? { label: "Turn on", accessibleName: "Turn on notifications", onPress: requestPermission } : undefined
       }
     />
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACING, useTheme, type ColorName } from "@/lib/theme";
 import { formatDate, parseLocalTime } from "@/lib/time";
 import { Column, Row, Text } from "@/lib/ui";
-import { formatKwh, formatKwhValue } from "./dashboard-text";
+import { formatBarLabel, formatKwh } from "./dashboard-text";
 
 const PLOT_HEIGHT = 96;
 /** Seven columns leave little width for large text or long figures. Screen readers get each day's full description. */
@@ -77,7 +77,7 @@ function DayColumn({ reading, maxKwh }: { reading: EnergyReading; maxKwh: number
         )}
       </View>
       <Text variant="tabStrong" isTabular {...LABEL_PROPS}>
-        {reading.kwhActual === null ? "–" : formatKwhValue(reading.kwhActual)}
+        {reading.kwhActual === null ? "–" : formatBarLabel(reading.kwhActual, maxKwh)}
       </Text>
       <Text variant="tab" color="muted" {...LABEL_PROPS}>
         {parseLocalTime(reading.date).format("ddd")}

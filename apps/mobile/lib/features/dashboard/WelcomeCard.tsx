@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useIsAdmin, useProperty } from "@/lib/session";
-import { HeroCard, Icon, Row, Text } from "@/lib/ui";
+import { Column, HeroCard, Icon, Row, Text } from "@/lib/ui";
 
 /** Replaces TodayCard until the property has a room or a device. */
 export function WelcomeCard(): ReactElement {
@@ -8,10 +8,12 @@ export function WelcomeCard(): ReactElement {
   const isAdmin = useIsAdmin();
   return (
     <HeroCard gap="sm">
-      <Row justify="space-between">
-        <Text variant="overline" color="onHeroMuted">
-          Welcome to Innlatch
-        </Text>
+      <Row>
+        <Column isFlexible>
+          <Text variant="overline" color="onHeroMuted">
+            Welcome to Innlatch
+          </Text>
+        </Column>
         <Icon name="key" size="tab" color="brass" />
       </Row>
       <Text variant="subtitle" color="onHero">

@@ -1,4 +1,4 @@
-import { formatDeviceStatus, formatTimeOfDayGreeting } from "./dashboard-text";
+import { formatBarLabel, formatDeviceStatus, formatTimeOfDayGreeting } from "./dashboard-text";
 
 it.each([
   ["04:59", "Good evening"],
@@ -20,3 +20,12 @@ it.each([
     expect(formatDeviceStatus({ deviceCount, offlineDeviceCount }, isGatewayConnected)).toBe(expectedText);
   },
 );
+
+it.each([
+  [640.2, 999.4, "640.2"],
+  [999.96, 999.96, "1,000"],
+  [640.2, 1312, "640"],
+  [1312, 1312, "1,312"],
+])("labels a bar of %d kWh with maxKwh %d as %s", (kwh, maxKwh, expectedLabel) => {
+  expect(formatBarLabel(kwh, maxKwh)).toBe(expectedLabel);
+});

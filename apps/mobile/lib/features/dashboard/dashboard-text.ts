@@ -28,8 +28,13 @@ export function formatDeviceStatus(
 }
 
 /** "1,284.6" */
-export function formatKwhValue(kwh: number): string {
-  return kwh.toLocaleString("en-GB", { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+export function formatKwhValue(kwh: number, decimalCount = 1): string {
+  return kwh.toLocaleString("en-GB", { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount });
+}
+
+/** A column is too narrow for "1,312.0", so a chart whose `maxKwh` has four digits shows whole numbers. */
+export function formatBarLabel(kwh: number, maxKwh: number): string {
+  return formatKwhValue(kwh, Math.round(maxKwh) < 1000 ? 1 : 0);
 }
 
 export function formatKwh(kwh: number): string {

@@ -18,6 +18,7 @@ import {
   SkeletonShape,
   TabScreen,
   useDebouncedValue,
+  useIsTextLarge,
 } from "@/lib/ui";
 import { createDeviceGridRows } from "./device-grid-rows";
 import { openNewDevice } from "./device-navigation";
@@ -44,10 +45,12 @@ function clearFilters(): void {
 
 function SpaceHeader({ device: { spaceName, spaceKind, currentStay } }: { device: Device }): ReactElement {
   const now = useHotelNow();
+  // With large text the detail wraps, and a line should not start with the separator.
+  const separator = useIsTextLarge() ? "" : "· ";
   return (
     <SectionHeader
       title={formatSpaceName({ name: spaceName, kind: spaceKind })}
-      detail={currentStay ? `· ${formatShortOccupancy(currentStay, now)}` : undefined}
+      detail={currentStay ? `${separator}${formatShortOccupancy(currentStay, now)}` : undefined}
     />
   );
 }

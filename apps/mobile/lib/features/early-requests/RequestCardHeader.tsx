@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { openStay } from "@/lib/features/stays/stay-navigation";
 import { MIN_TOUCH_SIZE, type Tone } from "@/lib/theme";
 import { useHotelNow } from "@/lib/time";
-import { Column, IconBadge, RoomBadge, Row, Text, Touchable } from "@/lib/ui";
+import { Column, IconBadge, RoomBadge, Row, Text, Touchable, useIsTextLarge } from "@/lib/ui";
 import { formatAttribution } from "./request-text";
 
 const STATUS_HEADINGS: Record<EarlyRequestStatus, { title: string; tone: Tone }> = {
@@ -22,12 +22,13 @@ interface RequestCardHeaderProps {
 
 export function RequestCardHeader({ request, isOnStayDetail, trailing }: RequestCardHeaderProps): ReactElement {
   const now = useHotelNow();
+  const isTextLarge = useIsTextLarge();
   const { title, tone } = STATUS_HEADINGS[request.status];
 
   const content = (
-    <Row gap="gap" style={styles.header}>
+    <Row gap="gap" isWrapping={isTextLarge} style={styles.header}>
       {isOnStayDetail ? <IconBadge icon="alarm-outline" tone={tone} /> : <RoomBadge name={request.stay.roomName} />}
-      <Column gap="none" isFlexible>
+      <Column gap="none" isFlexible style={isTextLarge && styles.fullWidth}>
         <Text variant="bodyStrong">{isOnStayDetail ? title : request.stay.guestName}</Text>
         <Text variant="caption" color="muted">
           {formatAttribution(request, now)}
@@ -48,4 +49,5 @@ export function RequestCardHeader({ request, isOnStayDetail, trailing }: Request
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE },
+  fullWidth: { minWidth: "100%" },
 });

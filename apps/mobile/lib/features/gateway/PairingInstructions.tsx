@@ -2,7 +2,19 @@ import type { PairingToken } from "@innlatch/contracts";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { formatTime } from "@/lib/time";
-import { Button, Card, Column, HeroCard, Row, SectionHeader, showToast, Spinner, Text, useIsNarrow } from "@/lib/ui";
+import {
+  Button,
+  Card,
+  Column,
+  HeroCard,
+  Row,
+  SectionHeader,
+  showToast,
+  Spinner,
+  Text,
+  useIsNarrow,
+  useIsTextLarge,
+} from "@/lib/ui";
 
 export function PairingInstructions({
   pairing: { token, serverUrl, expiresAt },
@@ -10,6 +22,7 @@ export function PairingInstructions({
   pairing: PairingToken;
 }): ReactElement {
   const isNarrow = useIsNarrow();
+  const wordGap = useIsTextLarge() ? "sm" : "xs";
   // Each word is its own element, because text wrapping would break an option or the token at a hyphen.
   const commandLines = [
     ["pair", "--server", serverUrl],
@@ -45,7 +58,7 @@ export function PairingInstructions({
         <Text color="muted">Run the Innlatch gateway program with this command, then start it.</Text>
         <Column gap="xs">
           {commandLines.map((words) => (
-            <Row key={words[0]} accessible gap="xs" isWrapping>
+            <Row key={words[0]} accessible gap={wordGap} isWrapping>
               {words.map((word) => (
                 <Text key={word} variant="labelStrong">
                   {word}

@@ -65,6 +65,7 @@ function ExportForm({ selections, onClose }: ExportSheetProps): ReactElement {
 
   const footer = (
     <>
+      <ErrorNotice message={error && errorMessage} />
       <Button
         label={isDownloading ? "Downloading" : "Export and share"}
         icon="share-outline"
@@ -97,7 +98,6 @@ function ExportForm({ selections, onClose }: ExportSheetProps): ReactElement {
           The file names guests and staff. The export is recorded in the history under your name.
         </Text>
       )}
-      <ErrorNotice message={error && errorMessage} />
     </SheetBody>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { joinPhrases } from "@/lib/text";
 import { SIZE, SPACING, useTheme } from "@/lib/theme";
 import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
-import { Card, Column, IconBadge, StatusPill, Text, Touchable } from "@/lib/ui";
+import { Card, Column, IconBadge, StatusPill, Text, Touchable, useIsTextLarge } from "@/lib/ui";
 import { getOperationIcon, getOperationTone, RESULT_TONES } from "./operation-icons";
 import { formatOperationSubtitle, formatResultLabel } from "./operation-text";
 import { OperationSection } from "./OperationSection";
@@ -21,14 +21,17 @@ interface TimelineEntryProps {
 function TimelineEntry({ operation, isLast, onPress }: TimelineEntryProps): ReactElement {
   const { colors } = useTheme();
   const now = useHotelNow();
+  const hasIcon = !useIsTextLarge();
   // The screen already names the guest.
   const subtitle = formatOperationSubtitle({ ...operation, guestName: null });
   return (
     <Touchable onPress={onPress} style={styles.entry}>
-      <Column gap="none" align="center">
-        <IconBadge icon={getOperationIcon(operation)} tone={getOperationTone(operation)} />
-        {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
-      </Column>
+      {hasIcon && (
+        <Column gap="none" align="center">
+          <IconBadge icon={getOperationIcon(operation)} tone={getOperationTone(operation)} />
+          {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
+        </Column>
+      )}
       <Column gap="xxs" align="flex-start" isFlexible style={isLast ? styles.lastTexts : styles.texts}>
         <Text variant="bodyStrong">{formatOperationTitle(operation)}</Text>
         <Text variant="caption" color="muted">

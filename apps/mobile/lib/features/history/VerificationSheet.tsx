@@ -80,18 +80,21 @@ export function VerificationSheet({ verification, isOpen, onClose }: Verificatio
     onClose();
   }
 
-  const verifyButton = isAdmin && (
-    <Button
-      label={isRunning ? "Verifying" : "Verify now"}
-      icon="shield-checkmark-outline"
-      isWrite
-      isLoading={isRunning}
-      onPress={() => mutation.mutate()}
-    />
+  const footer = isAdmin && (
+    <>
+      <ErrorNotice message={mutation.error && getErrorMessage(mutation.error)} />
+      <Button
+        label={isRunning ? "Verifying" : "Verify now"}
+        icon="shield-checkmark-outline"
+        isWrite
+        isLoading={isRunning}
+        onPress={() => mutation.mutate()}
+      />
+    </>
   );
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={closeSheet} title={title} footer={verifyButton}>
+    <BottomSheet isOpen={isOpen} onClose={closeSheet} title={title} footer={footer}>
       <InlineNotice tone={tone} icon={icon} message={description} />
       <FirstViolation verification={verification} />
       <Text variant="caption" color="muted">
@@ -99,7 +102,6 @@ export function VerificationSheet({ verification, isOpen, onClose }: Verificatio
         signatures are checked every night, and an admin can check them at any time.
       </Text>
       {verification.isRunning && <ProgressBar label="Verification progress" progress={verification.progress} />}
-      <ErrorNotice message={mutation.error && getErrorMessage(mutation.error)} />
     </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { MessageLog, Stay } from "@innlatch/contracts";
 import type { ReactElement } from "react";
 import { formatRelativeDateTime, useHotelNow } from "@/lib/time";
-import { Button, ListRow, StatusPill } from "@/lib/ui";
+import { ListRow, StatusPill } from "@/lib/ui";
 import {
   CHANNEL_ICONS,
   formatMessageFailure,
@@ -33,11 +33,7 @@ export function MessageRow({ stay, message, onResend }: MessageRowProps): ReactE
         ? { subtitle: summary }
         : { tone: failureTone, subtitle: failure, subtitleColor: failureTone, details: [summary] })}
       trailing={failure === undefined && <StatusPill {...MESSAGE_STATUS_PILLS[message.status]} />}
-      control={
-        onResend && (
-          <Button variant="text" label="Resend" accessibleName={`Resend ${title}`} isWrite onPress={onResend} />
-        )
-      }
+      action={onResend && { label: "Resend", accessibleName: `Resend ${title}`, isWrite: true, onPress: onResend }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { usePendingEarlyRequestCount } from "@/lib/features/early-requests/early
 import { defineSpacesQuery } from "@/lib/features/spaces/space-queries";
 import { openPropertyPicker, ROLE_LABELS, useAccount, useIsAdmin, useMembership } from "@/lib/session";
 import { formatCount } from "@/lib/text";
-import { Avatar, Button, ListRow, MenuRow, RowGroup, ScrollContent, SectionHeader, TabScreen } from "@/lib/ui";
+import { Avatar, ListRow, MenuRow, RowGroup, ScrollContent, SectionHeader, TabScreen } from "@/lib/ui";
 import { AdminMenu } from "./AdminMenu";
 
 function summarizeSpaces(spaces: Space[]): string {
@@ -29,10 +29,8 @@ function ProfileCard(): ReactElement {
         leading={<Avatar name={name} isProminent />}
         title={name}
         subtitle={`${ROLE_LABELS[role]} · ${propertyName}`}
-        control={
-          canSwitch && (
-            <Button variant="text" label="Switch" accessibleName="Switch property" onPress={openPropertyPicker} />
-          )
+        action={
+          canSwitch ? { label: "Switch", accessibleName: "Switch property", onPress: openPropertyPicker } : undefined
         }
       />
     </RowGroup>

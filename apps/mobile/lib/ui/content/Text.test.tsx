@@ -12,3 +12,13 @@ it("leaves selectable text unchanged", () => {
 
   expect(screen.root.children).toEqual(["Room 101"]);
 });
+
+it.each([
+  ["body", 2],
+  ["subtitle", 1.6],
+  ["title", 1.4],
+] as const)("limits the font scale of the %s variant to %d", (variant, expectedScale) => {
+  render(<Text variant={variant}>Keycodes</Text>);
+
+  expect(screen.root).toHaveProp("maxFontSizeMultiplier", expectedScale);
+});

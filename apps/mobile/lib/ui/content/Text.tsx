@@ -4,8 +4,8 @@ import { Text as PaperText } from "react-native-paper";
 import { insertNoBreakSpaces } from "@/lib/text";
 import { TYPOGRAPHY, useTheme, type ColorName, type TextVariant } from "@/lib/theme";
 
-/** Variants above this size are already large, and scale less so that their words still fit on a line. */
-const LARGE_FONT_SIZE = 24;
+/** The largest size at which a long surname still fits on a line. */
+const MAX_SCALED_FONT_SIZE = 32;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,6 +13,11 @@ interface TextProps extends NativeTextProps {
   align?: "center" | "right";
   /** Equal-width digits, for codes, times and figures. */
   isTabular?: boolean;
+}
+
+/** Body text doubles. Headings are already large, and scale less. */
+function getMaxFontScale(fontSize: number): number {
+  return Math.min(2, Math.max(1.4, MAX_SCALED_FONT_SIZE / fontSize));
 }
 
 function formatChild(child: ReactNode): ReactNode {
@@ -25,7 +30,7 @@ export function Text(props: TextProps): ReactElement {
   const typography = TYPOGRAPHY[variant];
   return (
     <PaperText
-      maxFontSizeMultiplier={typography.fontSize > LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
       style={[typography, { color: colors[color] }, align && { textAlign: align }, isTabular && styles.tabular, style]}
       {...nativeProps}
     >

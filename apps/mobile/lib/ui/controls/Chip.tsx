@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, OPACITY, RADIUS, SIZE, SPACING, useTheme, type ColorNam
 import { Icon, type IconName } from "../content/Icon";
 import { Text } from "../content/Text";
 import { playHaptic } from "../feedback/haptics";
+import { useIsTextLarge } from "../layout/use-is-text-large";
 import { Touchable } from "./Touchable";
 import { useIsDisabled, type DisabledProps } from "./use-is-disabled";
 
@@ -78,8 +79,10 @@ function ScrollingChips({
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
-  // The previous chip stays in view too, which shows that the row scrolls.
-  const scrollOffset = visibleChipIndex === undefined ? undefined : (chipOffsets[visibleChipIndex - 1] ?? 0);
+  // The previous chip stays in view too, which shows that the row scrolls. Two chips of large text do not fit.
+  const precedingChipCount = useIsTextLarge() ? 0 : 1;
+  const scrollOffset =
+    visibleChipIndex === undefined ? undefined : (chipOffsets[visibleChipIndex - precedingChipCount] ?? 0);
 
   useEffect(() => {
     if (scrollOffset !== undefined) {

@@ -7,6 +7,8 @@ import { useIsNarrow } from "../layout/use-is-narrow";
 import { Touchable } from "./Touchable";
 
 const THUMB_INSET = 3;
+/** Above this scale, three segments wrap onto a second line of a toolbar that does not scroll. */
+const MAX_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -53,6 +55,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                 variant={isSelected ? "labelStrong" : "label"}
                 color={option.isDisabled ? "disabled" : enabledColor}
                 align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>

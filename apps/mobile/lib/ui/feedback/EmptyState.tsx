@@ -9,6 +9,7 @@ import { Text } from "../content/Text";
 import { Button, type ButtonAction } from "../controls/Button";
 import { Card } from "../layout/Card";
 import { Column, Row } from "../layout/Flex";
+import { useIsTextLarge } from "../layout/use-is-text-large";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,11 +21,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, isCompact }: EmptyStateProps): ReactElement {
+  const hasIcon = !useIsTextLarge();
   if (isCompact) {
     return (
       <Card>
         <Row gap="gap">
-          <IconBadge icon={icon} tone="neutral" />
+          {hasIcon && <IconBadge icon={icon} tone="neutral" />}
           <Column gap="none" isFlexible>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="muted">
@@ -38,7 +40,7 @@ export function EmptyState({ icon, title, message, action, isCompact }: EmptySta
   }
   return (
     <Column gap="gutter" align="center" justify="center" style={styles.screen}>
-      <IconHalo icon={icon} />
+      {hasIcon && <IconHalo icon={icon} />}
       <Column gap="xs">
         <Text role="heading" aria-level={2} variant="subtitle" align="center">
           {title}

@@ -13,7 +13,7 @@ import { hideToast, useToastStore } from "./toast-store";
  * Shows the current toast at the bottom of its parent. A native modal covers the root view, so the visible screen or
  * sheet renders this itself.
  */
-export function Toast(): ReactElement | null {
+export function Toast({ topInset = 0 }: { topInset?: number }): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const isCovered = useIsCoveredBySheet();
 
@@ -29,7 +29,7 @@ export function Toast(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, { paddingTop: topInset }]}>
       <Snackbar visible duration={Infinity} onDismiss={hideToast} wrapperStyle={styles.wrapper} style={styles.toast}>
         <Row>
           <Icon name={ICON_BY_TONE[toast.tone]} color="background" />
@@ -44,7 +44,14 @@ export function Toast(): ReactElement | null {
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
-  wrapper: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.gap },
+  // A toast that is taller than its parent overflows downwards, away from the status bar.
+  wrapper: {
+    position: "relative",
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    paddingBottom: SPACING.xs,
+    paddingHorizontal: SPACING.gap,
+  },
   toast: { borderRadius: RADIUS.input },
   message: { flex: 1 },
 });

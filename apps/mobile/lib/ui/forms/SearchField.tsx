@@ -6,6 +6,8 @@ import { IconButton } from "../controls/IconButton";
 
 /** The longest `search` parameter that the API accepts. */
 const MAX_SEARCH_LENGTH = 100;
+/** The placeholder, which is the only visible label, is clipped above this scale. */
+const MAX_FONT_SCALE = 1.6;
 
 interface SearchFieldProps {
   /** The accessible name. */
@@ -40,7 +42,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={isDark ? "dark" : "light"}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text, backgroundColor: colors.subtleFill, outlineColor: colors.primary }]}
       />
       <View style={styles.icon}>

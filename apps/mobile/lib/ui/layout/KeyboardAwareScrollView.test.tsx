@@ -17,8 +17,8 @@ function listScrollOffsets({ inputTop, inputHeight = 52, isKeyboardVisible = tru
   return scrollTo.mock.calls.map(([{ y }]) => y);
 }
 
-it("scrolls a covered input and the button under it above the keyboard", () => {
-  expect(listScrollOffsets({ inputTop: 400 })).toEqual([228]);
+it("scrolls a covered input, its error and the button under it above the keyboard", () => {
+  expect(listScrollOffsets({ inputTop: 400 })).toEqual([254]);
 });
 
 it("keeps the label of an input taller than the viewport in view", () => {

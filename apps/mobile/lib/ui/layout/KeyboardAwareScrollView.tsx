@@ -1,14 +1,14 @@
 import { use, useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import { Keyboard, ScrollView, TextInput, type HostInstance, type ScrollViewProps } from "react-native";
-import { SIZE, SPACING } from "@/lib/theme";
+import { SIZE, SPACING, TYPOGRAPHY } from "@/lib/theme";
 import { ScreenFocusContext } from "../screens/screen-focus-context";
 import { useIsCoveredBySheet } from "../sheets/sheet-queue";
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 /** Space for the input's label. */
 const TOP_CLEARANCE = SPACING.xl;
-/** Space for the input's error or hint, or for the button that follows it. */
-const BOTTOM_CLEARANCE = SIZE.button + 2 * SPACING.gap;
+/** Space for the input's error or hint, and for the button that follows it. */
+const BOTTOM_CLEARANCE = SPACING.sm + TYPOGRAPHY.caption.lineHeight + SIZE.button + 2 * SPACING.gap;
 
 /** React Native's type omits the null that it returns when no input has focus. */
 function findFocusedInput(): HostInstance | null {

@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from "@/lib/theme";
 import { Text } from "../content/Text";
 import { Button, type ButtonAction } from "../controls/Button";
 import { Row } from "./Flex";
+import { useIsTextLarge } from "./use-is-text-large";
 
 interface SectionHeaderProps {
   title: string;
@@ -21,9 +22,11 @@ export function SectionHeader({
   action,
   trailing,
 }: SectionHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row style={styles.header}>
-      <Row gap="xs" align="baseline" isFlexible isWrapping>
+    // With large text the title keeps its own width, and an action that no longer fits wraps under it.
+    <Row justify="space-between" isWrapping={isTextLarge} style={styles.header}>
+      <Row gap={isTextLarge ? "sm" : "xs"} align="baseline" isFlexible={!isTextLarge} isWrapping style={styles.texts}>
         <Text role="heading" aria-level={2} variant={variant} color={variant === "overline" ? "muted" : "text"}>
           {title}
         </Text>
@@ -46,4 +49,5 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs },
+  texts: { maxWidth: "100%" },
 });

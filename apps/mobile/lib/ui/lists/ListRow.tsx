@@ -4,10 +4,12 @@ import { MIN_TOUCH_SIZE, OPACITY, SIZE, SPACING, type ColorName, type Tone } fro
 import { Icon, type IconName } from "../content/Icon";
 import { IconBadge } from "../content/IconBadge";
 import { Text } from "../content/Text";
+import { Button, type ButtonAction } from "../controls/Button";
 import { Touchable } from "../controls/Touchable";
 import { useIsDisabled, type DisabledProps } from "../controls/use-is-disabled";
 import { Row } from "../layout/Flex";
 import { useIsNarrow } from "../layout/use-is-narrow";
+import { useIsTextLarge } from "../layout/use-is-text-large";
 
 interface ListRowProps extends DisabledProps {
   title: string;
@@ -18,16 +20,18 @@ interface ListRowProps extends DisabledProps {
   subtitleLineCount?: number;
   /** Muted lines under the subtitle. */
   details?: readonly string[];
-  /** Shown in an IconBadge of `tone`. */
+  /** Shown in an IconBadge of `tone`, unless large text needs the width. */
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the IconBadge, such as with a RoomBadge or an Avatar. */
+  /** Replaces the IconBadge, such as with a RoomBadge or an Avatar. With large text it moves above the title. */
   leading?: ReactNode;
   /** A pill or short text at the end. It moves under the subtitle when the row is narrow. */
   trailing?: ReactNode;
   trailingIcon?: IconName;
-  /** A switch or button at the end, outside the row's own press target. */
+  /** A switch or an IconButton at the end, outside the row's own press target. */
   control?: ReactNode;
+  /** A text button at the end. With large text it moves under the row. */
+  action?: ButtonAction;
   onPress?: () => unknown;
   /** The role, name or state of a pressable row, where a button named by its content does not describe it. */
   accessibility?: AccessibilityProps;
@@ -35,8 +39,9 @@ interface ListRowProps extends DisabledProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, titleColor, subtitle, subtitleColor = "muted", icon, tone, leading, trailing, trailingIcon } = props;
-  const { control, onPress, accessibility } = props;
+  const { control, action, onPress, accessibility } = props;
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const isDisabled = useIsDisabled(props);
   const trailingElement =
     typeof trailing === "string" ? (
@@ -49,8 +54,9 @@ export function ListRow(props: ListRowProps): ReactElement {
 
   const content = (
     <>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {!isTextLarge && (icon ? <IconBadge icon={icon} tone={tone} /> : leading)}
       <View style={styles.texts}>
+        {isTextLarge && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>
@@ -71,17 +77,23 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
 
+  const button = action && <Button variant="text" {...action} />;
+
   return (
-    <Row gap="gap" style={[styles.row, isDisabled && styles.disabled]}>
-      {onPress ? (
-        <Touchable isDisabled={isDisabled} onPress={onPress} style={styles.content} {...accessibility}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {control}
-    </Row>
+    <View style={[styles.row, isDisabled && styles.disabled]}>
+      <Row gap="gap">
+        {onPress ? (
+          <Touchable isDisabled={isDisabled} onPress={onPress} style={styles.content} {...accessibility}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {control}
+        {!isTextLarge && button}
+      </Row>
+      {isTextLarge && button && <View style={styles.stackedAction}>{button}</View>}
+    </View>
   );
 }
 
@@ -111,6 +123,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   texts: { flex: 1 },
+  stackedLeading: { alignItems: "flex-start", marginVertical: SPACING.xs },
+  stackedAction: { alignItems: "flex-start", marginTop: -SPACING.sm, marginBottom: SPACING.xs },
   stackedTrailing: { alignItems: "flex-start", marginTop: SPACING.sm, marginBottom: SPACING.xxs },
   disabled: { opacity: OPACITY.disabled },
   detail: { rowGap: 0, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.gap },

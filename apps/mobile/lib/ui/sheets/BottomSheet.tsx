@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "@/lib/theme";
 import { Column } from "../layout/Flex";
 import { KeyboardAwareScrollView } from "../layout/KeyboardAwareScrollView";
-import { SheetFrame, type SheetProps } from "./SheetFrame";
+import { SheetFrame, ShortSheetContext, type SheetProps } from "./SheetFrame";
 
 interface SheetBodyProps {
   children: ReactNode;
-  /** Buttons that stay visible under the scrolling content. */
+  /** Buttons that stay visible under the scrolling content. In a short sheet they scroll with it. */
   footer?: ReactNode;
 }
 
@@ -17,17 +17,19 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactElement
 
 /** The scrolling content and the footer of a SheetFrame, for a component whose state should reset on each opening. */
 export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
-  const hasFooter = Boolean(footer);
+  const isShort = use(ShortSheetContext);
+  const hasFixedFooter = Boolean(footer) && !isShort;
   return (
     <>
       <KeyboardAwareScrollView
         alwaysBounceVertical={false}
-        style={[styles.scroll, hasFooter && styles.scrollAboveFooter]}
-        contentContainerStyle={[styles.content, hasFooter && styles.contentAboveFooter]}
+        style={[styles.scroll, hasFixedFooter && styles.scrollAboveFooter]}
+        contentContainerStyle={[styles.content, hasFixedFooter && styles.contentAboveFooter]}
       >
         {children}
+        {isShort && footer}
       </KeyboardAwareScrollView>
-      {hasFooter && <SheetFooter>{footer}</SheetFooter>}
+      {hasFixedFooter && <SheetFooter>{footer}</SheetFooter>}
     </>
   );
 }

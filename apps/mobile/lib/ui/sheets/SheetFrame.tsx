@@ -1,5 +1,14 @@
-import { use, useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,6 +21,11 @@ const DISMISS_DRAG_DISTANCE = 80;
 const HANDLE_SIZE = { width: 38, height: 5 };
 /** The backdrop above a full-height sheet: a touch target that also clears the screen's title. */
 const MIN_BACKDROP_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
+/** The height that the backdrop, a title, a field with its error and two buttons need at the default text size. */
+const MIN_REGULAR_HEIGHT = 420;
+
+/** True when the keyboard or large text leaves a sheet too little height for a fixed footer. */
+export const ShortSheetContext = createContext(false);
 
 export interface SheetProps {
   isOpen: boolean;
@@ -38,6 +52,8 @@ function SheetModal(props: SheetFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const depth = use(SheetDepthContext);
+  const { fontScale } = useWindowDimensions();
+  const [isShort, setIsShort] = useState(false);
   const progress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 
@@ -61,34 +77,42 @@ function SheetModal(props: SheetFrameProps): ReactElement {
       }
     });
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setIsShort(nativeEvent.layout.height / fontScale < MIN_REGULAR_HEIGHT);
+  }
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <SheetDepthContext value={depth + 1}>
         <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
           <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]} />
           <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
-            <View style={[!isTall && styles.fill, { minHeight: insets.top + MIN_BACKDROP_HEIGHT }]}>
-              <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
-              {!isTall && <Toast />}
+            <View style={styles.fill} onLayout={handleLayout}>
+              <View
+                style={[styles.dismissArea, !isTall && styles.fill, { minHeight: insets.top + MIN_BACKDROP_HEIGHT }]}
+              >
+                <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
+                {!isTall && <Toast topInset={insets.top} />}
+              </View>
+              <Animated.View
+                style={[
+                  styles.sheet,
+                  isTall && styles.fill,
+                  { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+                  translationStyle,
+                ]}
+              >
+                <GestureDetector gesture={dragGesture}>
+                  <View collapsable={false} style={styles.header}>
+                    <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+                    <Text role="heading" variant="subtitle">
+                      {title}
+                    </Text>
+                  </View>
+                </GestureDetector>
+                <ShortSheetContext value={isShort}>{children}</ShortSheetContext>
+              </Animated.View>
             </View>
-            <Animated.View
-              style={[
-                styles.sheet,
-                isTall && styles.fill,
-                { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-                translationStyle,
-              ]}
-            >
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} style={styles.header}>
-                  <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-                  <Text role="heading" variant="subtitle">
-                    {title}
-                  </Text>
-                </View>
-              </GestureDetector>
-              {children}
-            </Animated.View>
           </KeyboardAvoidingView>
           {/* Blocks a second press during the exit animation. */}
           {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
@@ -105,6 +129,8 @@ export function SheetFrame(props: SheetFrameProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Its toast may overlap the sheet.
+  dismissArea: { zIndex: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap, paddingBottom: SPACING.sm },
   handle: { ...HANDLE_SIZE, alignSelf: "center", borderRadius: RADIUS.pill },

@@ -1,4 +1,5 @@
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
+import { Dimensions, ScrollView } from "react-native";
 import { useConnectivityStore } from "@/lib/api/connectivity-store";
 import { BottomSheet, ConfirmSheet, Text } from "@/lib/ui";
 import { ScreenFocusContext } from "../screens/screen-focus-context";
@@ -43,3 +44,25 @@ it("disables the confirmation but not Cancel while offline", () => {
   expect(screen.getByRole("button", { name: "Unlock" })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Cancel" })).toBeEnabled();
 });
+
+it.each([
+  { height: 667, fontScale: 1, isFooterScrollable: false },
+  { height: 380, fontScale: 1, isFooterScrollable: true },
+  { height: 667, fontScale: 2, isFooterScrollable: true },
+])(
+  "scrolls the footer at height $height and fontScale $fontScale: $isFooterScrollable",
+  ({ height, fontScale, isFooterScrollable }) => {
+    Dimensions.set({ window: { width: 375, height: 667, scale: 2, fontScale } });
+    render(
+      <BottomSheet isOpen title="Decline?" onClose={jest.fn()} footer={<Text>Footer</Text>}>
+        <Text>Content</Text>
+      </BottomSheet>,
+    );
+
+    fireEvent(screen.getByRole("heading"), "layout", { nativeEvent: { layout: { height } } });
+
+    const scrollContent = within(screen.UNSAFE_getByType(ScrollView));
+    expect(screen.getByText("Footer")).toBeOnTheScreen();
+    expect(scrollContent.queryByText("Footer") !== null).toBe(isFooterScrollable);
+  },
+);
