@@ -45,6 +45,41 @@ export const OPERATION_CAUSE_PHRASES: Record<OperationCause, string> = {
   late_result: "happened after the timeout",
 };
 
+/** For the names in `params.changedFields` and `params.exportFilter`. */
+export const OPERATION_FIELD_PHRASES: Record<string, string> = {
+  actorId: "user",
+  actorType: "user",
+  body: "message",
+  capacity: "capacity",
+  checkInAt: "check-in",
+  checkOut: "check-out time",
+  checkOutAt: "check-out",
+  countryCode: "country",
+  dailyBaselineKwh: "energy baseline",
+  deviceId: "device",
+  earlyWindowMinutes: "early keycode window",
+  enabled: "on or off",
+  floor: "floor",
+  frontDeskPhone: "front desk phone",
+  gatewayDeviceId: "device ID",
+  guestEmail: "e-mail",
+  guestMaxTemperatureC: "guests' temperature range",
+  guestMinTemperatureC: "guests' temperature range",
+  guestName: "name",
+  guestPhone: "phone",
+  isDefaultKeycodeSpace: "keycode default",
+  kind: "kind",
+  name: "name",
+  result: "result",
+  roomId: "room",
+  spaceId: "room or area",
+  standardCheckIn: "check-in time",
+  stayId: "stay",
+  subject: "subject",
+  timeZone: "time zone",
+  type: "type",
+};
+
 export const OPERATION_ERROR_PHRASES: Record<OperationError, string> = {
   timeout: `no answer in ${COMMAND_TIMEOUT_MS / 1000} seconds`,
   refused: "the device refused",

@@ -35,6 +35,15 @@ async function exportWithName(hotel, name) {
   return new Set(["User", "Room or area", "Device", "Guest", "Detail"].map((header) => record[header]));
 }
 
+it("exports the changed fields of an edit, each phrase once", async ({ hotel }) => {
+  const changedFields = ["frontDeskPhone", "guestMinTemperatureC", "guestMaxTemperatureC"];
+  await insertTestOperations(hotel, [{ action: "property_update", params: { changedFields } }]);
+
+  const [record] = await fetchCsvRecords(hotel);
+
+  expect(record.Detail).toBe("front desk phone, guests' temperature range");
+});
+
 it("exports a failed unlock with its actor, reason and error", async ({ hotel }) => {
   const operation = {
     action: "unlock",

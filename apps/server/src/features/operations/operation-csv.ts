@@ -1,7 +1,12 @@
 // PostgreSQL writes the CSV lines. Parsing each row and formatting it in Node takes several times as long, occupies the
 // event loop and grows the heap.
 
-import { OPERATION_CAUSE_PHRASES, OPERATION_ERROR_PHRASES, UNLOCK_REASON_PHRASES } from "@innlatch/contracts";
+import {
+  OPERATION_CAUSE_PHRASES,
+  OPERATION_ERROR_PHRASES,
+  OPERATION_FIELD_PHRASES,
+  UNLOCK_REASON_PHRASES,
+} from "@innlatch/contracts";
 import { formatMaskedKeycode, ROOM_NUMBER_PATTERN } from "@innlatch/domain";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/database";
@@ -85,6 +90,10 @@ function createCells(timeZone: string): Record<(typeof HEADERS)[number], SqlValu
       WHEN params ? 'slotIndex' THEN 'Slot ' || (params ->> 'slotIndex')
       WHEN params ? 'memberId' THEN (
         SELECT concat_ws(', ', ${escapeText("name")}, params ->> 'role') FROM members WHERE id = (params ->> 'memberId')::uuid
+      )
+      WHEN params ? 'changedFields' THEN (
+        SELECT string_agg(DISTINCT ${lookUpPhrase(OPERATION_FIELD_PHRASES, sql`field_name`)}, ', ')
+        FROM jsonb_array_elements_text(params -> 'changedFields') AS field_name
       )
     END`),
     From: formatLocalTime(sql`starts_at`, timeZone),
