@@ -27,7 +27,7 @@ export default function createConfig(): ExpoConfig {
     name: "Innlatch",
     slug: "innlatch",
     scheme: "innlatch",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
@@ -35,7 +35,7 @@ export default function createConfig(): ExpoConfig {
     primaryColor: BRAND_COLOR,
     ios: {
       bundleIdentifier: APP_ID,
-      buildNumber: "1",
+      buildNumber: "2",
       config: { usesNonExemptEncryption: false },
       privacyManifests: {
         NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
@@ -46,7 +46,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: APP_ID,
-      versionCode: 1,
+      versionCode: 2,
       // The offline cache holds guests' details, which must stay out of cloud backups.
       allowBackup: false,
       adaptiveIcon: {

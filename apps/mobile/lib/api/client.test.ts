@@ -75,7 +75,7 @@ describe("token refresh", () => {
 
     expect(useSessionStore.getState()).toMatchObject({
       account: null,
-      notice: "Your session has ended. Sign in again.",
+      notice: "Your session has ended. Sign in again. If you can't, ask your hotel's admin.",
     });
   });
 
