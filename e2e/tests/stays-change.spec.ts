@@ -9,6 +9,7 @@ import {
   fetchMessageLogs,
   fetchStay,
   getInstantInHours,
+  getLocalTimeInDays,
   patchStay,
   waitForLockSyncStatus,
   waitForMessageResults,
@@ -56,6 +57,23 @@ test("moves the same digits to the new room's lock", async ({ page, hotel }) => 
   expect(enterKeypadCode(hotel, keycode.code, target.lock)).toBe(true);
 });
 
+test("applies a concurrent extension to the form and keeps the edited fields", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await openChangeStay(page, hotel, stay);
+  await page.getByRole("textbox", { name: "Guest name" }).fill("Elena Bianchi");
+
+  await patchStay(hotel, stay, { checkOutAt: getLocalTimeInDays(hotel, 5, "12:34") });
+  await expect(page.getByRole("button", { name: /^Check-out: .*12:34/ })).toBeVisible();
+  await expect(getButton(page, "Save changes")).toBeEnabled();
+  await getButton(page, "Add 1 hour").click();
+  await saveChanges(page);
+
+  expect(await fetchStay(hotel, stay)).toMatchObject({
+    guestName: "Elena Bianchi",
+    checkOutAt: expect.stringContaining(getLocalTimeInDays(hotel, 5, "13:34")),
+  });
+});
+
 test("keeps Save disabled when a picker is confirmed without a change", async ({ page, hotel }) => {
   await openChangeStay(page, hotel, await createInHouseStay(hotel));
 
@@ -93,6 +111,18 @@ test("leads to Resend after a messaged phone number is corrected", async ({ page
   await expect
     .poll(async () => (await fetchMessageLogs(hotel, stay))[0])
     .toMatchObject({ to: "+447700900999", status: "sent" });
+});
+
+test("counts the keycodes that were sent to a replaced phone number", async ({ page, hotel }) => {
+  const stay = await createTestStay(hotel);
+  await createTestKeycode(hotel, stay, { channels: ["sms"] });
+  await createTestKeycode(hotel, stay, { channels: ["sms"] });
+  await openChangeStay(page, hotel, stay);
+
+  await page.getByRole("textbox", { name: "Phone" }).fill("07700 900999");
+  await getButton(page, "Save changes").click();
+
+  await expect(page.getByRole("dialog")).toContainText("2 codes went to the old number");
 });
 
 test("leads to Issue keycode after a stay with an expired code is extended", async ({ page, hotel }) => {

@@ -68,3 +68,25 @@ test("cancels a stay from its menu", async ({ page, hotel }) => {
 
   await expect(page.getByText("Cancelled", { exact: true })).toBeVisible();
 });
+
+test("closes the check-out confirmation after a concurrent check-out", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+  await getButton(page, "Check out").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await hotel.client.post(`/stays/${stay.id}/check-out`);
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("closes the check-in confirmation after a concurrent check-in", async ({ page, hotel }) => {
+  const stay = await createTestStay(hotel, { checkInAt: getInstantInHours(4) });
+  await openApp(page, hotel.admin, `/stays/${stay.id}`);
+  await getButton(page, "Check in").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await hotel.client.post(`/stays/${stay.id}/check-in`);
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});

@@ -26,7 +26,12 @@ import type { ChangeConfirmation } from "./change-confirmation";
 import { GuestFields } from "./GuestFields";
 import { RoomConflictNotice } from "./RoomConflictNotice";
 import { RoomField } from "./RoomField";
-import { getStayChanges, isSentToReplacedRecipient, toStayFormValues } from "./stay-changes";
+import {
+  formatMisdirectedKeycodeWarning,
+  getStayChanges,
+  isSentToReplacedRecipient,
+  toStayFormValues,
+} from "./stay-changes";
 import { useStay } from "./stay-queries";
 import { STAY_STATUS_LABELS } from "./stay-state";
 import { StayDateFields } from "./StayDateFields";
@@ -37,22 +42,23 @@ import { VacatedRoomNotice } from "./VacatedRoomNotice";
 const TITLE = "Change stay";
 
 function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
-  // Edits are relative to the values that the form opened with, not to a later refetch.
+  // A refetch can put the saved phone number or address in `stay` before onSaved runs.
   const [initialStay] = useState(stay);
-  const defaultValues = toStayFormValues(initialStay);
+  const defaultValues = toStayFormValues(stay);
   const [unconfirmedSave, setUnconfirmedSave] = useState<(ChangeConfirmation & { body: CreateStayBody }) | null>(null);
   const activeKeycodes = useActiveKeycodes(stay.id);
-  const [keycodeToResend, setKeycodeToResend] = useState<Keycode | null>(null);
+  const [misdirectedKeycodes, setMisdirectedKeycodes] = useState<Keycode[]>([]);
   const { form, mutation, clearSaveError } = useStayForm({
     defaultValues,
-    sendRequest: (body) => apiClient.patch<StayDetail>(`/stays/${stay.id}`, getStayChanges(initialStay, body)),
+    shouldFollowDefaults: true,
+    sendRequest: (body) => apiClient.patch<StayDetail>(`/stays/${stay.id}`, getStayChanges(stay, body)),
     successMessage: "Stay changed",
     onSaved(savedStay) {
-      const keycode = activeKeycodes.find((candidate) => isSentToReplacedRecipient(candidate, initialStay, savedStay));
-      if (keycode === undefined) {
+      const keycodes = activeKeycodes.filter((keycode) => isSentToReplacedRecipient(keycode, initialStay, savedStay));
+      if (keycodes.length === 0) {
         goBack();
       } else {
-        setKeycodeToResend(keycode);
+        setMisdirectedKeycodes(keycodes);
       }
     },
   });
@@ -61,7 +67,7 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
     control: form.control,
     name: ["checkInAt", "checkOutAt", "roomId"],
   });
-  const scheduleChanges = getStayChanges(initialStay, { ...defaultValues, checkInAt, checkOutAt, roomId });
+  const scheduleChanges = getStayChanges(stay, { ...defaultValues, checkInAt, checkOutAt, roomId });
   const { interval, keycodeEffects, confirmation } = useChangePreview(stay, scheduleChanges);
   const submitForm = form.handleSubmit((body) =>
     confirmation ? setUnconfirmedSave({ ...confirmation, body }) : mutation.mutate(body),
@@ -73,7 +79,7 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   }
 
   function closeResendSheet(): void {
-    setKeycodeToResend(null);
+    setMisdirectedKeycodes([]);
     runAfterSheetsClose(goBack);
   }
 
@@ -114,11 +120,12 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
         confirm={{ label: unconfirmedSave?.confirmLabel ?? "", onPress: confirmChanges }}
         cancelLabel="Keep editing"
       />
-      <ResendKeycodeSheet stay={mutation.data ?? stay} keycode={keycodeToResend} onClose={closeResendSheet}>
-        <InlineNotice
-          tone="warning"
-          message="The current code went to the old number or address, so a stranger may have it."
-        />
+      <ResendKeycodeSheet
+        stay={mutation.data ?? stay}
+        keycode={misdirectedKeycodes[0] ?? null}
+        onClose={closeResendSheet}
+      >
+        <InlineNotice tone="warning" message={formatMisdirectedKeycodeWarning(misdirectedKeycodes.length)} />
       </ResendKeycodeSheet>
     </FormScreen>
   );

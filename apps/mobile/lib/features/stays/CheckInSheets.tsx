@@ -17,7 +17,7 @@ export function CheckInSheets({ stay, checkIn }: { stay: Stay; checkIn: CheckIn 
   return (
     <>
       <ConfirmSheet
-        isOpen={question !== null}
+        isOpen={question !== null && stay.status === "booked"}
         onClose={dismissPrompt}
         title={question?.title ?? ""}
         message={question?.message ?? ""}

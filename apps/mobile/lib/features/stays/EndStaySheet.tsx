@@ -1,5 +1,5 @@
 import type { Stay } from "@innlatch/contracts";
-import { formatRoomName } from "@innlatch/domain";
+import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useApiQuery } from "@/lib/api";
 import { useProperty } from "@/lib/session";
@@ -52,7 +52,7 @@ export function EndStaySheet({ stay, transition, isOpen, onClose }: EndStaySheet
   return (
     <ConfirmSheet
       {...content}
-      isOpen={isOpen}
+      isOpen={isOpen && !hasStayEnded(stay.status)}
       onClose={closeSheet}
       error={mutation.error}
       confirm={{

@@ -43,6 +43,12 @@ export function isSentToReplacedRecipient(
     .some((field) => previousStay[field] !== stay[field]);
 }
 
+export function formatMisdirectedKeycodeWarning(keycodeCount: number): string {
+  return keycodeCount > 1
+    ? `${keycodeCount} codes went to the old number or address, so a stranger may have them. Resend this one, then the rest from the stay.`
+    : "The current code went to the old number or address, so a stranger may have it.";
+}
+
 /** Wall-clock milliseconds, because a picked time has no offset. */
 function toLocalInterval(start: string, end: string): TimeInterval {
   return { startMs: parseLocalTime(start).valueOf(), endMs: parseLocalTime(end).valueOf() };

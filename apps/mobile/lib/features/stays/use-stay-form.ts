@@ -11,19 +11,32 @@ export type StayForm = UseFormReturn<StayFormValues, unknown, CreateStayBody>;
 
 interface StayFormOptions {
   defaultValues: StayFormValues;
+  /** Unedited fields follow `defaultValues`, so that an edit starts from a concurrent change instead of undoing it. */
+  shouldFollowDefaults?: boolean;
   sendRequest: (body: CreateStayBody) => Promise<{ data: StayDetail }>;
   successMessage: string;
   onSaved: (stay: StayDetail) => void;
 }
 
 /** The form and the save of New stay and Change stay. */
-export function useStayForm({ defaultValues, sendRequest, successMessage, onSaved }: StayFormOptions): {
+export function useStayForm({
+  defaultValues,
+  shouldFollowDefaults,
+  sendRequest,
+  successMessage,
+  onSaved,
+}: StayFormOptions): {
   form: StayForm;
   mutation: UseMutationResult<StayDetail, Error, CreateStayBody>;
   /** Call it when the dates or the room change, since the last refusal was about the previous ones. */
   clearSaveError: () => void;
 } {
-  const form = useForm({ resolver: zodResolver(createStayBodySchema), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(createStayBodySchema),
+    defaultValues,
+    values: shouldFollowDefaults ? defaultValues : undefined,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const mutation = useApiMutation({
     sendRequest,
     successMessage,
