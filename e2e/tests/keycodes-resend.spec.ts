@@ -5,6 +5,7 @@ import {
   createTestKeycode,
   enterKeypadCode,
   setDeviceOnline,
+  setGrant,
   waitForLockSyncStatus,
   waitForMessageResults,
 } from "@innlatch/dev/testing";
@@ -16,7 +17,7 @@ async function openStayWithKeycode(page, hotel) {
   const stay = await createInHouseStay(hotel, { guestEmail: "elena@mail.example" });
   const keycode = await createInstalledKeycode(hotel, stay, { channels: ["sms", "email"] });
   await openApp(page, hotel.admin, `/stays/${stay.id}`);
-  return { keycode, card: getKeycodeCard(page, keycode.code) };
+  return { stay, keycode, card: getKeycodeCard(page, keycode.code) };
 }
 
 async function openStayWithFailedSms(page, hotel, sendMessage) {
@@ -37,6 +38,19 @@ test("resends on every channel of the old code", async ({ page, hotel }) => {
   await page.getByRole("button", { name: "Send new code" }).click();
 
   await expect(page.getByRole("group", { name: "Delivery" })).toContainText(/SMS.*Sent.*E-mail.*Sent/);
+});
+
+test("warns on the card, the sheet and the new code while the room's lock is denied", async ({ page, hotel }) => {
+  const warning = "its door is switched off under Access";
+  const { stay, card } = await openStayWithKeycode(page, hotel);
+
+  await setGrant(hotel, stay, hotel.lock, false);
+
+  await expect(card).toContainText(warning);
+  await card.getByRole("button", { name: "Resend" }).click();
+  await expect(page.getByRole("dialog")).toContainText(warning);
+  await page.getByRole("button", { name: "Send new code" }).click();
+  await expect(page.getByRole("main").filter({ hasText: "only see this code once" })).toContainText(warning);
 });
 
 test("replaces the old code on the lock with the resent one", async ({ page, hotel }) => {

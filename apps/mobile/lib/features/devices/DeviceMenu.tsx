@@ -74,6 +74,12 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
         confirm={{ label: "Remove device", isLoading: mutation.isPending, onPress: () => mutation.mutate() }}
         error={mutation.error}
       >
+        {isLock && device.currentStay?.status === "in_house" && (
+          <InlineNotice
+            tone="warning"
+            message={`${device.currentStay.guestName} is staying in this room and will need a key for this door.`}
+          />
+        )}
         {isLock && device.lastSeenAt !== null && !(device.online && isGatewayConnected) && (
           <InlineNotice
             tone="warning"

@@ -17,6 +17,7 @@ import { isKeycodeActive } from "./keycode-state";
 import { KeycodeRevealCard, REVEAL_DURATION_MS } from "./KeycodeRevealCard";
 import { ResendKeycodeSheet } from "./ResendKeycodeSheet";
 import { findRoomDoorNotice } from "./room-door-notice";
+import { useRoomAccessNotice } from "./use-room-access-notice";
 
 /** An imminent result is polled, so that it never depends on the stream. */
 const POLL_INTERVAL_MS = 1000;
@@ -54,7 +55,7 @@ function IssuedKeycodeContent({ keycode, code }: { keycode: Keycode; code: strin
   const messages = MESSAGE_CHANNELS.flatMap((channel) =>
     stayMessages.filter((message) => message.keycodeId === keycode.id && message.channel === channel),
   );
-  const doorNotice = findRoomDoorNotice({ keycode, isGatewayConnected, now });
+  const doorNotice = useRoomAccessNotice(keycode) ?? findRoomDoorNotice({ keycode, isGatewayConnected, now });
   const shouldOfferResend = code === undefined && isKeycodeActive(keycode, now);
   const resendAction = { label: "Resend", isWrite: true, isDisabled: !stay, onPress: () => setIsResendOpen(true) };
   const footer = (

@@ -9,6 +9,7 @@ import { Button, Card, Column, InlineNotice, Row, StatusLine, StatusPill, Text }
 import { formatKeycodeValidity, getKeycodeState, KEYCODE_STATE_PILLS } from "./keycode-state";
 import { describeLockSyncs, formatLockSyncLine } from "./lock-sync-text";
 import { findRoomDoorNotice } from "./room-door-notice";
+import { useRoomAccessNotice } from "./use-room-access-notice";
 
 interface KeycodeCardProps {
   keycode: Keycode;
@@ -24,6 +25,8 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
   const state = getKeycodeState(keycode, now);
   const pill = KEYCODE_STATE_PILLS[state];
   const syncContext = { keycode, isGatewayConnected, now };
+  const accessNotice = useRoomAccessNotice(keycode);
+  const doorNotice = accessNotice ?? findRoomDoorNotice(syncContext);
   const buttonProps = { size: "compact", isWrite: true, style: styles.button } as const;
 
   return (
@@ -33,7 +36,7 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
           <Text variant="subtitle" isTabular style={styles.digits}>
             {formatMaskedKeycode(keycode.last2)}
           </Text>
-          <StatusPill label={pill.label} tone={findRoomDoorNotice(syncContext)?.tone ?? pill.tone} />
+          <StatusPill label={pill.label} tone={doorNotice?.tone ?? pill.tone} />
         </Row>
         <Text variant="caption" color="muted">
           {`${formatKeycodeValidity(keycode, now)} · issued by ${keycode.issuedByName}`}
@@ -53,6 +56,7 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
           <StatusLine icon="alert-circle" iconColor="warning" label="No door opens with this code yet" />
         )}
       </Column>
+      {accessNotice && <InlineNotice {...accessNotice} />}
       {state === "active" && isMisdirected && (
         <InlineNotice
           tone="danger"

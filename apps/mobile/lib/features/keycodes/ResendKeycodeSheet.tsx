@@ -4,12 +4,18 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useApiMutation, useApiQuery, useIdempotentPost } from "@/lib/api";
 import { defineMessagePreviewsQuery } from "@/lib/features/messages/message-queries";
 import { RecipientList } from "@/lib/features/messages/RecipientList";
-import { ConfirmSheet, runAfterSheetsClose } from "@/lib/ui";
+import { ConfirmSheet, InlineNotice, runAfterSheetsClose } from "@/lib/ui";
 import { listAddressedChannels, listSendableChannels } from "./channel-choices";
 import { ChannelPicker } from "./ChannelPicker";
 import { openIssuedKeycode } from "./keycode-navigation";
 import { KEYCODE_WRITE_DEPENDENCIES } from "./keycode-queries";
 import { RemovalDelayNotice } from "./RemovalDelayNotice";
+import { useRoomAccessNotice } from "./use-room-access-notice";
+
+function RoomAccessNotice({ keycode }: { keycode: Keycode }): ReactNode {
+  const notice = useRoomAccessNotice(keycode);
+  return notice && <InlineNotice {...notice} />;
+}
 
 interface ResendKeycodeSheetProps {
   stay: Stay;
@@ -65,6 +71,7 @@ export function ResendKeycodeSheet(props: ResendKeycodeSheetProps): ReactElement
         onPress: () => keycode && mutation.mutate(keycode, { onSuccess: mutation.reset }),
       }}
     >
+      {keycode && <RoomAccessNotice keycode={keycode} />}
       {keycode && <RemovalDelayNotice keycode={keycode} hasReplacement />}
       <ChannelPicker previews={previews} value={channels} onChange={setPickedChannels} />
       <RecipientList stay={stay} channels={sendableChannels} />

@@ -1,7 +1,7 @@
 import type { LockSync } from "@innlatch/contracts";
 import { createKeycodeFixture } from "@/testing/keycode-fixtures";
 import { createJuneInstant } from "@/testing/stay-fixtures";
-import { findRoomDoorNotice } from "./room-door-notice";
+import { findRoomAccessNotice, findRoomDoorNotice } from "./room-door-notice";
 
 const NOW = createJuneInstant(11, "09:41");
 
@@ -34,5 +34,32 @@ describe("findRoomDoorNotice", () => {
     ["an expired keycode", { status: "failed" }, { status: "expired" }],
   ])("returns undefined for %s", (_title, lockSync, overrides) => {
     expect(findMessage(lockSync, overrides)).toBeUndefined();
+  });
+});
+
+describe("findRoomAccessNotice", () => {
+  const stay = { roomId: "room-1", roomName: "101", status: "in_house" } as const;
+  const keycode = { spaceIds: ["room-1", "gym"] };
+  const deniedGrant = { spaceId: "room-1", deviceType: "lock", allowed: false } as const;
+  const gymGrant = { spaceId: "gym", deviceType: "lock", allowed: true } as const;
+
+  it("reports a denied room lock", () => {
+    expect(findRoomAccessNotice(keycode, stay, [deniedGrant, gymGrant])?.message).toContain("switched off");
+  });
+
+  it("reports a room without a lock", () => {
+    expect(findRoomAccessNotice(keycode, stay, [gymGrant])?.message).toContain("it has no lock");
+  });
+
+  it("returns undefined for an allowed room lock", () => {
+    expect(findRoomAccessNotice(keycode, stay, [{ ...deniedGrant, allowed: true }])).toBeUndefined();
+  });
+
+  it("returns undefined for a denied room lock before check-in", () => {
+    expect(findRoomAccessNotice(keycode, { ...stay, status: "booked" }, [deniedGrant])).toBeUndefined();
+  });
+
+  it("returns undefined when spaceIds omits the room", () => {
+    expect(findRoomAccessNotice({ spaceIds: ["gym"] }, stay, [deniedGrant])).toBeUndefined();
   });
 });

@@ -1,4 +1,5 @@
-import { formatRoomName } from "@innlatch/domain";
+import type { Grant, Keycode, Stay } from "@innlatch/contracts";
+import { formatRoomName, hasStayEnded } from "@innlatch/domain";
 import { countCalendarDays } from "@/lib/time";
 import type { Notice } from "@/lib/ui";
 import { hasKeycodeStarted, isKeycodeActive } from "./keycode-state";
@@ -27,6 +28,27 @@ export function findRoomDoorNotice({ keycode, isGatewayConnected, now }: SyncCon
     if (isNeededToday && (status === "pending" || status === "scheduled") && !isDeviceOnline) {
       return { tone: "warning", message: `${problem} until its lock is back online. ${ADVICE}` };
     }
+  }
+  return undefined;
+}
+
+/** Why a keycode that was issued for the stay's room is due on none of its locks. No lock sync reports this. */
+export function findRoomAccessNotice(
+  { spaceIds }: Pick<Keycode, "spaceIds">,
+  { roomId, roomName, status }: Pick<Stay, "roomId" | "roomName" | "status">,
+  grants: readonly Pick<Grant, "spaceId" | "deviceType" | "allowed">[],
+): Notice | undefined {
+  if (!spaceIds.includes(roomId) || hasStayEnded(status)) {
+    return undefined;
+  }
+  const problem = `This code won't open ${formatRoomName(roomName)}`;
+  const lockGrants = grants.filter(({ spaceId, deviceType }) => spaceId === roomId && deviceType === "lock");
+  if (lockGrants.length === 0) {
+    return { tone: "warning", message: `${problem}: it has no lock. ${ADVICE}` };
+  }
+  // Grants apply from check-in.
+  if (status === "in_house" && lockGrants.every(({ allowed }) => !allowed)) {
+    return { tone: "warning", message: `${problem}: its door is switched off under Access.` };
   }
   return undefined;
 }
