@@ -35,6 +35,7 @@ export function StayHero({ stay }: { stay: Stay }): ReactElement {
   const checkIn = useCheckIn(stay);
   const [isCheckOutOpen, setIsCheckOutOpen] = useState(false);
   const contactLine = [formatGuestPhone(stay), stay.guestEmail].filter(Boolean).join(isNarrow ? "\n" : " · ");
+  const ActionGroup = isNarrow ? Column : TileRow;
   const primaryAction: ButtonAction =
     stay.status === "booked"
       ? { label: "Check in", icon: "log-in-outline", isLoading: checkIn.isPending, onPress: checkIn.startCheckIn }
@@ -78,7 +79,7 @@ export function StayHero({ stay }: { stay: Stay }): ReactElement {
           </Row>
         </Column>
         {!hasStayEnded(stay.status) && (
-          <TileRow gap="sm">
+          <ActionGroup gap="sm">
             <Button variant="onHero" size="compact" isWrite {...primaryAction} />
             <Button
               variant="onHeroTonal"
@@ -88,7 +89,7 @@ export function StayHero({ stay }: { stay: Stay }): ReactElement {
               isWrite
               onPress={() => openChangeStay(stay.id)}
             />
-          </TileRow>
+          </ActionGroup>
         )}
       </HeroCard>
       <CheckInSheets stay={stay} checkIn={checkIn} />

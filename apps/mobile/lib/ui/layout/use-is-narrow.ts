@@ -1,8 +1,8 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_WIDTH = 340;
+const MIN_REGULAR_WIDTH = 370;
 
-/** True on a 320-point phone or with large text, where side-by-side content should stack. */
+/** True on a phone of up to 360 points or with large text, where side-by-side content should stack. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

@@ -47,6 +47,6 @@ export function StackScreen({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.sm + SPACING.xxs, paddingVertical: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: { minWidth: MIN_TOUCH_SIZE },
 });
