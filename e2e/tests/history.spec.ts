@@ -68,7 +68,7 @@ test("opens the stay from an operation, where the timeline lists it", async ({ p
   await openApp(page, hotel.admin, "/history");
 
   await getOperationRow(page, "Elena Rossi checked in").click();
-  await page.getByRole("button", { name: "Open the stay" }).click();
+  await page.getByRole("button", { name: "Go to the stay" }).click();
 
   await expect(page.getByRole("group", { name: "Timeline" })).toContainText("Elena Rossi checked in to Room 101");
 });

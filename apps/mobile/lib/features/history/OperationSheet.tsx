@@ -29,13 +29,13 @@ function listOperationLinks(operation: Operation): OperationLink[] {
   const spaceName = formatOperationSpace(operation);
   const links: OperationLink[] = [];
   if (stayId !== null && guestName !== null) {
-    links.push({ path: `/stays/${stayId}`, title: guestName, subtitle: "Open the stay", icon: "bed-outline" });
+    links.push({ path: `/stays/${stayId}`, title: guestName, subtitle: "Go to the stay", icon: "bed-outline" });
   }
   if (deviceId !== null && deviceName !== null && deviceType !== null) {
     const icon = getDeviceIcon(deviceType);
-    links.push({ path: `/devices/${deviceId}`, title: deviceName, subtitle: "Open the device", icon });
+    links.push({ path: `/devices/${deviceId}`, title: deviceName, subtitle: "Go to the device", icon });
   } else if (spaceId !== null && spaceName !== null) {
-    const subtitle = operation.spaceKind === "room" ? "Open the room" : "Open the area";
+    const subtitle = operation.spaceKind === "room" ? "Go to the room" : "Go to the area";
     links.push({ path: `/spaces/${spaceId}`, title: spaceName, subtitle, icon: "business-outline" });
   }
   return links;

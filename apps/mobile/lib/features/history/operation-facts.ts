@@ -37,6 +37,7 @@ const FIELD_LABELS: Partial<Record<string, string>> = {
   earlyWindowMinutes: "early keycode window",
   enabled: "on or off",
   floor: "floor",
+  frontDeskPhone: "front desk phone",
   gatewayDeviceId: "device ID",
   guestEmail: "e-mail",
   guestMaxTemperatureC: "guests' temperature range",

@@ -72,7 +72,7 @@ export function DeleteSpaceSheet({ space, isOpen, onClose }: DeleteSpaceSheetPro
         <Text color="muted">
           {blockingStay
             ? "Move, cancel or check out that stay first."
-            : "Wait for those keycodes to end, or revoke them. Its lock shows who has access."}
+            : "You can also wait for them to end. Its lock shows who has access."}
         </Text>
       </BottomSheet>
     </>
