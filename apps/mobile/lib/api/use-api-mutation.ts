@@ -1,4 +1,5 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { hashKey, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useRef } from "react";
 import { playHaptic } from "@/lib/ui/feedback/haptics";
 import { showToast } from "@/lib/ui/feedback/toast-store";
 import { ApiError } from "./api-error";
@@ -20,12 +21,13 @@ interface ApiMutationOptions<Data, Variables> {
   onError?: (error: Error, variables: Variables) => void;
 }
 
-/** useMutation for a write: refused offline, never queued or retried, with haptics, a toast and invalidation. */
+/** useMutation for a write: refused offline, never queued or repeated, with haptics, a toast and invalidation. */
 export function useApiMutation<Data, Variables = void>(
   options: ApiMutationOptions<Data, Variables>,
 ): UseMutationResult<Data, Error, Variables> {
   const { sendRequest, invalidates, shouldAwaitRefetch, successMessage, hasInlineError, onSuccess, onError } = options;
-  return useMutation({
+  const pendingVariablesKey = useRef<string>(null);
+  const mutation = useMutation<Data, Error, Variables>({
     async mutationFn(variables) {
       if (!getIsOnline()) {
         throw new ApiError({ code: "offline", message: "The request was not sent because the app is offline" });
@@ -48,8 +50,21 @@ export function useApiMutation<Data, Variables = void>(
       onError?.(error, variables);
     },
     onSettled() {
+      pendingVariablesKey.current = null;
       const refetch = invalidateDependents(invalidates);
       return shouldAwaitRefetch ? refetch : undefined;
     },
   });
+
+  return {
+    ...mutation,
+    // The second press of a double tap can arrive before the render that disables the control.
+    mutate(...mutateArguments) {
+      const variablesKey = hashKey([mutateArguments[0]]);
+      if (pendingVariablesKey.current !== variablesKey) {
+        pendingVariablesKey.current = variablesKey;
+        mutation.mutate(...mutateArguments);
+      }
+    },
+  };
 }
