@@ -2,6 +2,7 @@ import {
   formatOperationActor,
   formatOperationError,
   formatOperationReason,
+  OPERATION_FIELD_PHRASES,
   type Operation,
   type OperationAction,
 } from "@innlatch/contracts";
@@ -22,41 +23,6 @@ export interface OperationFact {
   value: string;
 }
 
-/** For the names in `params.changedFields` and `params.exportFilter`. */
-const FIELD_LABELS: Partial<Record<string, string>> = {
-  actorId: "user",
-  actorType: "user",
-  body: "message",
-  capacity: "capacity",
-  checkInAt: "check-in",
-  checkOut: "check-out time",
-  checkOutAt: "check-out",
-  countryCode: "country",
-  dailyBaselineKwh: "energy baseline",
-  deviceId: "device",
-  earlyWindowMinutes: "early keycode window",
-  enabled: "on or off",
-  floor: "floor",
-  frontDeskPhone: "front desk phone",
-  gatewayDeviceId: "device ID",
-  guestEmail: "e-mail",
-  guestMaxTemperatureC: "guests' temperature range",
-  guestMinTemperatureC: "guests' temperature range",
-  guestName: "name",
-  guestPhone: "phone",
-  isDefaultKeycodeSpace: "keycode default",
-  kind: "kind",
-  name: "name",
-  result: "result",
-  roomId: "room",
-  spaceId: "room or area",
-  standardCheckIn: "check-in time",
-  stayId: "stay",
-  subject: "subject",
-  timeZone: "time zone",
-  type: "type",
-};
-
 const GATEWAY_OUTAGE_NOTE =
   "If only its connection was down, the gateway sent that period's door events afterwards. If it had no power, they are missing.";
 const DEVICE_OUTAGE_NOTE = "What happened at this device while it was offline may be missing from the history.";
@@ -72,7 +38,7 @@ const ACTION_NOTES: Partial<Record<OperationAction, string>> = {
 };
 
 function formatFieldNames(fieldNames: readonly string[]): string {
-  const labels = new Set(fieldNames.map((fieldName) => FIELD_LABELS[fieldName] ?? "other details"));
+  const labels = new Set(fieldNames.map((fieldName) => OPERATION_FIELD_PHRASES[fieldName] ?? "other details"));
   return capitalizePhrase([...labels].join(", "));
 }
 
