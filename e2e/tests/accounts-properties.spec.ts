@@ -97,6 +97,16 @@ test("shows none of the previous property's data after a switch", async ({ page,
   await expect(page.getByText(stay.guestName)).toHaveCount(0);
 });
 
+test("returns to the current property when the picker is closed", async ({ page, backend, hotel }) => {
+  const otherProperty = await createTestProperty(backend, { name: "The Old Mill" });
+  await openApp(page, await addTestMembership(otherProperty, hotel.admin.session.user), "/more");
+  await page.getByRole("button", { name: "Switch property", exact: true }).click();
+
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await expect(page.getByRole("heading", { name: "Harbour House" })).toBeVisible();
+});
+
 test("deletes a property after its name is typed, even with unsaved settings", async ({ page, hotel }) => {
   await openApp(page, hotel.admin, "/property");
   await page.getByRole("button", { name: "Increase lowest temperature" }).click();

@@ -8,6 +8,7 @@ import {
   Button,
   Column,
   EmptyState,
+  IconButton,
   InlineNotice,
   ListRow,
   LogoHeader,
@@ -49,14 +50,19 @@ export function PropertyPickerScreen(): ReactElement {
   useReturnOnBackPress(previousMember?.propertyId);
 
   const hasProperties = members.length > 0;
+  const header = previousMember && (
+    <Row style={styles.navigation}>
+      <IconButton icon="close" label="Close" onPress={() => selectProperty(previousMember.propertyId)} />
+    </Row>
+  );
 
   return (
-    <Screen>
+    <Screen header={header}>
       <ScrollContent isRefreshable>
         <LogoHeader
           title={hasProperties ? "Choose a property" : "Welcome to Innlatch"}
           subtitle={`Signed in as ${user.email}`}
-          style={styles.header}
+          style={[styles.logo, header === undefined && styles.leadingLogo]}
         />
         {notice !== null && <InlineNotice tone="warning" message={notice} />}
         {hasProperties ? (
@@ -96,6 +102,8 @@ export function PropertyPickerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 2 * SPACING.xl, paddingBottom: SPACING.gap },
+  navigation: { padding: SPACING.sm },
+  logo: { paddingBottom: SPACING.gap },
+  leadingLogo: { paddingTop: 2 * SPACING.xl },
   actions: { flexGrow: 1 },
 });
