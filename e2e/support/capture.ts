@@ -37,10 +37,11 @@ async function saveStableScreenshot(page: Page, fileName: string): Promise<void>
   }
 }
 
-/** The scheme of the background color that the app sets on the body. A server-rendered page sets none. */
+/** The scheme of the background color that the app sets on the body. Null for a web page or an e-mail. */
 async function getAppColorScheme(page: Page): Promise<ColorScheme | null> {
+  const isApp = (await page.locator("#root").count()) > 0;
   const redChannel = /\d+/.exec(await page.evaluate<string>("document.body.style.backgroundColor"));
-  if (redChannel === null) {
+  if (!isApp || redChannel === null) {
     return null;
   }
   return Number(redChannel[0]) < 128 ? "dark" : "light";
