@@ -46,10 +46,12 @@ test("issue and reveal", async ({ page, hotel }) => {
   await submitIssueForm(page);
   await expect(page.getByText("Scheduled")).toHaveCount(2);
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Done" })).toBeEnabled();
   await captureScreen(page, "keycodes-issued");
 
   await page.reload();
   await expect(page.getByText("Sent", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Done" })).toBeEnabled();
   await captureScreen(page, "keycodes-already-issued");
 });
 

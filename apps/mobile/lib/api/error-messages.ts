@@ -18,7 +18,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_token: "Your session has ended. Sign in again. If you can't, ask your hotel's admin.",
   keycode_limit: `This stay already has ${MAX_ACTIVE_KEYCODES_PER_STAY} active keycodes. Revoke one first.`,
   last_admin: "A hotel needs at least one admin. Make someone else an admin first.",
-  member_exists: "Someone with this e-mail address is already on the staff list. If they were deactivated, reactivate them there.",
+  member_exists:
+    "Someone with this e-mail address is already on the staff list. If they were deactivated, reactivate them there.",
   network_error: "Can't reach Innlatch. Check your connection and try again.",
   not_found: "This is no longer here. It may have been deleted.",
   offline: "You're offline, so nothing was sent. Try again when you're connected.",

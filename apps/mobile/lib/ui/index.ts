@@ -1,5 +1,6 @@
 export * from "./content/AppLogo";
 export * from "./content/Avatar";
+export * from "./content/EmailAddress";
 export * from "./content/Icon";
 export * from "./content/IconBadge";
 export * from "./content/IconHalo";

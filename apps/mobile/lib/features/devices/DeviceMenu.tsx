@@ -69,7 +69,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactElement {
         isOpen={openSheetName === "removal"}
         onClose={closeSheet}
         title={`Remove ${deviceName}?`}
-        message={`${isLock ? "Guests' keycodes will be taken off this lock." : "Staff and guests won't be able to operate it."} Its history is kept.`}
+        message={`${isLock ? "Innlatch will try to take guests' keycodes off this lock." : "Staff and guests won't be able to operate it."} Its history is kept.`}
         isDestructive
         confirm={{ label: "Remove device", isLoading: mutation.isPending, onPress: () => mutation.mutate() }}
         error={mutation.error}

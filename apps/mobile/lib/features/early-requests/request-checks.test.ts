@@ -7,7 +7,7 @@ describe("listPendingChecks", () => {
     [{ batteryPct: 15 }, "warning", "Door locked · battery low, 15%"],
     [{ batteryPct: null, state: {} }, "success", "Door online · battery unknown"],
     [{ state: { isJammed: true } }, "danger", "Door jammed · check it before they arrive"],
-    [{ online: false }, "warning", "Door offline · gets the code when it's back"],
+    [{ online: false }, "warning", "Door offline · new codes wait until it's back"],
   ])("describes a lock with %j", (lockOverrides, tone, text) => {
     const request = createEarlyRequest({ roomLocks: [{ ...ROOM_LOCK, ...lockOverrides }] });
 

@@ -22,7 +22,7 @@ function getVacancyCheck({ readiness, precedingStay }: RoomAvailability, now: st
 
 function getLockCheck({ name, online, batteryPct, state }: RoomLock): RequestCheck {
   if (!online) {
-    return { tone: "warning", text: `${name} offline · gets the code when it's back` };
+    return { tone: "warning", text: `${name} offline · new codes wait until it's back` };
   }
   if (state.isJammed) {
     return { tone: "danger", text: `${name} jammed · check it before they arrive` };

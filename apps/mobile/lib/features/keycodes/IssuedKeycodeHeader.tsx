@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
-import { DURATION_MS, RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
+import { DURATION_MS, ICON_SIZE, RADIUS, SPACING, useTheme, type Tone } from "@/lib/theme";
 import { Column, Icon, Text } from "@/lib/ui";
 
+const BADGE_SIZE = ICON_SIZE.xl + 2 * SPACING.tile;
 const BADGE_ENTRY = ZoomIn.duration(DURATION_MS.slow);
 
 const ISSUED_HEADING = { title: "Keycode issued", icon: "checkmark", tone: "success" } as const;
@@ -33,5 +34,11 @@ export function IssuedKeycodeHeader({ hasCode, problemTone }: IssuedKeycodeHeade
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.gutter },
-  badge: { padding: SPACING.tile, borderRadius: RADIUS.pill },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: RADIUS.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -6,7 +6,7 @@ import { useProperty } from "@/lib/session";
 import { FONT_FAMILY, SPACING } from "@/lib/theme";
 import { useHotelNow } from "@/lib/time";
 import { Button, Card, Column, InlineNotice, Row, StatusLine, StatusPill, Text } from "@/lib/ui";
-import { formatKeycodeValidity, getKeycodeState, KEYCODE_STATE_PILLS } from "./keycode-state";
+import { formatKeycodeValidity, getKeycodeState, hasKeycodeStarted, KEYCODE_STATE_PILLS } from "./keycode-state";
 import { describeLockSyncs, formatLockSyncLine } from "./lock-sync-text";
 import { findRoomDoorNotice } from "./room-door-notice";
 import { useRoomAccessNotice } from "./use-room-access-notice";
@@ -24,6 +24,8 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
   const now = useHotelNow();
   const state = getKeycodeState(keycode, now);
   const pill = KEYCODE_STATE_PILLS[state];
+  // Green would suggest that the code already opens its doors.
+  const pillTone = state === "active" && !hasKeycodeStarted(keycode, now) ? "primary" : pill.tone;
   const syncContext = { keycode, isGatewayConnected, now };
   const accessNotice = useRoomAccessNotice(keycode);
   const doorNotice = accessNotice ?? findRoomDoorNotice(syncContext);
@@ -36,7 +38,7 @@ export function KeycodeCard({ keycode, isMisdirected, onResend, onRevoke }: Keyc
           <Text variant="subtitle" isTabular style={styles.digits}>
             {formatMaskedKeycode(keycode.last2)}
           </Text>
-          <StatusPill label={pill.label} tone={doorNotice?.tone ?? pill.tone} />
+          <StatusPill label={pill.label} tone={doorNotice?.tone ?? pillTone} />
         </Row>
         <Text variant="caption" color="muted">
           {`${formatKeycodeValidity(keycode, now)} · issued by ${keycode.issuedByName}`}

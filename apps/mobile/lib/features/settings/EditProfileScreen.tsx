@@ -5,20 +5,13 @@ import { useForm } from "react-hook-form";
 import { apiClient, setFormErrors, useApiMutation } from "@/lib/api";
 import { goBack } from "@/lib/navigation/go-back";
 import { useAccount } from "@/lib/session";
-import { Card, FormScreen, FormTextField, Row, Text } from "@/lib/ui";
+import { Card, EmailAddress, FormScreen, FormTextField, Text } from "@/lib/ui";
 
-/** A long address wraps before its "@" instead of inside a word. */
 function SignInAddressCard({ email }: { email: string }): ReactElement {
   return (
     <Card gap="none">
       <Text variant="bodyStrong">You sign in with</Text>
-      <Row accessible gap="none" isWrapping>
-        {email.split(/(?=@)/).map((part) => (
-          <Text key={part} variant="caption" color="muted">
-            {part}
-          </Text>
-        ))}
-      </Row>
+      <EmailAddress email={email} color="muted" />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { openHistory } from "@/lib/features/history/history-navigation";
 import { formatDayHeading, formatTimeAgo, useHotelNow } from "@/lib/time";
 import {
   Column,
+  EmailAddress,
   HeroCard,
   InlineNotice,
   ListRow,
@@ -88,9 +89,7 @@ export function MemberDetails({ member, onAction }: MemberDetailsProps): ReactEl
           <Text role="heading" aria-level={2} variant={isNarrow ? "subtitle" : "title"} color="onHero">
             {member.name}
           </Text>
-          <Text selectable variant="caption" color="onHeroMuted">
-            {member.email}
-          </Text>
+          {member.email !== null && <EmailAddress email={member.email} color="onHeroMuted" />}
         </Column>
       </HeroCard>
       {invitation !== null && member.active && <InlineNotice {...describeInvitation(invitation)} />}

@@ -59,7 +59,7 @@ export function NoMatchesState({ onClear }: { onClear: () => void }): ReactEleme
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="Nothing fits this search or these filters."
+      message="Nothing here fits what you're looking for."
       action={{ label: "Clear filters", onPress: onClear }}
     />
   );
