@@ -17,7 +17,9 @@ jest.mock("@tanstack/query-async-storage-persister", (): typeof PersisterModule 
       const { storage, key = "cache", serialize = JSON.stringify } = options;
       return {
         ...actual.createAsyncStoragePersister({ ...options, key }),
-        persistClient: async (client) => void (await storage?.setItem(key, await serialize(client))),
+        async persistClient(client) {
+          await storage?.setItem(key, await serialize(client));
+        },
       };
     },
   };
