@@ -49,6 +49,8 @@ describe("normalizePhoneNumber", () => {
   });
 
   it.each([
+    ["0081 90 1234 5678", "KR", "two different numbers"],
+    ["0091 91234 56789", "HK", "two different numbers"],
     ["0044 7700 90", "US", "isn't a complete phone number"],
     ["0044 7700 9001", "JP", "a digit too many or too few"],
     ["12", "GB", "isn't a complete phone number"],

@@ -52,9 +52,16 @@ export function normalizePhoneNumber(text: string, countryCode: string | null, f
   const candidates = (isAmbiguous ? [asciiText, internationalText] : [internationalText])
     .flatMap((candidateText) => parsePhoneNumberFromString(candidateText, { defaultCountry, extract: false }) ?? [])
     .filter((candidate) => candidate.isPossible());
-  const phoneNumber = candidates.find((candidate) => candidate.isValid()) ?? candidates[0];
+  const validCandidates = candidates.filter((candidate) => candidate.isValid());
+  const bestCandidates = validCandidates.length > 0 ? validCandidates : candidates;
+  const [phoneNumber, otherPhoneNumber] = new Set(bestCandidates.map((candidate) => candidate.number));
+  if (otherPhoneNumber !== undefined) {
+    throw new ValidationError(`${field} has two readings for countryCode ${countryCode ?? "null"}`, {
+      [field]: "That could be two different numbers. Start with + and the country code.",
+    });
+  }
   if (phoneNumber !== undefined) {
-    return phoneNumber.number;
+    return phoneNumber;
   }
   const cause = validatePhoneNumberLength(internationalText, defaultCountry) ?? "INVALID_LENGTH";
   throw new ValidationError(`${field} is not a possible number for countryCode ${countryCode ?? "null"}: ${cause}`, {
