@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createRequiredTextSchema, emailSchema, idSchema } from "./primitives";
+import { accountEmailSchema, createRequiredTextSchema, idSchema } from "./primitives";
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
@@ -37,7 +37,7 @@ export const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken:
 export type TokenPair = z.infer<typeof tokenPairSchema>;
 
 export const signInBodySchema = z.object({
-  email: emailSchema,
+  email: accountEmailSchema,
   password: z
     .string("Enter your password.")
     .min(1, "Enter your password.")
@@ -50,7 +50,7 @@ export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
 export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(200) });
 
-export const forgotPasswordBodySchema = z.object({ email: emailSchema });
+export const forgotPasswordBodySchema = z.object({ email: accountEmailSchema });
 export type ForgotPasswordBody = z.infer<typeof forgotPasswordBodySchema>;
 
 export const newPasswordSchema = z

@@ -44,9 +44,15 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** Operation ids are 64-bit integers, serialized as decimal strings. */
 export const operationIdSchema = z.string().regex(/^\d{1,18}$/);
 
-export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH, "Enter an e-mail address.")
-  .overwrite((text) => foldPunctuation(foldFullWidth(text)).toLowerCase())
-  .refine((text) => EMAIL_PATTERN.test(text), "Enter an e-mail address like name@example.com.");
+function createEmailSchema(pattern: RegExp): z.ZodString {
+  return createRequiredTextSchema(MAX_EMAIL_LENGTH, "Enter an e-mail address.")
+    .overwrite((text) => foldPunctuation(foldFullWidth(text)).toLowerCase())
+    .refine((text) => pattern.test(text), "Enter an e-mail address like name@example.com.");
+}
+
+export const emailSchema = createEmailSchema(EMAIL_PATTERN);
+/** For finding an existing account, whose stored address may contain characters that emailSchema rejects. */
+export const accountEmailSchema = createEmailSchema(/^[^\s@]+@[^\s@]+\.[^\s@]+$/);
 
 /** An empty field gives null. */
 export const optionalEmailSchema = createTextSchema(MAX_EMAIL_LENGTH)

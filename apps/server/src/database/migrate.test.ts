@@ -82,7 +82,7 @@ it.each(["oneill", "O'Neill", "a-102"])("matches the search %j to a stay that ve
 });
 
 it("converts each e-mail address that version 1.0.0 stored as emailSchema does", async () => {
-  const storedEmail = "zoë–o’neill@ｅｘ\u00adample.com";
+  const storedEmail = "zoë–o’neill@ｅｘ\u00adample.com\u200d";
   const pool = await createFirstReleasePool();
   await pool.query(`
     INSERT INTO users (email, name) VALUES ('${storedEmail}', 'Zoë');

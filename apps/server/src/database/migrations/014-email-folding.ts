@@ -3,7 +3,11 @@ export const EMAIL_FOLDING_MIGRATION = /* sql */ `
 CREATE FUNCTION fold_email(value text) RETURNS text LANGUAGE sql IMMUTABLE STRICT
 RETURN (
   SELECT translate(
-    translate(value, string_agg(chr(code_point + 65248), ''), string_agg(chr(code_point), '')),
+    translate(
+      regexp_replace(value, '(^|[ -~])[\\u200C\\u200D]+', '\\1', 'g'),
+      string_agg(chr(code_point + 65248), ''),
+      string_agg(chr(code_point), '')
+    ),
     -- Three apostrophes, seven dashes, and invisible characters, which are removed.
     U&'\\2018\\2019\\02BC\\2010\\2011\\2012\\2013\\2014\\2015\\2212\\00AD\\061C\\2061\\2062\\2063\\2064',
     repeat('''', 3) || repeat('-', 7)

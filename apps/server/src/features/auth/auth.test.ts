@@ -1,5 +1,11 @@
 import { DEMO_PASSWORD } from "@innlatch/dev/demo/demo-logins";
-import { addTestMembership, createApiClient, createTestMember, createTestProperty } from "@innlatch/dev/testing";
+import {
+  addTestMembership,
+  createApiClient,
+  createTestMember,
+  createTestProperty,
+  createTestUser,
+} from "@innlatch/dev/testing";
 import { it, startScopedBackend } from "@innlatch/dev/testing/api-test";
 import { SignJWT } from "jose";
 import { describe, expect } from "vitest";
@@ -35,6 +41,14 @@ describe("POST /auth/login", () => {
 
   it("ignores the case and surrounding spaces of the e-mail address", async ({ backend, hotel }) => {
     const response = await postLogin(backend, ` ${hotel.admin.email.toUpperCase()} `);
+
+    expect(response.status).toBe(200);
+  });
+
+  it("accepts a stored address that is not valid for a new account", async ({ backend }) => {
+    const user = await createTestUser(backend, { email: "o´neill@example.com", canCreateProperty: true });
+
+    const response = await postLogin(backend, user.email);
 
     expect(response.status).toBe(200);
   });
