@@ -74,6 +74,23 @@ test("applies a concurrent extension to the form and keeps the edited fields", a
   });
 });
 
+test("keeps an extension that is saved while the move's confirmation is open", async ({ page, hotel }) => {
+  const stay = await createInHouseStay(hotel);
+  const target = await createSpaceWithLock(hotel, { name: "102" });
+  await openChangeStay(page, hotel, stay);
+  await page.getByRole("radio", { name: "Room 102" }).click();
+  await getButton(page, "Save changes").click();
+  await expect(getButton(page, "Save and move")).toBeVisible();
+
+  await patchStay(hotel, stay, { checkOutAt: getLocalTimeInDays(hotel, 5, "12:34") });
+  await expect(page.getByText("12:34").first()).toBeAttached();
+  await getButton(page, "Save and move").click();
+
+  await expect
+    .poll(() => fetchStay(hotel, stay))
+    .toMatchObject({ roomId: target.space.id, checkOutAt: expect.stringContaining("T12:34") });
+});
+
 test("keeps Save disabled when a picker is confirmed without a change", async ({ page, hotel }) => {
   await openChangeStay(page, hotel, await createInHouseStay(hotel));
 

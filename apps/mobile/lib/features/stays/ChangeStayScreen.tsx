@@ -1,4 +1,4 @@
-import type { CreateStayBody, Keycode, Stay, StayDetail } from "@innlatch/contracts";
+import type { Keycode, Stay, StayDetail } from "@innlatch/contracts";
 import { hasStayEnded } from "@innlatch/domain";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -45,7 +45,7 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   // A refetch can put the saved phone number or address in `stay` before onSaved runs.
   const [initialStay] = useState(stay);
   const defaultValues = toStayFormValues(stay);
-  const [unconfirmedSave, setUnconfirmedSave] = useState<(ChangeConfirmation & { body: CreateStayBody }) | null>(null);
+  const [openConfirmation, setOpenConfirmation] = useState<ChangeConfirmation | null>(null);
   const activeKeycodes = useActiveKeycodes(stay.id);
   const [misdirectedKeycodes, setMisdirectedKeycodes] = useState<Keycode[]>([]);
   const { form, mutation, clearSaveError } = useStayForm({
@@ -70,12 +70,14 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
   const scheduleChanges = getStayChanges(stay, { ...defaultValues, checkInAt, checkOutAt, roomId });
   const { interval, keycodeEffects, confirmation } = useChangePreview(stay, scheduleChanges);
   const submitForm = form.handleSubmit((body) =>
-    confirmation ? setUnconfirmedSave({ ...confirmation, body }) : mutation.mutate(body),
+    confirmation ? setOpenConfirmation(confirmation) : mutation.mutate(body),
   );
 
   function confirmChanges(): void {
-    setUnconfirmedSave(null);
-    runAfterSheetsClose(() => unconfirmedSave && mutation.mutate(unconfirmedSave.body));
+    setOpenConfirmation(null);
+    // The form is read again, because its unedited fields may have followed a concurrent change meanwhile.
+    const saveForm = form.handleSubmit((body) => mutation.mutate(body));
+    runAfterSheetsClose(() => void saveForm());
   }
 
   function closeResendSheet(): void {
@@ -112,12 +114,12 @@ function ChangeStayForm({ stay }: { stay: Stay }): ReactElement {
       <SectionHeader variant="overline" title="Guest details" />
       <GuestFields form={form} />
       <ConfirmSheet
-        isOpen={unconfirmedSave !== null}
-        onClose={() => setUnconfirmedSave(null)}
-        title={unconfirmedSave?.title ?? ""}
-        message={unconfirmedSave?.message ?? ""}
-        isDestructive={unconfirmedSave?.isDestructive}
-        confirm={{ label: unconfirmedSave?.confirmLabel ?? "", onPress: confirmChanges }}
+        isOpen={openConfirmation !== null}
+        onClose={() => setOpenConfirmation(null)}
+        title={openConfirmation?.title ?? ""}
+        message={openConfirmation?.message ?? ""}
+        isDestructive={openConfirmation?.isDestructive}
+        confirm={{ label: openConfirmation?.confirmLabel ?? "", onPress: confirmChanges }}
         cancelLabel="Keep editing"
       />
       <ResendKeycodeSheet
