@@ -59,6 +59,12 @@ describe("findRoomAccessNotice", () => {
     expect(findRoomAccessNotice(keycode, { ...stay, status: "booked" }, [deniedGrant])).toBeUndefined();
   });
 
+  it("returns undefined for the grants of a previous room", () => {
+    const previousGrant = { ...deniedGrant, spaceId: "room-0", spaceKind: "room" } as const;
+
+    expect(findRoomAccessNotice(keycode, stay, [previousGrant])).toBeUndefined();
+  });
+
   it("returns undefined when spaceIds omits the room", () => {
     expect(findRoomAccessNotice({ spaceIds: ["gym"] }, stay, [deniedGrant])).toBeUndefined();
   });

@@ -36,9 +36,11 @@ export function findRoomDoorNotice({ keycode, isGatewayConnected, now }: SyncCon
 export function findRoomAccessNotice(
   { spaceIds }: Pick<Keycode, "spaceIds">,
   { roomId, roomName, status }: Pick<Stay, "roomId" | "roomName" | "status">,
-  grants: readonly Pick<Grant, "spaceId" | "deviceType" | "allowed">[],
+  grants: readonly Pick<Grant, "spaceId" | "spaceKind" | "deviceType" | "allowed">[],
 ): Notice | undefined {
-  if (!spaceIds.includes(roomId) || hasStayEnded(status)) {
+  // After a room move, the grants can be refetched later than the stay.
+  const areGrantsOutdated = grants.some(({ spaceId, spaceKind }) => spaceKind === "room" && spaceId !== roomId);
+  if (!spaceIds.includes(roomId) || hasStayEnded(status) || areGrantsOutdated) {
     return undefined;
   }
   const problem = `This code won't open ${formatRoomName(roomName)}`;
