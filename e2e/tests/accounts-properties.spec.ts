@@ -104,7 +104,7 @@ test("returns to the current property when the picker is closed", async ({ page,
 
   await page.getByRole("button", { name: "Close" }).click();
 
-  await expect(page.getByRole("heading", { name: "Harbour House" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Harbour House, change property" })).toBeVisible();
 });
 
 test("deletes a property after its name is typed, even with unsaved settings", async ({ page, hotel }) => {
