@@ -28,7 +28,7 @@ const ROUTE_CASES = [
   ["(app)/property", "/property", "Berlin (UTC+2)"],
   ["(app)/settings/index", "/settings", "Open with Face ID"],
   ["(app)/settings/password", "/settings/password", "Save password"],
-  ["(app)/settings/profile", "/settings/profile", "@example.com"],
+  ["(app)/settings/profile", "/settings/profile", "maya@example.com"],
   ["(app)/spaces/[id]/edit", "/spaces/room-1/edit", "Edit room"],
   ["(app)/spaces/[id]/index", "/spaces/room-1", "Lamp"],
   ["(app)/spaces/index", "/spaces", "Arriving"],
