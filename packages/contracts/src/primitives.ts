@@ -52,7 +52,7 @@ function createEmailSchema(pattern: RegExp): z.ZodString {
 
 export const emailSchema = createEmailSchema(EMAIL_PATTERN);
 /** For finding an existing account, whose stored address may contain characters that emailSchema rejects. */
-export const accountEmailSchema = createEmailSchema(/^[^\s@]+@[^\s@]+\.[^\s@]+$/);
+export const accountEmailSchema = createEmailSchema(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/);
 
 /** An empty field gives null. */
 export const optionalEmailSchema = createTextSchema(MAX_EMAIL_LENGTH)

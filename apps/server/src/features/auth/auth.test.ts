@@ -53,6 +53,13 @@ describe("POST /auth/login", () => {
     expect(response.status).toBe(200);
   });
 
+  // A pattern whose domain labels could contain dots would backtrack quadratically on a long address.
+  it("returns 422 for an address with an empty domain label", async ({ backend }) => {
+    const response = await postLogin(backend, "maya@example..com");
+
+    expect(response.status).toBe(422);
+  });
+
   it("returns the same 401 for a wrong password and for an unknown address", async ({ backend, hotel }) => {
     const wrongPassword = await postLogin(backend, hotel.admin.email, "incorrect");
     const unknownAddress = await postLogin(backend, "unknown@innlatch.example");
