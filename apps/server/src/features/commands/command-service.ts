@@ -12,7 +12,7 @@ import { recordOperation } from "../operations/record-operation";
 import { findCommandByIdempotencyKey, getCommandTarget, type CommandTarget } from "./command-repository";
 
 interface NewCommand {
-  device: { id: string };
+  deviceId: string;
   body: CommandBody;
   /** A guest's own stay. The default is the stay that occupies the device's room. */
   stayId?: string;
@@ -46,13 +46,13 @@ function parseCommandParams(
 
 /** Records a command that the caller has authorized, and sends it at commit. Returns the operation id. */
 export async function startCommand(transaction: Transaction, actor: Actor, command: NewCommand): Promise<string> {
-  const { device, body, stayId, idempotencyKeyHash } = command;
-  const target = await getCommandTarget(transaction, actor.propertyId, device.id);
+  const { deviceId, body, stayId, idempotencyKeyHash } = command;
+  const target = await getCommandTarget(transaction, actor.propertyId, deviceId);
   const now = new Date();
   const operationId = await recordOperation(transaction, actor, {
     action: body.action,
     params: parseCommandParams(target, body),
-    deviceId: device.id,
+    deviceId,
     spaceId: target.spaceId,
     stayId: stayId ?? target.occupantId,
     idempotencyKeyHash,
@@ -93,11 +93,9 @@ async function findRepeatedCommandId(
 
 /** Grants restrict guests only, so a member may operate any device. */
 export function sendMemberCommand(database: Database, member: Member, command: MemberCommand): Promise<Operation> {
-  const { deviceId, body, idempotencyKeyHash } = command;
   return runPropertyTransaction(database, member.propertyId, async (transaction) => {
     const operationId =
-      (await findRepeatedCommandId(transaction, member, command)) ??
-      (await startCommand(transaction, member, { device: { id: deviceId }, body, idempotencyKeyHash }));
+      (await findRepeatedCommandId(transaction, member, command)) ?? (await startCommand(transaction, member, command));
     // Read before the commit, so that a failed read cannot turn a started command into an error response.
     return getOperation(transaction, member.property, operationId);
   });

@@ -57,7 +57,7 @@ async function startOrRefuseCommand(transaction: Transaction, guest: Guest, comm
   const actor = createGuestActor(stay);
   const body = { action, params: { temperatureC } };
   if (device !== undefined && error === null) {
-    return startCommand(transaction, actor, { device, body, stayId: stay.id, idempotencyKeyHash });
+    return startCommand(transaction, actor, { deviceId: device.id, body, stayId: stay.id, idempotencyKeyHash });
   }
   return recordOperation(transaction, actor, {
     ...body,
